@@ -1,0 +1,139 @@
+// The shape and the empty value of everything the app stores.
+import * as v from "valibot";
+import { LINES } from "./nativeCopy";
+import { END_KINDS, OVERRIDE_MODES } from "./override";
+import { DAY_MINUTES } from "./time";
+
+const FORMAT_VERSION = 1;
+
+const integer = v.pipe(v.number(), v.safeInteger());
+const between = (min, max) => v.pipe(integer, v.minValue(min), v.maxValue(max));
+const instant = integer;
+const text = v.string();
+
+const workLine = v.object({
+  subscriptionId: integer,
+  iccIdHash: v.nullable(v.pipe(text, v.regex(/^[0-9a-f]{64}$/))),
+  slotIndex: integer,
+  isEsim: v.boolean(),
+  carrierName: text,
+  displayName: text,
+  numberSuffix: v.nullable(text),
+  chosenAt: instant,
+});
+
+const period = v.pipe(
+  v.object({
+    id: text,
+    weekday: between(1, 7),
+    startMinute: between(0, DAY_MINUTES),
+    endMinute: between(0, DAY_MINUTES),
+    createdAt: instant,
+    updatedAt: instant,
+  }),
+  v.check(({ startMinute, endMinute }) => startMinute < endMinute),
+);
+
+const override = v.pipe(
+  v.object({
+    id: text,
+    mode: v.picklist(OVERRIDE_MODES),
+    startsAt: instant,
+    endsAt: v.nullable(instant),
+    endKind: v.picklist(END_KINDS),
+  }),
+  v.check(({ startsAt, endsAt, endKind }) =>
+    endKind === "manual" ? endsAt === null : endsAt !== null && startsAt < endsAt,
+  ),
+);
+
+const ringtone = v.object({
+  line: v.picklist(LINES),
+  toneUri: v.nullable(text),
+  toneTitle: v.nullable(text),
+});
+
+const callDecision = v.object({
+  id: text,
+  at: instant,
+  subscriptionId: v.nullable(integer),
+  isWorkLine: v.nullable(v.boolean()),
+  decision: v.picklist(["allowed", "rejected", "failSafeAllowed"]),
+  reason: v.picklist([
+    "scheduleOpen",
+    "scheduleClosed",
+    "overrideOpen",
+    "overrideClosed",
+    "unknownSim",
+    "notWorkLine",
+    "error",
+  ]),
+  callerMasked: v.pipe(text, v.regex(/^•••(\d{3})?$/)),
+  slots: v.array(v.object({ slotIndex: integer, callState: text })),
+});
+
+const healthCheck = v.object({
+  key: text,
+  state: v.picklist(["pass", "warn", "fail"]),
+  detail: text,
+  checkedAt: instant,
+});
+
+const appState = v.object({
+  onboardingDone: v.boolean(),
+  lastBootRecoveryAt: v.nullable(instant),
+  timezone: text,
+});
+
+const report = v.object({
+  id: text,
+  createdAt: instant,
+  body: text,
+  sharedAt: v.nullable(instant),
+});
+
+const record = (name, data, empty) => ({
+  name,
+  schema: v.object({ version: v.literal(FORMAT_VERSION), data }),
+  empty,
+});
+
+// The work line comes first. Whatever removes keys goes in this order, so that being cut short
+// never leaves a work line without its hours.
+const RECORDS = {
+  workLine: record("work SIM", v.nullable(workLine), null),
+  periods: record("schedule", v.array(period), []),
+  override: record("override", v.nullable(override), null),
+  ringtones: record("ringtones", v.array(ringtone), []),
+  activity: record("activity", v.array(callDecision), []),
+  health: record("health results", v.array(healthCheck), []),
+  report: record("diagnostic report", v.nullable(report), null),
+  appState: record("app state", appState, {
+    onboardingDone: false,
+    lastBootRecoveryAt: null,
+    timezone: "",
+  }),
+};
+
+export const KEYS = Object.keys(RECORDS);
+export const EMPTY = Object.fromEntries(KEYS.map((key) => [key, RECORDS[key].empty]));
+
+/** Without any one of these, no call may be rejected. */
+export const DECIDING_KEYS = ["workLine", "periods", "override"];
+
+export const blocksDecisions = (unreadable) =>
+  unreadable.some((key) => DECIDING_KEYS.includes(key));
+
+export const recordNames = (keys) => keys.map((key) => RECORDS[key].name).join(", ");
+
+export const isCallDecision = (entry) => v.is(callDecision, entry);
+
+/** Throws on anything but a whole record of a known version. */
+export function parseRecord(key, stored) {
+  return stored === null ? EMPTY[key] : v.parse(RECORDS[key].schema, JSON.parse(stored)).data;
+}
+
+/** Throws rather than write something that `parseRecord` would refuse. */
+export function serialiseRecord(key, data) {
+  return JSON.stringify(v.parse(RECORDS[key].schema, { version: FORMAT_VERSION, data }));
+}

@@ -1,0 +1,17 @@
+export const MIN_SIMS_TO_PICK = 2;
+
+/** Swaps a raw ICCID for its hash. Android blanks it, and a blank's hash would match every SIM. */
+export async function withIccIdHash({ iccId, ...sim }, sha256) {
+  return { ...sim, iccIdHash: iccId?.trim() ? await sha256(iccId) : null };
+}
+
+/** The active SIM that is the work line. Slot and carrier identify nothing. */
+export function findWorkSim({ subscriptionId, iccIdHash }, sims) {
+  const sameCard = sims.filter((sim) => iccIdHash !== null && sim.iccIdHash === iccIdHash);
+  if (sameCard.length === 1) return sameCard[0];
+
+  const sim = sims.find((candidate) => candidate.subscriptionId === subscriptionId);
+  if (!sim) return null;
+  const otherCard = iccIdHash !== null && sim.iccIdHash !== null && sim.iccIdHash !== iccIdHash;
+  return otherCard ? null : sim;
+}
