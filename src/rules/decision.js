@@ -4,6 +4,15 @@ import { lineStatus } from "./status";
 
 export const ANSWER_LIMIT_MS = 2000;
 
+/** Rejects when `work` takes longer than a call may wait. */
+export function withinAnswerLimit(work) {
+  let timer;
+  const limit = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new Error("The phone took too long.")), ANSWER_LIMIT_MS);
+  });
+  return Promise.race([work, limit]).finally(() => clearTimeout(timer));
+}
+
 export const failSafe = (reason) => ({
   decision: "failSafeAllowed",
   reason,

@@ -1,0 +1,95 @@
+package fake;
+
+import android.app.Notification;
+import android.app.NotificationChannel;
+import android.content.BroadcastReceiver;
+import android.content.Intent;
+import android.content.IntentFilter;
+import android.os.FileObserver;
+import android.telephony.SubscriptionInfo;
+import java.util.ArrayList;
+import java.util.Collections;
+import java.util.HashMap;
+import java.util.LinkedHashMap;
+import java.util.List;
+import java.util.Map;
+import java.util.concurrent.Semaphore;
+
+/**
+ * The phone behind the fakes. They are written from the public API reference and hold only the
+ * members that we call. Numeric constants have made-up values, so that use by value fails.
+ */
+public final class World {
+
+  /** What the test says of the phone. With a fact absent, the phone is healthy in that respect. */
+  public static volatile Map<String, String> facts = new HashMap<>();
+  public static volatile List<SubscriptionInfo> sims = new ArrayList<>();
+
+  public static final List<String> calls = Collections.synchronizedList(new ArrayList<>());
+  public static final List<Intent> started = new ArrayList<>();
+  public static final Map<String, NotificationChannel> channels = new LinkedHashMap<>();
+  public static final Map<String, Notification> posted = Collections.synchronizedMap(
+    new LinkedHashMap<>()
+  );
+  public static final Map<BroadcastReceiver, IntentFilter> receivers = new HashMap<>();
+  public static final List<FileObserver> observers = new ArrayList<>();
+
+  public static final Semaphore hung = new Semaphore(0);
+  public static final Semaphore released = new Semaphore(0);
+
+  private World() {}
+
+  public static void set(Map<String, String> newFacts) {
+    facts = newFacts;
+    List<SubscriptionInfo> listed = new ArrayList<>();
+    while (facts.containsKey("sims." + listed.size() + ".subscriptionId")) {
+      listed.add(new SubscriptionInfo("sims." + listed.size() + "."));
+    }
+    sims = listed;
+    calls.clear();
+  }
+
+  public static boolean is(String fact) {
+    return "true".equals(facts.get(fact));
+  }
+
+  public static String get(String fact, String otherwise) {
+    return facts.getOrDefault(fact, otherwise);
+  }
+
+  public static void requirePhonePermission() {
+    if (is("phoneDenied")) throw new SecurityException("READ_PHONE_STATE");
+  }
+
+  /**
+   * Every fake method starts here. The fact `faultAt`, a name or a place in the order of calls,
+   * says where `fault` strikes. Returns true when the method is to return null.
+   */
+  public static boolean call(String name) {
+    String place;
+    synchronized (calls) {
+      place = Integer.toString(calls.size());
+      calls.add(name);
+    }
+    String faultAt = facts.get("faultAt");
+    if (!name.equals(faultAt) && !place.equals(faultAt)) return false;
+    switch (facts.get("fault")) {
+      case "throw":
+        throw new IllegalStateException(name);
+      case "error":
+        throw new NoSuchMethodError(name);
+      case "hang":
+        hung.release();
+        released.acquireUninterruptibly();
+        return false;
+      case "null":
+        return true;
+      default:
+        throw new AssertionError("Unknown fault");
+    }
+  }
+
+  public static <T> T give(String name, T value) {
+    return call(name) ? null : value;
+  }
+}

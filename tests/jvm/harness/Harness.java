@@ -1,0 +1,95 @@
+package harness;
+
+import android.os.Build;
+import android.os.FileObserver;
+import fake.World;
+import java.io.BufferedReader;
+import java.io.InputStreamReader;
+import java.lang.reflect.InvocationTargetException;
+import java.time.ZoneId;
+import java.util.Collections;
+import java.util.List;
+import java.util.Locale;
+import java.util.Map;
+import java.util.TimeZone;
+import java.util.concurrent.TimeUnit;
+
+/** A phone in one JVM, driven a line at a time by tests/support/jvmPhone.js. */
+public final class Harness {
+
+  private final Calls calls = new Calls();
+  private final AppSide app = new AppSide();
+
+  public static void main(String[] args) throws Exception {
+    Harness harness = new Harness();
+    BufferedReader requests = new BufferedReader(new InputStreamReader(System.in));
+    for (String line; (line = requests.readLine()) != null; ) {
+      String reply;
+      try {
+        reply = Wire.json(Collections.singletonMap("value", harness.run(Wire.parse(line))));
+      } catch (Throwable fault) {
+        reply = Wire.json(
+          Map.of(
+            "error",
+            String.valueOf(fault instanceof InvocationTargetException ? fault.getCause() : fault)
+          )
+        );
+      }
+      System.out.println(reply);
+    }
+    System.exit(0);
+  }
+
+  private Object run(Map<String, String> request) throws Exception {
+    switch (request.get("op")) {
+      case "facts" -> {
+        World.set(request);
+        TimeZone.setDefault(TimeZone.getTimeZone(ZoneId.of(request.get("timeZone"))));
+        Locale.setDefault(Locale.forLanguageTag(World.get("locale", "en-US")));
+        Build.VERSION.SDK_INT = Integer.parseInt(World.get("sdk", "34"));
+      }
+      case "wipe" -> {
+        World.channels.clear();
+        World.posted.clear();
+      }
+      case "ring" -> calls.ring(request.get("direction"), request.get("handle"));
+      case "advance" -> calls.clock.advance(
+        number(request, "millis"),
+        request.containsKey("starveWatchdog")
+      );
+      case "broadcast" -> Notices.broadcast(request);
+      case "tapAction" -> Notices.tapAction();
+      case "rewriteForever" -> app.rewriteForever(request);
+      case "watch" -> app.watcher.start(app.activity);
+      case "unwatch" -> app.watcher.stop();
+      case "fileWritten" -> World.observers.forEach(observer ->
+        observer.onEvent(FileObserver.CLOSE_WRITE, request.get("path"))
+      );
+      default -> {
+        return ask(request);
+      }
+    }
+    return null;
+  }
+
+  private Object ask(Map<String, String> request) throws Exception {
+    return switch (request.get("op")) {
+      case "awaitHang" -> World.hung.tryAcquire(20, TimeUnit.SECONDS);
+      case "awaitAnswer" -> calls.awaitAnswer(number(request, "millis"));
+      case "settle" -> calls.settle();
+      case "ringMany" -> calls.ringMany(number(request, "count"));
+      case "time" -> calls.time(number(request, "count"));
+      case "androidCalls" -> List.copyOf(World.calls);
+      case "ringing" -> Notices.ringing();
+      case "channels" -> List.copyOf(World.channels.keySet());
+      case "module" -> app.invoke(request);
+      case "visit" -> app.visit(request);
+      case "changes" -> app.changes;
+      default -> throw new IllegalArgumentException(request.get("op"));
+    };
+  }
+
+  private static int number(Map<String, String> request, String name) {
+    return Integer.parseInt(request.get(name));
+  }
+}

@@ -1,0 +1,60 @@
+package harness;
+
+import android.app.Notification;
+import android.app.NotificationChannel;
+import android.content.BroadcastReceiver;
+import android.content.Context;
+import android.content.Intent;
+import android.media.AudioAttributes;
+import android.telephony.TelephonyManager;
+import fake.World;
+import java.util.List;
+import java.util.Map;
+
+/** Plays the system's side of broadcasts and notifications. */
+final class Notices {
+
+  /** `receiver` names a class from the manifest. Without it, registered receivers get the intent. */
+  static void broadcast(Map<String, String> request) throws ReflectiveOperationException {
+    Intent intent = new Intent(request.get("action"));
+    intent.fakeExtras.put(TelephonyManager.EXTRA_STATE, request.get("state"));
+    if (request.containsKey("receiver")) deliver(Class.forName(request.get("receiver")), intent);
+    else World.receivers.forEach((receiver, filter) -> {
+      if (filter.hasAction(intent.getAction())) receiver.onReceive(new Context(), intent);
+    });
+  }
+
+  static void tapAction() throws ReflectiveOperationException {
+    Intent intent = World.posted.values().iterator().next().actions[0].actionIntent.fakeIntent;
+    deliver(intent.fakeTarget, intent);
+  }
+
+  private static void deliver(Class<?> receiver, Intent intent)
+    throws ReflectiveOperationException {
+    ((BroadcastReceiver) receiver.getConstructor().newInstance()).onReceive(new Context(), intent);
+  }
+
+  static List<Object> ringing() {
+    return World.posted.values().stream().map(Notices::describe).toList();
+  }
+
+  private static Object describe(Notification notification) {
+    NotificationChannel channel = World.channels.get(notification.fakeChannelId);
+    return Map.of(
+      "title",
+      notification.fakeTitle,
+      "sound",
+      String.valueOf(channel.getSound()),
+      "asRingtone",
+      channel.fakeAttributes.fakeUsage == AudioAttributes.USAGE_NOTIFICATION_RINGTONE,
+      "vibrates",
+      channel.fakeVibration,
+      "insistent",
+      (notification.flags & Notification.FLAG_INSISTENT) != 0,
+      "category",
+      notification.category,
+      "timeout",
+      notification.fakeTimeout
+    );
+  }
+}

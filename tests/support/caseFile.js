@@ -1,0 +1,82 @@
+import fs from "node:fs";
+import * as v from "valibot";
+import { zoneTable } from "../../src/mock/zoneTable";
+import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
+
+const whole = v.pipe(v.number(), v.integer());
+const between = (min, max) => v.pipe(whole, v.minValue(min), v.maxValue(max));
+
+const instant = v.pipe(
+  v.string(),
+  v.check(
+    (text) => /(Z|[+-]\d\d:?\d\d)$/.test(text) && !Number.isNaN(Date.parse(text)),
+    "Expected an ISO instant with an offset",
+  ),
+);
+
+function isZone(id) {
+  try {
+    return Boolean(zoneTable(id, 0, 0));
+  } catch {
+    return false;
+  }
+}
+
+const screeningCase = v.looseObject({
+  name: v.string(),
+  timeZone: v.pipe(v.string(), v.check(isZone, "Expected an IANA zone")),
+  at: instant,
+  periods: v.array(
+    v.pipe(
+      v.object({
+        weekday: between(1, 7),
+        startMinute: between(0, 1439),
+        endMinute: between(1, 1440),
+      }),
+      v.check((period) => period.startMinute < period.endMinute, "Expected an end after the start"),
+    ),
+  ),
+  override: v.nullable(
+    v.pipe(
+      v.object({
+        mode: v.picklist(OVERRIDE_MODES),
+        startsAt: instant,
+        endKind: v.picklist(END_KINDS),
+        untilMinute: v.nullish(between(0, 1439)),
+      }),
+      v.check(
+        ({ endKind, untilMinute }) => endKind !== "chosen" || Number.isInteger(untilMinute),
+        "Expected untilMinute with a chosen end",
+      ),
+    ),
+  ),
+  workLine: v.nullable(v.object({ subscriptionId: whole, iccId: v.nullish(v.string()) })),
+  sims: v.array(
+    v.object({
+      subscriptionId: whole,
+      slotIndex: whole,
+      iccId: v.nullish(v.string()),
+      callState: v.picklist(["idle", "ringing", "offhook"]),
+    }),
+  ),
+  phonePermission: v.boolean(),
+  direction: v.picklist(["incoming", "outgoing"]),
+  handle: v.nullable(v.string()),
+  fault: v.nullable(v.picklist(["throw", "delay", "noSim", "corruptCopy"])),
+});
+
+/** The file's cases, each laid over its defaults. docs/testing.md describes the format. */
+export function readCases(file) {
+  try {
+    const { defaults, cases } = JSON.parse(new TextDecoder().decode(fs.readFileSync(file)));
+    if (!Array.isArray(cases)) throw new Error('there is no "cases" list');
+    return cases.map((own, index) => {
+      const { output, issues } = v.safeParse(screeningCase, { ...defaults, ...own });
+      if (!issues) return output;
+      const place = `case ${index + 1} (${own?.name}), ${v.getDotPath(issues[0])}`;
+      throw new Error(`${place}: ${issues[0].message}`);
+    });
+  } catch (error) {
+    throw new Error(`Cannot read ${file}: ${error.message}`);
+  }
+}
