@@ -29,3 +29,15 @@ export async function openSystemScreen(phone, name) {
   phone.change(switches[await phone.ask(title, [...Object.keys(switches), "Back"])]);
   phone.emit("resume");
 }
+
+const PERMISSION_QUESTIONS = {
+  phonePermission: "Allow Work Line to make and manage phone calls?",
+  contactsPermission: "Allow Work Line to access your contacts?",
+  notifications: "Allow Work Line to send you notifications?",
+};
+
+export async function askForPermission(phone, name) {
+  if (phone.state[name]) return;
+  const answer = await phone.ask(PERMISSION_QUESTIONS[name], ["Allow", "Don't allow"]);
+  phone.change({ [name]: answer === "Allow" });
+}

@@ -36,3 +36,8 @@ export const slotName = (slotIndex) => `Slot ${slotIndex + 1}`;
 export const simName = (sim) => sim.displayName || sim.carrierName || slotName(sim.slotIndex);
 
 export const simKind = (sim) => (sim.isEsim ? "eSIM" : "Physical SIM");
+
+export const simDetails = ({ slotIndex, carrierName, numberSuffix }) =>
+  [slotName(slotIndex), carrierName, numberSuffix && `ends in ${numberSuffix}`]
+    .filter(Boolean)
+    .join(" · ");

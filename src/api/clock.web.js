@@ -1,0 +1,3 @@
+import { previewPhone } from "../mock/previewPhone";
+
+export const { now } = previewPhone;

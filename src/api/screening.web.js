@@ -1,0 +1,3 @@
+import { previewPhone } from "../mock/previewPhone";
+
+export default previewPhone.module;
