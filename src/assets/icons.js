@@ -1,0 +1,25 @@
+// One by one: the package's index nearly doubles the bundle.
+export { default as AboutIcon } from "lucide-react-native/icons/info";
+export { default as ActivityIcon } from "lucide-react-native/icons/list";
+export { default as AddIcon } from "lucide-react-native/icons/plus";
+export { default as BackIcon } from "lucide-react-native/icons/chevron-left";
+export { default as ClearIcon } from "lucide-react-native/icons/trash";
+export { default as ClockIcon } from "lucide-react-native/icons/clock";
+export { default as CloseIcon } from "lucide-react-native/icons/x";
+export { default as FailSafeIcon } from "lucide-react-native/icons/shield-alert";
+export { default as ForwardIcon } from "lucide-react-native/icons/chevron-right";
+export { default as HealthIcon } from "lucide-react-native/icons/heart-pulse";
+export { default as PhoneIcon } from "lucide-react-native/icons/phone";
+export { default as PrivateIcon } from "lucide-react-native/icons/user";
+export { default as RejectedIcon } from "lucide-react-native/icons/phone-off";
+export { default as ReportIcon } from "lucide-react-native/icons/file-text";
+export { default as ResetIcon } from "lucide-react-native/icons/rotate-ccw";
+export { default as RingingIcon } from "lucide-react-native/icons/phone-call";
+export { default as RoleIcon } from "lucide-react-native/icons/shield-check";
+export { default as ScheduleIcon } from "lucide-react-native/icons/calendar-clock";
+export { default as SettingsIcon } from "lucide-react-native/icons/settings";
+export { default as SimIcon } from "lucide-react-native/icons/card-sim";
+export { default as TickIcon } from "lucide-react-native/icons/check";
+export { default as ToneIcon } from "lucide-react-native/icons/music";
+export { default as WarningIcon } from "lucide-react-native/icons/triangle-alert";
+export { default as WorkIcon } from "lucide-react-native/icons/briefcase-business";

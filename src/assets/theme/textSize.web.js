@@ -1,0 +1,2 @@
+/** A browser scales only relative units, which is how the preview shows large text. */
+export const textSize = (size) => `${size / 16}rem`;

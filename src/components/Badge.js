@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+import { TONES } from "../assets/theme/colors";
+import { RADIUS } from "../assets/theme/metrics";
+import AppText from "./AppText";
+
+export default function Badge({ label, tone = "grey", dot }) {
+  const { ink, ground } = TONES[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: ground }]}>
+      {dot && <View style={[styles.dot, { backgroundColor: ink }]} />}
+      <AppText type="badge" color={ink} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BackIcon } from "../assets/icons";
+import { COLORS } from "../assets/theme/colors";
+import { TOUCH_SIZE } from "../assets/theme/metrics";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+export default function Header({ title, back }) {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top + 4 }]}>
+      <View style={styles.side}>
+        {back && (
+          <Touchable aria-label="Back" onPress={navigation.goBack} style={styles.icon}>
+            <BackIcon size={24} color={COLORS.text} />
+          </Touchable>
+        )}
+      </View>
+      <AppText role="heading" type="title" color={COLORS.orangeDark} centered style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.side} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 4,
+    backgroundColor: COLORS.card,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+  },
+  side: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  icon: { alignItems: "center" },
+  title: { flex: 1 },
+});

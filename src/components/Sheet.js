@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CloseIcon } from "../assets/icons";
+import { COLORS } from "../assets/theme/colors";
+import { PAGE_PADDING } from "../assets/theme/metrics";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** The frame of a screen that the navigator presents as a transparent modal. */
+export default function Sheet({ title, children }) {
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.sheet}>
+        <View style={styles.handle} />
+        <View style={styles.heading}>
+          <AppText role="heading" type="title" style={styles.title}>
+            {title}
+          </AppText>
+          <Touchable aria-label="Dismiss" onPress={navigation.goBack} style={styles.dismiss}>
+            <CloseIcon size={22} color={COLORS.textSoft} />
+          </Touchable>
+        </View>
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + PAGE_PADDING }]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: "flex-end", backgroundColor: COLORS.backdrop },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: COLORS.card,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: COLORS.handle,
+  },
+  heading: { flexDirection: "row", alignItems: "center", paddingLeft: PAGE_PADDING },
+  title: { flex: 1 },
+  dismiss: { alignItems: "center" },
+  content: { gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
+});

@@ -1,0 +1,17 @@
+export const PICKER_OBSTACLES = {
+  phonePermission: {
+    title: "The phone permission is off",
+    text: "The app needs it to see your SIMs.",
+    fix: { request: "phonePermission", settings: "app" },
+  },
+  simsUnreadable: {
+    title: "The phone did not list its SIMs",
+    text: "Check that both are turned on, then come back.",
+    fix: { settings: "network" },
+  },
+  oneSim: {
+    title: "A second active SIM is needed",
+    text: "Insert or turn on another SIM, then come back.",
+    fix: { settings: "network" },
+  },
+};

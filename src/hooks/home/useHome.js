@@ -1,0 +1,38 @@
+import { useSelector } from "react-redux";
+import { selectHealth, selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
+import { cancelOverride } from "../../redux/thunks/workLine";
+import { worstState } from "../../rules/health";
+import { formatInstant, formatUntil } from "../../rules/labels";
+import { isOverrideActive } from "../../rules/override";
+import { blocksDecisions } from "../../rules/records";
+import { findWorkSim } from "../../rules/sims";
+import useAction from "../app/useAction";
+
+export default function useHome() {
+  const { values, unreadable } = useSelector(selectSaved);
+  const { zone, now, sims, contactsPermission } = useSelector(selectPhone);
+  const outlook = useSelector(selectOutlook);
+  const checks = useSelector(selectHealth);
+  const { run, error } = useAction();
+
+  const { workLine, periods, override } = values;
+  const readable = !blocksDecisions(unreadable);
+
+  return {
+    needsWorkSim: outlook.cause === "noWorkLine" && !workLine,
+    // The SIM as it is now, for it may have moved or been renamed.
+    sim: workLine && (findWorkSim(workLine, sims ?? []) ?? workLine),
+    outlook,
+    nextChange: outlook.nextChangeAt && formatInstant(zone, outlook.nextChangeAt, now),
+    needsFixing: readable && workLine !== null && outlook.cause !== null,
+    canOverride: readable && workLine !== null,
+    override: isOverrideActive(override, now)
+      ? { mode: override.mode, until: formatUntil(zone, override.endsAt, now) }
+      : null,
+    cancelOverride: () => run(cancelOverride(), "Override cancelled"),
+    noHours: readable && workLine !== null && periods.length === 0,
+    contactsStillRing: !outlook.open && !contactsPermission,
+    health: worstState(checks),
+    error,
+  };
+}

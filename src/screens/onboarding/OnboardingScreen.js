@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../../assets/theme/colors";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import IconTile from "../../components/IconTile";
+import Notice from "../../components/Notice";
+import Screen from "../../components/Screen";
+import SectionLabel from "../../components/SectionLabel";
+import { ONBOARDING_STEPS } from "../../constants/onboarding";
+import useOnboarding from "../../hooks/onboarding/useOnboarding";
+
+const PICKER_OVER_HOME = {
+  routes: [{ name: "Home" }, { name: "SimPicker", params: { onboarding: true } }],
+};
+
+export default function OnboardingScreen({ navigation }) {
+  const { step, index, satisfied, refusals, request, next, openSettings, error } = useOnboarding(
+    () => navigation.reset(PICKER_OVER_HOME),
+  );
+
+  return (
+    <Screen title="Work Line" back={false}>
+      <View style={styles.lead}>
+        <IconTile Icon={step.Icon} size={72} />
+        <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>
+        <AppText role="heading" type="headline" centered>
+          {step.title}
+        </AppText>
+      </View>
+      <Card>
+        {step.points.map((point) => (
+          <View key={point} style={styles.point}>
+            <View style={styles.bullet} />
+            <AppText style={styles.words}>{point}</AppText>
+          </View>
+        ))}
+      </Card>
+      <Notice tone="amber" text={refusals.join(" ")}>
+        <Button kind="outline" label="Open settings" onPress={openSettings} />
+      </Notice>
+      <Notice text={error} />
+      <View style={styles.actions}>
+        {satisfied ? (
+          <Button label="Continue" onPress={next} />
+        ) : (
+          <>
+            <Button label={step.action} onPress={request} />
+            <Button kind="quiet" label="Skip" onPress={next} />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { alignItems: "center", gap: 12, paddingVertical: 16 },
+  point: { flexDirection: "row", gap: 12 },
+  bullet: { width: 8, height: 8, marginTop: 7, borderRadius: 4, backgroundColor: COLORS.orange },
+  words: { flex: 1 },
+  actions: { flexGrow: 1, justifyContent: "flex-end", gap: 4 },
+});

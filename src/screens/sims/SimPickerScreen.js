@@ -1,0 +1,60 @@
+import { SimIcon } from "../../assets/icons";
+import { COLORS } from "../../assets/theme/colors";
+import AppText from "../../components/AppText";
+import Badge from "../../components/Badge";
+import Button from "../../components/Button";
+import FixButton from "../../components/FixButton";
+import MenuGroup from "../../components/MenuGroup";
+import MenuRow from "../../components/MenuRow";
+import Notice from "../../components/Notice";
+import Row from "../../components/Row";
+import Screen from "../../components/Screen";
+import StorageNotice from "../../components/StorageNotice";
+import { PICKER_OBSTACLES } from "../../constants/simPicker";
+import useSimPicker from "../../hooks/sims/useSimPicker";
+import { simDetails, simKind, simName } from "../../rules/labels";
+
+export default function SimPickerScreen({ navigation, route }) {
+  const goHome = () => navigation.popTo("Home");
+  const { sims, workSim, obstacle, pick, error } = useSimPicker({
+    onChosen: goHome,
+    onAddHours: (pendingSim) => navigation.navigate("PeriodEditor", { weekday: 1, pendingSim }),
+  });
+  const blocked = PICKER_OBSTACLES[obstacle];
+
+  return (
+    <Screen title="Work SIM">
+      <AppText type="headline">Which SIM is for work?</AppText>
+      <AppText color={COLORS.textSoft}>
+        Your hours apply to this SIM only. The other rings as usual.
+      </AppText>
+      <StorageNotice />
+      {blocked && (
+        <Notice tone="amber" title={blocked.title} text={blocked.text}>
+          <FixButton {...blocked.fix} subject={blocked.title} />
+        </Notice>
+      )}
+      {sims.length > 0 && (
+        <MenuGroup>
+          {sims.map((sim) => (
+            <MenuRow
+              key={sim.subscriptionId}
+              Icon={SimIcon}
+              label={simName(sim)}
+              description={simDetails(sim)}
+              badges={
+                <Row>
+                  {sim === workSim && <Badge tone="green" label="Work" />}
+                  <Badge tone={sim.isEsim ? "orange" : "grey"} label={simKind(sim)} />
+                </Row>
+              }
+              onPress={blocked ? undefined : () => pick(sim)}
+            />
+          ))}
+        </MenuGroup>
+      )}
+      <Notice text={error} />
+      {route.params?.onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
+    </Screen>
+  );
+}
