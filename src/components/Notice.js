@@ -24,7 +24,7 @@ export default function Notice({ title, text, tone = "red", children }) {
           </AppText>
         </View>
       </View>
-      {children && <Row>{children}</Row>}
+      {children && <Row style={styles.actions}>{children}</Row>}
     </View>
   );
 }
@@ -32,6 +32,7 @@ export default function Notice({ title, text, tone = "red", children }) {
 const styles = StyleSheet.create({
   notice: { gap: 10, padding: 12, borderRadius: RADIUS.row },
   message: { flexDirection: "row", gap: 10 },
+  actions: { rowGap: 8 },
   icon: { marginTop: 1 },
   words: { flex: 1, gap: 2 },
 });

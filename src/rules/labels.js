@@ -28,8 +28,10 @@ export function formatInstant(zone, at, now) {
 export const formatTimestamp = (zone, at) =>
   dayjs.utc(wallClock(zone, at)).format("YYYY-MM-DD HH:mm:ss");
 
-export const formatUntil = (zone, at, now) =>
-  at === null ? "until cancelled" : `until ${formatInstant(zone, at, now)}`;
+export function describeOverride({ mode, endsAt }, zone, now) {
+  const end = endsAt === null ? "cancelled" : formatInstant(zone, endsAt, now);
+  return `Override: ${mode} until ${end}`;
+}
 
 export const slotName = (slotIndex) => `Slot ${slotIndex + 1}`;
 

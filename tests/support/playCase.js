@@ -22,7 +22,8 @@ const outcome = (entry) => ({
 });
 
 /** What the app would have stored for this case, by its own rules. */
-async function storedFor({ timeZone, periods, override, workLine }, now) {
+async function storedFor({ timeZone, at, periods, override, workLine }) {
+  const now = Date.parse(at);
   const startsAt = override ? Date.parse(override.startsAt) : now;
   const zone = zoneTable(timeZone, Math.min(now, startsAt), Math.max(now, startsAt) + 30 * DAY);
   const values = {
@@ -31,19 +32,29 @@ async function storedFor({ timeZone, periods, override, workLine }, now) {
     override: override && startOverride(override, { periods, zone, now: startsAt }),
     ringtones: [],
   };
-  return { values, zone };
+  return { values, zone, now };
 }
 
-async function playOnStandIn(each, copy, now) {
+/** The `js` line of a case, and beside it the stand-in's response. */
+export async function playOnStandIn(each) {
   const { timeZone, phonePermission, fault } = each;
+  const { values, zone, now } = await storedFor(each);
   const phone = createStandInPhone({
     state: { timeZone, phonePermission, fault },
     sha256,
     newId: randomUUID,
     realNow: () => now,
   });
-  await phone.module.publishCopy(fault === "corruptCopy" ? { damaged: "true" } : copy);
-  return screenCall(phone, each);
+  await phone.module.publishCopy(
+    fault === "corruptCopy" ? { damaged: "true" } : encodeCopy(values),
+  );
+  const call = await screenCall(phone, each);
+  const js = {
+    ...outcome(call?.entry),
+    overrideEndsAt: iso(values.override?.endsAt ?? null),
+    nextChangeAt: iso(nextChange(values, zone, now)),
+  };
+  return { js, standInResponse: call?.response ?? null };
 }
 
 function flipMiddleByte(file) {
@@ -52,7 +63,8 @@ function flipMiddleByte(file) {
   fs.writeFileSync(file, bytes);
 }
 
-async function playOnJvm(jvm, each, copy, now) {
+async function playOnJvm(jvm, each) {
+  const { values, now } = await storedFor(each);
   const { timeZone, sims, phonePermission, fault, direction, handle } = each;
   await jvm.setFacts({
     timeZone,
@@ -63,7 +75,7 @@ async function playOnJvm(jvm, each, copy, now) {
     faultAt: JVM_FAULTS[fault] && "getActiveSubscriptionInfoList",
   });
   await jvm.call("clearJournal");
-  await jvm.call("publishCopy", copy);
+  await jvm.call("publishCopy", encodeCopy(values));
   if (fault === "corruptCopy") flipMiddleByte(jvm.copyFile);
 
   await jvm.send("ring", { direction, handle });
@@ -76,19 +88,8 @@ async function playOnJvm(jvm, each, copy, now) {
 
 /** Plays one case on both engines at once. */
 export async function playCase(jvm, each) {
-  const now = Date.parse(each.at);
-  const { values, zone } = await storedFor(each, now);
-  const copy = encodeCopy(values);
-  const [standIn, native] = await Promise.all([
-    playOnStandIn(each, copy, now),
-    playOnJvm(jvm, each, copy, now),
-  ]);
-  const js = {
-    ...outcome(standIn?.entry),
-    overrideEndsAt: iso(values.override?.endsAt ?? null),
-    nextChangeAt: iso(nextChange(values, zone, now)),
-  };
-  return { js, native, standInResponse: standIn?.response ?? null };
+  const [standIn, native] = await Promise.all([playOnStandIn(each), playOnJvm(jvm, each)]);
+  return { ...standIn, native };
 }
 
 /** Where a play differs from the case's `expect`, in words. */

@@ -13,7 +13,7 @@ const type = (fontFamily, size, leading = 1.4) => ({
 });
 
 export const TYPE = {
-  hero: type("Inter_700Bold", 38, 1.2),
+  hero: type("Inter_700Bold", 36, 1.2),
   headline: type("Inter_700Bold", 22, 1.3),
   title: type("Inter_700Bold", 17),
   strong: type("Inter_600SemiBold", 15),

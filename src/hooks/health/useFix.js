@@ -11,5 +11,5 @@ export default function useFix({ request, settings }) {
   const { run, error } = useAction();
   const asks = Boolean(request) && !refused;
   const ask = async (dispatch) => setRefused(!(await dispatch(askFor([request]))));
-  return { asks, fix: () => run(asks ? ask : openSettings(settings)), error };
+  return { refused, fix: () => run(asks ? ask : openSettings(settings)), error };
 }

@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import { selectHealth, selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
 import { worstState } from "../../rules/health";
-import { formatInstant, formatUntil } from "../../rules/labels";
+import { describeOverride, formatInstant } from "../../rules/labels";
 import { isOverrideActive } from "../../rules/override";
 import { blocksDecisions } from "../../rules/records";
 import { findWorkSim } from "../../rules/sims";
@@ -26,9 +26,7 @@ export default function useHome() {
     nextChange: outlook.nextChangeAt && formatInstant(zone, outlook.nextChangeAt, now),
     needsFixing: readable && workLine !== null && outlook.cause !== null,
     canOverride: readable && workLine !== null,
-    override: isOverrideActive(override, now)
-      ? { mode: override.mode, until: formatUntil(zone, override.endsAt, now) }
-      : null,
+    override: isOverrideActive(override, now) ? describeOverride(override, zone, now) : null,
     cancelOverride: () => run(cancelOverride(), "Override cancelled"),
     noHours: readable && workLine !== null && periods.length === 0,
     contactsStillRing: !outlook.open && !contactsPermission,

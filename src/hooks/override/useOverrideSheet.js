@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone, selectValue } from "../../redux/selectors";
 import { confirmOverride } from "../../redux/thunks/workLine";
-import { formatUntil } from "../../rules/labels";
+import { describeOverride } from "../../rules/labels";
 import { startOverride } from "../../rules/override";
 import { DAY_MINUTES, minuteOfDayAt } from "../../rules/time";
 import useAction from "../app/useAction";
@@ -22,7 +22,7 @@ export default function useOverrideSheet(mode, onDone) {
   return {
     choice,
     choose: (changes) => setChoice({ ...choice, ...changes }),
-    until: formatUntil(zone, startOverride(choice, { periods, zone, now }).endsAt, now),
+    summary: describeOverride(startOverride(choice, { periods, zone, now }), zone, now),
     confirm: async () => (await run(confirmOverride(choice), "Override saved")) && onDone(),
     error,
   };

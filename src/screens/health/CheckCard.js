@@ -15,7 +15,6 @@ export default function CheckCard({ check: { key, state, detail } }) {
   const { word, tone } = HEALTH_STATES[state];
   const { route, request, settings } = FIXES[key];
   const passes = state === "pass";
-  const kind = passes ? "quiet" : "primary";
 
   return (
     <Card testID={`check-${key}`} style={styles.card}>
@@ -30,11 +29,15 @@ export default function CheckCard({ check: { key, state, detail } }) {
           {detail}
         </AppText>
         {route ? (
-          <Button kind={kind} label="Choose SIM" onPress={() => navigation.navigate(route)} />
+          <Button
+            kind={passes ? "quiet" : "primary"}
+            label="Choose SIM"
+            onPress={() => navigation.navigate(route)}
+          />
         ) : (
           <FixButton
-            kind={kind}
-            request={passes ? undefined : request}
+            passes={passes}
+            request={request}
             settings={settings}
             subject={CHECK_NAMES[key]}
           />

@@ -29,7 +29,7 @@ export default function OverrideControls({ override, onStart, onCancel }) {
         <Card style={styles.active}>
           <Row spread>
             <AppText type="label" style={styles.words}>
-              {`Override: ${override.mode} ${override.until}`}
+              {override}
             </AppText>
             <Button
               kind="outline"

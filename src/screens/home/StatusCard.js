@@ -34,12 +34,12 @@ export default function StatusCard({ outlook, nextChange, sim }) {
         <Badge tone="white" label={SOURCES[outlook.source]} />
       </Row>
       <View>
-        <Row spread>
-          <AppText type="hero" color={ink}>
+        <View style={styles.verdict}>
+          <AppText type="hero" color={ink} style={styles.name}>
             {word}
           </AppText>
-          <Icon size={36} color={ink} />
-        </Row>
+          <Icon size={32} color={ink} />
+        </View>
         <AppText color={ink}>{effect}</AppText>
       </View>
       <AppText type="title" color={ink}>
@@ -65,6 +65,7 @@ export default function StatusCard({ outlook, nextChange, sim }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 18, borderRadius: RADIUS.card },
+  verdict: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   sim: { gap: 4 },
   rule: { height: 1, marginBottom: 8, opacity: 0.25 },
   name: { flexShrink: 1 },

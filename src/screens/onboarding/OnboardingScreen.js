@@ -20,7 +20,7 @@ export default function OnboardingScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Work Line" back={false}>
+    <Screen key={index} title="Work Line" back={false}>
       <View style={styles.lead}>
         <IconTile Icon={step.Icon} size={72} />
         <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>

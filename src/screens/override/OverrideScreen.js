@@ -10,7 +10,7 @@ import { OVERRIDE_ENDS, OVERRIDE_MODES } from "../../constants/lineStatus";
 import useOverrideSheet from "../../hooks/override/useOverrideSheet";
 
 export default function OverrideScreen({ navigation, route }) {
-  const { choice, choose, until, confirm, error } = useOverrideSheet(route.params.mode, () =>
+  const { choice, choose, summary, confirm, error } = useOverrideSheet(route.params.mode, () =>
     navigation.popTo("Home"),
   );
 
@@ -41,7 +41,7 @@ export default function OverrideScreen({ navigation, route }) {
         />
       )}
       <AppText type="strong" aria-live="polite" centered>
-        {`Work calls ${choice.mode === "open" ? "ring" : "are rejected"} ${until}`}
+        {summary}
       </AppText>
       <Notice text={error} />
       <Button label="Confirm" onPress={confirm} />

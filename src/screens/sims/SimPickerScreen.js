@@ -9,12 +9,14 @@ import MenuRow from "../../components/MenuRow";
 import Notice from "../../components/Notice";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
+import SectionLabel from "../../components/SectionLabel";
 import StorageNotice from "../../components/StorageNotice";
 import { PICKER_OBSTACLES } from "../../constants/simPicker";
 import useSimPicker from "../../hooks/sims/useSimPicker";
 import { simDetails, simKind, simName } from "../../rules/labels";
 
 export default function SimPickerScreen({ navigation, route }) {
+  const onboarding = route.params?.onboarding;
   const goHome = () => navigation.popTo("Home");
   const { sims, workSim, obstacle, pick, error } = useSimPicker({
     onChosen: goHome,
@@ -24,6 +26,7 @@ export default function SimPickerScreen({ navigation, route }) {
 
   return (
     <Screen title="Work SIM">
+      {onboarding && <SectionLabel>Last step</SectionLabel>}
       <AppText type="headline">Which SIM is for work?</AppText>
       <AppText color={COLORS.textSoft}>
         Your hours apply to this SIM only. The other rings as usual.
@@ -54,7 +57,7 @@ export default function SimPickerScreen({ navigation, route }) {
         </MenuGroup>
       )}
       <Notice text={error} />
-      {route.params?.onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
+      {onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
     </Screen>
   );
 }
