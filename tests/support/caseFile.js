@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import * as v from "valibot";
+import { filesIn } from "../../scripts/lib/project";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
 
@@ -80,3 +81,5 @@ export function readCases(file) {
     throw new Error(`Cannot read ${file}: ${error.message}`);
   }
 }
+
+export const projectCases = () => filesIn("tests/cases").flatMap(readCases);

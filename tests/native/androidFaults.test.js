@@ -1,0 +1,159 @@
+import { PRIVATE_CALL, PRIVATE_TONE, WORK_TONE } from "../support/examples";
+import { CALLER } from "../support/jvmPhone";
+import { CLOSED_HOURS, OPEN_HOURS, install, screened, withJvm } from "../support/withJvm";
+
+const jvm = withJvm();
+
+// Android never gives null for these: they return numbers, booleans or nothing.
+const NEVER_NULL =
+  /^(is|are|check|notify|close)|Direction|SubscriptionId$|SlotIndex|CallState|Builder$|Filter|Mode|Volume|Type|Importance/;
+// A null from these is a normal answer, or is a builder's echo of itself that nothing reads.
+const HARMLESS_NULL = [
+  "getHandle",
+  "getSchemeSpecificPart",
+  "getIccId",
+  "setSkipNotification",
+  "setSilenceCall",
+  "getBroadcast",
+  "Action.build",
+];
+
+const start = () => jvm.send("ring", { direction: "incoming", handle: CALLER });
+const answerWithin = (millis) => jvm.send("awaitAnswer", { millis });
+
+async function hangAt(facts, faultAt) {
+  await jvm.setFacts({ ...facts, manualTimer: true, fault: "hang", faultAt });
+  await start();
+  expect(await jvm.send("awaitHang")).toBe(true);
+}
+
+describe.each([
+  ["a closed work line", CLOSED_HOURS, [], "reject"],
+  ["a private call", { ...CLOSED_HOURS, sims: PRIVATE_CALL }, [], "allow"],
+  ["a work call with a tone", OPEN_HOURS, [WORK_TONE], "silence"],
+  [
+    "a private call with a tone",
+    { ...CLOSED_HOURS, sims: PRIVATE_CALL },
+    [PRIVATE_TONE],
+    "silence",
+  ],
+])("%s, when each Android call before the answer", (_, facts, ringtones, usual) => {
+  let calls;
+
+  beforeEach(async () => {
+    await install(jvm, { ringtones });
+    await jvm.setFacts(facts);
+    expect(await jvm.ring()).toEqual([usual]);
+    const all = await jvm.send("androidCalls");
+    calls = all.slice(0, all.indexOf("respondToCall"));
+    expect(calls.length).toBeGreaterThan(20);
+  });
+
+  /** `play` strikes one call, and returns the answers given. */
+  async function forEachCall(play, expected = () => "allow") {
+    for (const [place, name] of calls.entries()) {
+      await jvm.send("broadcast", { receiver: "app.workline.screening.SilenceReceiver" });
+      await jvm.call("clearJournal");
+      const answers = await play(place, name);
+      await jvm.setFacts({});
+      const entries = await jvm.activity();
+      expect({
+        name,
+        answers,
+        recordedAsRejected: entries.map(({ decision }) => decision === "rejected"),
+        tones: (await jvm.send("ringing")).length,
+      }).toEqual({
+        name,
+        answers: [expected(name)],
+        recordedAsRejected: [expected(name) === "reject"],
+        tones: expected(name) === "silence" ? 1 : 0,
+      });
+    }
+  }
+
+  const strike = (fault) => async (faultAt) => {
+    await jvm.setFacts({ ...facts, fault, faultAt });
+    return jvm.ring();
+  };
+
+  test("throws an exception, it rings", () => forEachCall(strike("throw")));
+
+  test("throws an Error, it rings", () => forEachCall(strike("error")));
+
+  test("returns null, it rings", () =>
+    forEachCall(strike("null"), (name) => {
+      const unaffected = NEVER_NULL.test(name) && name !== "createForSubscriptionId";
+      return unaffected || HARMLESS_NULL.includes(name) ? usual : "allow";
+    }));
+
+  test("hangs, it rings at two seconds and the late result is dropped", () =>
+    forEachCall(async (place) => {
+      await hangAt(facts, place);
+      await jvm.send("advance", { millis: 1999 });
+      expect(await answerWithin(3)).toBeNull();
+      await jvm.send("advance", { millis: 1 });
+      expect(await answerWithin(20_000)).not.toBeNull();
+      return (await jvm.send("settle"))[0];
+    }));
+
+  test("hangs past the limit and the watchdog is late too, it still rings", () =>
+    forEachCall(async (place) => {
+      await hangAt(facts, place);
+      await jvm.send("advance", { millis: 2000, starveWatchdog: true });
+      return (await jvm.send("settle"))[0];
+    }));
+});
+
+describe("a closed work line", () => {
+  beforeEach(() => install(jvm));
+
+  test("still rejects when the phone is slow but in time", async () => {
+    await hangAt(CLOSED_HOURS, "getActiveSubscriptionInfoList");
+    await jvm.send("advance", { millis: 1999 });
+    expect(await jvm.send("settle")).toEqual([["reject"]]);
+  });
+
+  test("is let ring by the real timer, which waits two seconds", async () => {
+    await jvm.setFacts({
+      ...CLOSED_HOURS,
+      fault: "hang",
+      faultAt: "getActiveSubscriptionInfoList",
+    });
+    await start();
+    // Android itself gives up after five seconds.
+    expect(await answerWithin(5000)).toBeGreaterThan(1990);
+    expect(await jvm.send("settle")).toEqual([["allow"]]);
+    expect(await jvm.activity()).toMatchObject([{ reason: "error", callerMasked: "•••142" }]);
+  });
+
+  test("screens the next call while one hangs", async () => {
+    await hangAt(CLOSED_HOURS, 0);
+    await start();
+    expect(await answerWithin(20_000)).not.toBeNull();
+    await jvm.send("advance", { millis: 2000 });
+    expect(await jvm.send("settle")).toEqual([["allow"], ["reject"]]);
+  });
+
+  test("rings when the answer itself cannot be sent the first time", async () => {
+    await jvm.setFacts(CLOSED_HOURS);
+    await jvm.ring();
+    const faultAt = (await jvm.send("androidCalls")).indexOf("respondToCall");
+    expect(await screened(jvm, { ...CLOSED_HOURS, fault: "throw", faultAt })).toBe(
+      "allow failSafeAllowed/error",
+    );
+  });
+
+  test("rings a call of unknown direction", async () => {
+    expect(await screened(jvm, CLOSED_HOURS, { direction: "unknown" })).toBe(
+      "allow failSafeAllowed/error",
+    );
+  });
+});
+
+test("a private caller's digits stay out of the journal when the tone hangs", async () => {
+  await install(jvm, { ringtones: [PRIVATE_TONE] });
+  await hangAt({ ...CLOSED_HOURS, sims: PRIVATE_CALL }, "openAssetFileDescriptor");
+  await jvm.send("advance", { millis: 2000 });
+  expect(await jvm.send("settle")).toEqual([["allow"]]);
+  expect(await jvm.activity()).toMatchObject([{ reason: "notWorkLine", callerMasked: "•••" }]);
+});

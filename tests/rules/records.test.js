@@ -1,0 +1,69 @@
+import fs from "node:fs";
+import {
+  EMPTY,
+  KEYS,
+  blocksDecisions,
+  parseRecord,
+  serialiseRecord,
+} from "../../src/rules/records";
+import { MONDAY_HOURS, WORK_LINE } from "../support/examples";
+
+const released = JSON.parse(fs.readFileSync(`${__dirname}/../released/storage-1.json`, "utf8"));
+
+const stored = (data, version = 1) => JSON.stringify({ version, data });
+
+const OVERRIDE = { id: "a", mode: "open", startsAt: 5, endsAt: 9, endKind: "chosen" };
+
+test("the stored keys are those of the released format", () => {
+  expect(KEYS.map((key) => `workLine:${key}`)).toEqual(Object.keys(released));
+});
+
+test.each(KEYS)("%s reads back as written, and as empty when absent", (key) => {
+  const { data } = released[`workLine:${key}`];
+  expect(parseRecord(key, serialiseRecord(key, data))).toEqual(data);
+  expect(parseRecord(key, serialiseRecord(key, EMPTY[key]))).toEqual(parseRecord(key, null));
+});
+
+test("a fresh install has no work line, hours or override, and onboarding ahead", () => {
+  expect(EMPTY).toMatchObject({
+    workLine: null,
+    periods: [],
+    override: null,
+    appState: { onboardingDone: false },
+  });
+});
+
+test.each([
+  ["periods", ""],
+  ["periods", "[]"],
+  ["periods", stored(MONDAY_HOURS, 2)],
+  ["periods", stored(null)],
+  ["periods", stored([{ ...MONDAY_HOURS[0], weekday: 0 }])],
+  ["periods", stored([{ ...MONDAY_HOURS[0], weekday: 8 }])],
+  ["periods", stored([{ ...MONDAY_HOURS[0], startMinute: "540" }])],
+  ["periods", stored([{ ...MONDAY_HOURS[0], startMinute: 1020 }])],
+  ["periods", stored([{ ...MONDAY_HOURS[0], endMinute: 1445 }])],
+  ["workLine", stored({})],
+  ["workLine", stored({ ...WORK_LINE, subscriptionId: 1.5 })],
+  ["workLine", stored({ ...WORK_LINE, iccIdHash: "" })],
+  ["workLine", stored({ ...WORK_LINE, iccIdHash: "a".repeat(65) })],
+  ["override", stored({ ...OVERRIDE, mode: "shut" })],
+  ["override", stored({ ...OVERRIDE, endsAt: null })],
+  ["override", stored({ ...OVERRIDE, endsAt: 5 })],
+  ["override", stored({ ...OVERRIDE, endKind: "manual" })],
+])("%s is unreadable as %s", (key, text) => {
+  expect(() => parseRecord(key, text)).toThrow();
+});
+
+test("an override until cancelled has no end", () => {
+  const manual = { ...OVERRIDE, endKind: "manual", endsAt: null };
+  expect(parseRecord("override", stored(manual))).toEqual(manual);
+});
+
+test("a value of the wrong shape is never written", () => {
+  expect(() => serialiseRecord("periods", [{ weekday: 1 }])).toThrow();
+});
+
+test("only the work line, schedule and override are needed to decide", () => {
+  expect(KEYS.filter((key) => blocksDecisions([key]))).toEqual(["workLine", "periods", "override"]);
+});

@@ -1,0 +1,100 @@
+import { zoneTable } from "../../src/mock/zoneTable";
+import { encodeCopy } from "../../src/rules/nativeCopy";
+import { EMPTY } from "../../src/rules/records";
+
+/** A time in Berlin in winter. 4 January 2027 is a Monday. */
+export const berlin = (local) => Date.parse(`${local}+01:00`);
+export const monday = (time) => berlin(`2027-01-04T${time}`);
+
+export const BERLIN = zoneTable(
+  "Europe/Berlin",
+  berlin("2026-01-01T00:00"),
+  berlin("2028-06-01T00:00"),
+);
+
+const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const period = (weekday, start, end) => ({
+  id: `${weekday} ${start}`,
+  weekday,
+  startMinute: minuteOf(start),
+  endMinute: minuteOf(end),
+  createdAt: 1,
+  updatedAt: 1,
+});
+
+export const WORK_LINE = {
+  subscriptionId: 2,
+  iccIdHash: null,
+  slotIndex: 1,
+  isEsim: true,
+  carrierName: "Trade Telecom",
+  displayName: "Business",
+  numberSuffix: "0199",
+  chosenAt: 1,
+};
+
+export const MONDAY_HOURS = [period(1, "09:00", "17:00")];
+
+export const WORK_TONE = {
+  line: "work",
+  toneUri: "content://tones/1?title=Glöckchen = #1",
+  toneTitle: "Glöckchen",
+};
+export const PRIVATE_TONE = { line: "private", toneUri: "content://tones/2", toneTitle: "Harp" };
+
+/** Stored values with the eSIM open on Mondays from nine to five. */
+export const valuesWith = (changes) => ({
+  ...EMPTY,
+  workLine: WORK_LINE,
+  periods: MONDAY_HOURS,
+  ...changes,
+});
+
+export const copyWith = (changes) => encodeCopy(valuesWith(changes));
+
+/** The private SIM (id 1) and the work SIM (id 2), in the given call states. */
+export const simsIn = (...callStates) =>
+  callStates.map((callState, slotIndex) => ({
+    subscriptionId: slotIndex + 1,
+    slotIndex,
+    iccId: "",
+    callState,
+  }));
+
+export const WORK_CALL = simsIn("idle", "ringing");
+export const PRIVATE_CALL = simsIn("ringing", "idle");
+
+export const decisionNumbered = (id, changes) => ({
+  id: String(id),
+  at: monday("18:00"),
+  subscriptionId: 2,
+  isWorkLine: true,
+  decision: "rejected",
+  reason: "scheduleClosed",
+  callerMasked: "•••142",
+  slots: [
+    { slotIndex: 0, callState: "idle" },
+    { slotIndex: 1, callState: "ringing" },
+  ],
+  ...changes,
+});
+
+/** What api/phone.js reports of a healthy phone on Monday evening. */
+export const phoneWith = (changes) => ({
+  now: monday("18:00"),
+  zone: BERLIN,
+  phonePermission: true,
+  contactsPermission: true,
+  roleHeld: true,
+  batteryExempt: true,
+  systemDialler: true,
+  recovery: null,
+  sims: [
+    { ...WORK_LINE, subscriptionId: 1, slotIndex: 0, isEsim: false, carrierName: "O2" },
+    WORK_LINE,
+  ],
+  ...changes,
+});
+
+export const count = (length) => Array.from({ length }, (_, index) => index);
