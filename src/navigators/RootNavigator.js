@@ -9,8 +9,8 @@ import ActivityScreen from "../screens/activity/ActivityScreen";
 import DiagnosticsScreen from "../screens/diagnostics/DiagnosticsScreen";
 import HealthScreen from "../screens/health/HealthScreen";
 import HomeScreen from "../screens/home/HomeScreen";
+import NoTimeScreen from "../screens/home/NoTimeScreen";
 import OnboardingScreen from "../screens/onboarding/OnboardingScreen";
-import StartFailedScreen from "../screens/onboarding/StartFailedScreen";
 import OverrideScreen from "../screens/override/OverrideScreen";
 import RingtonesScreen from "../screens/ringtones/RingtonesScreen";
 import CopyDayScreen from "../screens/schedule/CopyDayScreen";
@@ -52,7 +52,7 @@ export default function RootNavigator({ canDraw }) {
   }, [visible]);
 
   if (!visible) return null;
-  if (!ready) return <StartFailedScreen onRetry={retry} />;
+  if (failed) return <NoTimeScreen onRetry={retry} />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator

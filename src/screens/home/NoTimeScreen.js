@@ -5,12 +5,13 @@ import { PAGE_PADDING } from "../../assets/theme/metrics";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 
-export default function StartFailedScreen({ onRetry }) {
+/** Without the phone's zone, anything that Home said about calls could be wrong. */
+export default function NoTimeScreen({ onRetry }) {
   return (
     <View style={styles.page}>
       <EmptyState
         Icon={WarningIcon}
-        title="The app could not start"
+        title="Could not read the time"
         text="The phone did not report its time zone. Your settings are unchanged."
       >
         <Button label="Try again" onPress={onRetry} />

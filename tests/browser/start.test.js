@@ -1,0 +1,57 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import readline from "node:readline";
+import { ROOT } from "../../scripts/lib/project";
+import { startBrowser } from "../support/browser";
+
+let npm;
+let browser;
+
+beforeAll(async () => {
+  // In a process group of its own, so that npm and the server end together.
+  npm = spawn("npm", ["run", "-s", "start"], {
+    cwd: ROOT,
+    env: { ...process.env, PORT: "0" },
+    detached: true,
+  });
+  const [line] = await once(readline.createInterface({ input: npm.stdout }), "line");
+  browser = await startBrowser(line.match(/http:\/\/127\.0\.0\.1:\d+\//)[0]);
+});
+
+afterAll(async () => {
+  process.kill(-npm.pid);
+  await browser.stop();
+});
+
+test("npm start serves an app that does the core job", async () => {
+  const owner = await browser.newOwner();
+  await owner.setUp();
+  await owner.setClock("2027-01-04T10:00");
+  expect(await owner.ring("work")).toMatch(/^Rang/);
+  await owner.setClock("2027-01-04T18:00");
+  expect(await owner.ring("work")).toMatch(/^Rejected/);
+  expect(await owner.ring("private")).toMatch(/^Rang/);
+
+  await owner.tap("Open now");
+  await owner.tap("For 1 hour", "radio");
+  await owner.tap("Confirm");
+  await owner.sees("Cancel override");
+  await owner.page.reload();
+  expect(await owner.ring("work")).toMatch(/^Rang/);
+  await owner.press("+1 hour");
+  expect(await owner.ring("work")).toMatch(/^Rejected/);
+
+  await owner.flip("Slot 2");
+  expect(await owner.ring("work")).toMatch(/^Rang/);
+  await owner.reads("status", "Work SIM missing");
+
+  expect((await owner.activity()).map((row) => row.split(" · ")[1])).toEqual([
+    "SIM not identified, so it rang",
+    "Outside working hours",
+    "Opened by override",
+    "Not the work line",
+    "Outside working hours",
+    "Within working hours",
+  ]);
+  expect(owner.trouble).toEqual([]);
+});

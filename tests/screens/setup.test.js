@@ -1,0 +1,110 @@
+import { act, screen } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+import { BackHandler, PermissionsAndroid, Platform } from "react-native";
+import { SIMS } from "../../src/mock/fixtures";
+import { moveApp, pass, renderApp, sees, tap } from "../support/renderApp";
+import { failOn, storedValue } from "../support/world";
+
+const NO_LINE = { values: { workLine: null, periods: [] } };
+
+test("these tests run the phone's branch", () => {
+  expect(Platform.OS).toBe("android");
+});
+
+test("without the native module the app stops with a clear error", () => {
+  expect(() => jest.requireActual("../../modules/call-screening")).toThrow(
+    "The CallScreening native module is missing",
+  );
+});
+
+test("onboarding asks for the three permissions and the role, and explains each refusal", async () => {
+  const request = jest.spyOn(PermissionsAndroid, "requestMultiple").mockResolvedValue({});
+  const phone = await renderApp({ fresh: true });
+  await tap("Continue");
+  await tap("Allow access");
+  expect(request).toHaveBeenCalledWith(
+    ["READ_PHONE_STATE", "READ_PHONE_NUMBERS", "READ_CONTACTS"].map(
+      (name) => `android.permission.${name}`,
+    ),
+  );
+  await sees(/Without the phone permission.*Without the contacts permission/);
+
+  await tap("Open settings");
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  phone.change({ phonePermission: true, contactsPermission: true });
+  await moveApp("active");
+  await tap("Continue");
+
+  await sees(/spam screening may stop/);
+  await sees(/hidden callers and call backs from emergency services/);
+  failOn("requestScreeningRole");
+  await tap("Turn on screening");
+  await tap("Open settings");
+  expect(phone.ask).toHaveBeenCalledWith("Settings: Default apps", expect.anything());
+
+  await tap("Skip");
+  await tap("Choose later");
+  await sees("Choose work SIM");
+  await sees("Needs fixing");
+  expect(storedValue("appState").onboardingDone).toBe(true);
+});
+
+describe("picking a SIM with no hours", () => {
+  async function pick() {
+    await renderApp(NO_LINE);
+    await tap("Choose work SIM");
+    await tap(/Business/);
+  }
+
+  test("saves nothing when the question is dismissed with the back button", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    await pick();
+    act(() => void listen.mock.lastCall[1]());
+    await pass(0);
+    expect(screen.queryByText("No working hours yet")).toBeNull();
+    expect(storedValue("workLine")).toBeNull();
+  });
+
+  test("saves nothing when the owner goes to add hours and turns back", async () => {
+    await pick();
+    await tap("Add hours");
+    await tap("Back");
+    await sees("Which SIM is for work?");
+    expect(storedValue("workLine")).toBeNull();
+  });
+
+  test("can be tried again when the hours were saved and the SIM was not", async () => {
+    await pick();
+    await tap("Add hours");
+    failOn("setItem workLine");
+    await tap("Save");
+    await sees(/Could not save/);
+    failOn();
+    await tap("Save");
+    expect(storedValue("workLine").subscriptionId).toBe(2);
+    expect(storedValue("periods")).toHaveLength(1);
+  });
+
+  test("keeps it closed when told to, and Home says so", async () => {
+    await pick();
+    await tap("Keep it closed");
+    await sees("No hours set — work line always closed");
+    expect(screen.getByTestId("status")).toHaveTextContent(/Closed.*No change ahead/);
+  });
+});
+
+test("with one SIM the picker lists it and will not save", async () => {
+  await renderApp({ ...NO_LINE, state: { sims: [SIMS[0]] } });
+  await tap("Choose work SIM");
+  await sees("A second active SIM is needed");
+  await sees("Slot 1 · Home Mobile · ends in 0117");
+  expect(screen.queryByRole("button", { name: /Personal/ })).toBeNull();
+});
+
+test("a start that cannot read the time zone can be tried again", async () => {
+  await renderApp({ before: () => failOn("getTimeZone") });
+  await sees("Could not read the time");
+  failOn();
+  await tap("Try again");
+  await sees("Closed");
+});

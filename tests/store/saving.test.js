@@ -1,0 +1,199 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { clearActivity, finishOnboarding, resetApp } from "../../src/redux/thunks/appData";
+import { createReport } from "../../src/redux/thunks/report";
+import { clearTone } from "../../src/redux/thunks/ringtones";
+import {
+  chooseWorkSim,
+  confirmOverride,
+  copyDayTo,
+  savePeriod,
+} from "../../src/redux/thunks/workLine";
+import { NINE_TO_FIVE, appOnJvm } from "../support/appOnJvm";
+import { WORK_LINE, count, monday } from "../support/examples";
+import { failOn, storedText, storedValue, world } from "../support/world";
+
+const app = appOnJvm();
+
+const EVENING = { weekday: 1, startMinute: 1020, endMinute: 1200 };
+
+// Each of the first three opens a line that is closed.
+const SAVES = {
+  periods: () => savePeriod(EVENING),
+  override: () => confirmOverride({ mode: "open", endKind: "manual" }),
+  workLine: () => chooseWorkSim({ ...WORK_LINE, subscriptionId: 1 }),
+  ringtones: () => clearTone("work"),
+  activity: clearActivity,
+  report: createReport,
+  appState: finishOnboarding,
+};
+
+async function expectHomeAndService(answer) {
+  expect(await app.ring()).toBe(answer);
+  expect(app.home().open).toBe(answer !== "reject");
+}
+
+beforeEach(() => app.setUp());
+
+test("a save goes to storage, then the copy, and only then the screen", async () => {
+  const shown = [];
+  world.fails = (name) => name === "publishCopy" && void shown.push(app.values().periods.length);
+  await app.run(SAVES.periods());
+  expect(world.writes).toEqual(["setItem periods", "publishCopy"]);
+  expect(shown).toEqual([1]);
+  await expectHomeAndService("allow");
+});
+
+test("saves asked for at once are made one at a time, each checked against the last", async () => {
+  const saves = [savePeriod(EVENING), savePeriod(EVENING), copyDayTo(1, [2, 3])];
+  const results = await Promise.allSettled(saves.map(app.run));
+  expect(results.map(({ reason }) => reason?.message)).toEqual([
+    undefined,
+    "Overlaps 17:00–20:00",
+    undefined,
+  ]);
+  expect(storedValue("periods")).toHaveLength(6);
+});
+
+describe("the previous value stays, with a message,", () => {
+  async function expectNothingChanged(key, failing) {
+    await app.outcome();
+    const before = { text: storedText(key), value: app.values()[key] };
+    failOn(failing);
+    await expect(app.run(SAVES[key]())).rejects.toThrow("nothing was changed");
+    expect({ text: storedText(key), value: app.values()[key] }).toEqual(before);
+    expect(app.health("storage").state).toBe("warn");
+    await expectHomeAndService("reject");
+  }
+
+  test.each(Object.keys(SAVES))("when %s fails on write", (key) =>
+    expectNothingChanged(key, `setItem ${key}`),
+  );
+
+  test.each(["periods", "override", "workLine", "ringtones"])(
+    "when %s cannot reach the copy",
+    (key) => expectNothingChanged(key, "publishCopy"),
+  );
+});
+
+test.each(["health", "activity", "appState"])(
+  "when %s fails on write at a resume, Health warns and nothing is lost",
+  async (key) => {
+    failOn(`setItem ${key}`);
+    expect(await app.outcome()).toBe("reject scheduleClosed");
+    expect(app.health("storage").detail).toContain("refused a write");
+    failOn();
+    await app.resume();
+    expect(storedValue("activity")).toHaveLength(1);
+    expect(app.health("storage")).toBeUndefined();
+  },
+);
+
+test("when going back fails too, the copy is removed and Home shows Fail-safe", async () => {
+  world.fails = (name) => world.writes.length > 1 && /^(setItem|publishCopy)/.test(name);
+  await expect(app.run(savePeriod({ ...NINE_TO_FIVE, weekday: 2 }))).rejects.toThrow("or undo");
+  expect(await app.jvm.call("readCopy")).toBeNull();
+  expect(app.home()).toMatchObject({ source: "failSafe", cause: "notPublished" });
+  await expectHomeAndService("allow");
+
+  failOn();
+  await app.resume();
+  await expectHomeAndService("reject");
+});
+
+describe("a copy that is out of date and cannot be replaced", () => {
+  beforeEach(async () => {
+    world.killedAfter = 1;
+    app.run(SAVES.periods());
+    while (world.writes.length === 0) await sleep(1);
+    await sleep(20);
+  });
+
+  test("is removed", async () => {
+    failOn("publishCopy");
+    await app.start();
+    await expectHomeAndService("allow");
+    expect(app.home().cause).toBe("notPublished");
+  });
+
+  test("is what Home reports, with a warning, when it cannot be removed either", async () => {
+    failOn("publishCopy", "removeCopy");
+    await app.start();
+    await expectHomeAndService("reject");
+    expect(app.health("storage").detail).toContain("did not reach");
+  });
+});
+
+describe("killed between each two steps", () => {
+  async function afterEachStep(thunk, check) {
+    await app.run(thunk());
+    for (const done of count(world.writes.length)) {
+      await app.install();
+      await app.setUp();
+      world.killedAfter = done;
+      app.run(thunk());
+      while (world.writes.length < done) await sleep(1);
+      await sleep(30);
+      await check(done);
+    }
+  }
+
+  test.each(["periods", "override", "workLine"])(
+    "of saving %s, the app comes back with the old or the new",
+    (key) =>
+      afterEachStep(SAVES[key], async () => {
+        // Until the copy is written nothing is shown as saved, and the service follows the old.
+        await expectHomeAndService("reject");
+        const isNew = world.writes.includes(`setItem ${key}`);
+        await app.start();
+        expect(app.state().saved.unreadable).toEqual([]);
+        expect(await app.ring()).toBe(isNew ? "allow" : "reject");
+        expect(await app.ring(app.values().workLine.subscriptionId)).toBe(
+          app.home().open ? "allow" : "reject",
+        );
+      }),
+  );
+
+  test("of a reset, no work line is left without its hours", () =>
+    afterEachStep(resetApp, async (done) => {
+      expect(await app.ring()).toBe(done === 0 ? "reject" : "allow");
+      await app.change({ now: monday("10:00") });
+      await app.start();
+      await expectHomeAndService("allow");
+      expect(app.state().saved.unreadable).toEqual([]);
+    }));
+});
+
+test("a reset clears the copy first, then the journal, storage, report file and tones", async () => {
+  await app.jvm.call("setRingtone", "work", "content://tones/1");
+  world.files.set("file:///cache/work-line-report.txt", "report");
+  await app.ring();
+  await app.run(finishOnboarding());
+  world.writes = [];
+  await app.run(resetApp());
+
+  expect(world.writes.slice(0, 3)).toEqual(["removeCopy", "clearJournal", "removeItem workLine"]);
+  expect(app.values()).toMatchObject({
+    workLine: null,
+    periods: [],
+    activity: [],
+    appState: { onboardingDone: false },
+  });
+  expect(world.files.size).toBe(0);
+  expect(await app.jvm.send("channels")).toEqual([]);
+  expect(await app.outcome()).toBe("allow unknownSim");
+});
+
+test("a reset that cannot remove the copy says so and deletes nothing", async () => {
+  failOn("removeCopy");
+  await expect(app.run(resetApp())).rejects.toThrow("did not finish");
+  expect(app.values().periods).toHaveLength(1);
+  await expectHomeAndService("reject");
+});
+
+test("cleared activity does not come back from the journal", async () => {
+  await app.outcome();
+  await app.ring();
+  await app.run(clearActivity());
+  await app.start();
+  expect(app.values().activity).toEqual([]);
+});

@@ -1,0 +1,105 @@
+import { clearActivity, discardUnreadable, finishOnboarding } from "../../src/redux/thunks/appData";
+import { createReport } from "../../src/redux/thunks/report";
+import { clearTone } from "../../src/redux/thunks/ringtones";
+import { cancelOverride, chooseWorkSim, savePeriod } from "../../src/redux/thunks/workLine";
+import { DECIDING_KEYS, KEYS } from "../../src/rules/records";
+import released from "../released/storage-1.json";
+import { NINE_TO_FIVE, appOnJvm } from "../support/appOnJvm";
+import { WORK_LINE } from "../support/examples";
+import { failOn, storeText, storedText, storedValue, world } from "../support/world";
+
+const app = appOnJvm();
+
+const SAVES = {
+  workLine: () => chooseWorkSim(WORK_LINE),
+  periods: () => savePeriod({ ...NINE_TO_FIVE, weekday: 2 }),
+  override: cancelOverride,
+  ringtones: () => clearTone("work"),
+  activity: clearActivity,
+  report: createReport,
+  appState: finishOnboarding,
+};
+
+const DAMAGE = {
+  "fails to read": (key) => failOn(`getItem ${key}`),
+  "is not JSON": (key) => storeText(key, '{"version":1,"da'),
+  "is JSON of the wrong shape": (key) => storeText(key, '{"version":1,"data":[{"a":1}]}'),
+  "is of a later version": (key) => storeText(key, '{"version":2,"data":null}'),
+};
+
+test("storage in the released format opens whole", async () => {
+  for (const [key, record] of Object.entries(released))
+    world.storage.items.set(key, JSON.stringify(record));
+  await app.start();
+  const data = Object.fromEntries(KEYS.map((key) => [key, released[`workLine:${key}`].data]));
+  expect(app.state().saved).toMatchObject({ values: data, unreadable: [], inSync: true });
+  expect(await app.outcome()).toBe("silence overrideOpen");
+});
+
+describe("with a closed work line", () => {
+  beforeEach(() => app.setUp());
+
+  describe.each(KEYS)("%s", (key) => {
+    test.each(Object.keys(DAMAGE))("%s", async (damage) => {
+      const good = storedText(key) ?? null;
+      DAMAGE[damage](key);
+      const held = storedText(key);
+      await app.start();
+
+      const decides = DECIDING_KEYS.includes(key);
+      expect(await app.outcome()).toBe(decides ? "allow error" : "reject scheduleClosed");
+      expect(app.home()).toMatchObject({ open: decides, cause: decides ? "unreadable" : null });
+      expect(app.health("storage").state).toBe("warn");
+
+      for (const [saved, save] of Object.entries(SAVES)) {
+        const refusal = await app.run(save()).then(() => null, String);
+        if (saved === key) expect(refusal).toContain("could not be read");
+        expect(await app.ring()).toBe(decides ? "allow" : "reject");
+      }
+      expect(storedText(key)).toBe(held);
+
+      failOn();
+      storeText(key, good);
+      await app.resume();
+      expect(await app.outcome()).toBe("reject scheduleClosed");
+      expect(app.health("storage")).toBeUndefined();
+    });
+  });
+
+  test("a save reads again first, and so finds damage that is new", async () => {
+    storeText("override", "{");
+    await app.run(SAVES.periods());
+    expect(app.home().cause).toBe("unreadable");
+    expect(await app.ring()).toBe("allow");
+  });
+
+  test("a schedule that has vanished is not taken for an empty one", async () => {
+    world.storage.items.delete("workLine:periods");
+    await app.start();
+    expect(await app.outcome()).toBe("allow error");
+  });
+
+  test("unreadable app state does not start onboarding again, before or after it is discarded", async () => {
+    storeText("appState", "{");
+    await app.start();
+    expect(app.values().appState.onboardingDone).toBe(true);
+    await app.run(discardUnreadable(["appState"]));
+    expect(storedValue("appState").onboardingDone).toBe(true);
+  });
+
+  test("discarding an override brings the schedule back, and touches nothing unconfirmed", async () => {
+    storeText("override", "{");
+    storeText("report", "{");
+    await app.run(discardUnreadable(["override", "periods"]));
+    expect(await app.outcome()).toBe("reject scheduleClosed");
+    expect(storedValue("periods")).toHaveLength(1);
+    expect(storedText("report")).toBe("{");
+  });
+
+  test("discarding the schedule does not leave a line that is always closed", async () => {
+    storeText("periods", "{");
+    await app.run(discardUnreadable(["periods"]));
+    expect(await app.outcome()).toBe("allow unknownSim");
+    expect(app.state().saved.unreadable).toEqual([]);
+  });
+});

@@ -1,0 +1,83 @@
+import { SIMS } from "../../src/mock/fixtures";
+import { selectHealth, selectOutlook } from "../../src/redux/selectors";
+import { createAppStore } from "../../src/redux/store";
+import { refresh } from "../../src/redux/thunks/lifecycle";
+import { chooseWorkSim, savePeriod } from "../../src/redux/thunks/workLine";
+import { monday } from "./examples";
+import { withJvm } from "./withJvm";
+import { resetWorld, world } from "./world";
+
+export const NINE_TO_FIVE = { weekday: 1, startMinute: 540, endMinute: 1020 };
+
+/** The app's real store, joined to the shipping native code on a JVM. It is Monday, 18:00. */
+export function appOnJvm() {
+  const jvm = withJvm();
+  let facts;
+  let store;
+
+  const app = {
+    jvm,
+    facts: () => facts,
+    run: (thunk) => store.dispatch(thunk),
+    state: () => store.getState(),
+    values: () => app.state().saved.values,
+    home: () => selectOutlook(app.state()),
+    health: (key) => selectHealth(app.state()).find((check) => check.key === key),
+    resume: () => app.run(refresh()),
+
+    async change(changes) {
+      facts = { ...facts, ...changes };
+      await jvm.setFacts(facts);
+    },
+
+    /** A new process, as after the app was killed. */
+    async start() {
+      world.killedAfter = Infinity;
+      store = createAppStore();
+      await app.resume();
+    },
+
+    async install() {
+      await jvm.wipe();
+      resetWorld({
+        module: new Proxy({}, { get: (_, name) => jvm.call.bind(null, name) }),
+        granted: (name) => !(name.includes("PHONE") && facts.phoneDenied),
+      });
+      facts = { now: monday("18:00"), sims: SIMS };
+      await app.change({});
+      jest.spyOn(Date, "now").mockImplementation(() => facts.now);
+      await app.start();
+    },
+
+    /** The eSIM, open on Mondays from nine to five. */
+    async setUp() {
+      await app.run(savePeriod(NINE_TO_FIVE));
+      await app.run(chooseWorkSim(app.state().phone.sims[1]));
+      await app.resume();
+      world.writes = [];
+    },
+
+    /** What the service answers. Without the role, Android asks nobody and rings. */
+    async ring(subscriptionId = 2, handle) {
+      if (facts.roleLost) return "allow";
+      const callState = (sim) => (sim.subscriptionId === subscriptionId ? "ringing" : "idle");
+      await jvm.setFacts({
+        ...facts,
+        sims: facts.sims.map((sim) => ({ ...sim, callState: callState(sim) })),
+      });
+      const answers = await jvm.ring({ handle });
+      await app.change({});
+      return answers.join("+");
+    },
+
+    /** The service's answer to a call, and the reason that Activity then gives. */
+    async outcome(subscriptionId) {
+      const answer = await app.ring(subscriptionId);
+      await app.resume();
+      return `${answer} ${app.values().activity[0].reason}`;
+    },
+  };
+
+  beforeEach(app.install);
+  return app;
+}

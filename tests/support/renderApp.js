@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { createStandInPhone } from "../../src/mock/standInPhone";
+import Root from "../../src/Root";
+import { serialiseRecord } from "../../src/rules/records";
+import { MINUTE } from "../../src/rules/time";
+import { monday, valuesWith } from "./examples";
+import { sha256 } from "./playCase";
+import { resetWorld, storeText } from "./world";
+
+// The default is too short while Babel's cache is cold.
+configure({ asyncUtilTimeout: 10_000 });
+
+afterEach(() => jest.useRealTimers());
+
+const READY = { phonePermission: true, contactsPermission: true, roleHeld: true };
+const ONBOARDED = { onboardingDone: true, lastBootRecoveryAt: null, timezone: "" };
+
+/** A minute at a time at most, since React runs effects only between one `act` and the next. */
+export async function pass(millis) {
+  const until = Date.now() + millis;
+  do {
+    const step = Math.min(until - Date.now(), MINUTE - (Date.now() % MINUTE));
+    await act(() => jest.advanceTimersByTimeAsync(step));
+  } while (Date.now() < until);
+}
+
+/** Starts the app on Monday at 18:00. Unless `fresh`, the eSIM is open on Mondays from 9 to 5. */
+export async function renderApp({ fresh, values, state, before } = {}) {
+  jest.useFakeTimers({ now: monday("18:00") });
+  const phone = createStandInPhone({
+    state: { timeZone: "Europe/Berlin", ...(fresh ? {} : READY), ...state },
+    sha256,
+    newId: randomUUID,
+    ask: jest.fn(),
+  });
+  const granted = (name) =>
+    phone.state[name.includes("PHONE") ? "phonePermission" : "contactsPermission"];
+  resetWorld({ module: phone.module, granted });
+  const stored = fresh ? {} : valuesWith({ appState: ONBOARDED, ...values });
+  for (const [key, value] of Object.entries(stored)) storeText(key, serialiseRecord(key, value));
+  before?.();
+
+  render(<Root />);
+  await pass(0);
+  return phone;
+}
+
+export async function tap(name, role = "button") {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await pass(0);
+}
+
+export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+export async function moveApp(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await pass(0);
+}
+
+/** Opens Android's time picker from a field, and confirms the hour and minute in it. */
+export async function pickTime(field, hour, minute) {
+  await tap(new RegExp(`^${field},`));
+  const { onChange } = DateTimePickerAndroid.open.mock.lastCall[0];
+  act(() => onChange({ type: "set" }, new Date(Date.UTC(1970, 0, 1, hour, minute))));
+}
