@@ -1,7 +1,7 @@
 import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { ROOT } from "../../scripts/lib/project";
 import { projectCases } from "../support/caseFile";
 import { anyTiming, modelIsOpen, seeded } from "../support/model";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { isOverrideActive, isOverrideExpired, startOverride } from "../../src/rules/override";
 import { nextClockTime, weekdayAt } from "../../src/rules/time";
 import { BERLIN, MONDAY_HOURS, WORK_CALL, berlin, monday } from "../support/examples";

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { SIMS } from "../../src/mock/fixtures";
 import { discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
 import {

@@ -1,5 +1,5 @@
 // The spec, walked a minute at a time on Intl's clock. It shares no code with the rules.
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 const MINUTE = 60_000;
 const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
