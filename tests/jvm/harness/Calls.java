@@ -3,6 +3,7 @@ package harness;
 import android.telecom.Call;
 import app.workline.screening.ScreeningService;
 import app.workline.screening.core.Clock;
+import fake.Fault;
 import fake.World;
 import java.util.ArrayList;
 import java.util.List;
@@ -60,12 +61,12 @@ final class Calls {
     for (int at = 0; at < count; at++) {
       if (!threads[at].getName().startsWith("screening-")) continue;
       while (threads[at].isAlive()) {
-        if (World.released.hasQueuedThreads()) World.released.release();
+        if (Fault.released.hasQueuedThreads()) Fault.released.release();
         threads[at].join(1);
       }
     }
-    World.hung.drainPermits();
-    World.released.drainPermits();
+    Fault.hung.drainPermits();
+    Fault.released.drainPermits();
     List<List<String>> answers = open
       .stream()
       .map(details -> details.fakeResponses)

@@ -12,7 +12,8 @@ import java.util.Map;
 /** One call in a fresh JVM, on the real clock. Takes facts as name and value; prints the answer. */
 public final class ColdStart {
 
-  public static void main(String[] args) throws InterruptedException {
+  public static void main(String[] args) throws Exception {
+    Zygote.begin();
     Map<String, String> facts = new HashMap<>();
     for (int at = 0; at < args.length; at += 2) facts.put(args[at], args[at + 1]);
     World.set(facts);

@@ -2,6 +2,7 @@ package harness;
 
 import android.os.Build;
 import android.os.FileObserver;
+import fake.Fault;
 import fake.World;
 import java.io.BufferedReader;
 import java.io.InputStreamReader;
@@ -74,7 +75,7 @@ public final class Harness {
 
   private Object ask(Map<String, String> request) throws Exception {
     return switch (request.get("op")) {
-      case "awaitHang" -> World.hung.tryAcquire(20, TimeUnit.SECONDS);
+      case "awaitHang" -> Fault.hung.tryAcquire(20, TimeUnit.SECONDS);
       case "awaitAnswer" -> calls.awaitAnswer(number(request, "millis"));
       case "settle" -> calls.settle();
       case "ringMany" -> calls.ringMany(number(request, "count"));

@@ -13,7 +13,6 @@ import java.util.HashMap;
 import java.util.LinkedHashMap;
 import java.util.List;
 import java.util.Map;
-import java.util.concurrent.Semaphore;
 
 /**
  * The phone behind the fakes. They are written from the public API reference and hold only the
@@ -33,9 +32,6 @@ public final class World {
   );
   public static final Map<BroadcastReceiver, IntentFilter> receivers = new HashMap<>();
   public static final List<FileObserver> observers = new ArrayList<>();
-
-  public static final Semaphore hung = new Semaphore(0);
-  public static final Semaphore released = new Semaphore(0);
 
   private World() {}
 
@@ -58,7 +54,7 @@ public final class World {
   }
 
   public static void requirePhonePermission() {
-    if (is("phoneDenied")) throw new SecurityException("READ_PHONE_STATE");
+    if (is("phoneDenied")) Fault.deny("READ_PHONE_STATE");
   }
 
   /**
@@ -72,21 +68,7 @@ public final class World {
       calls.add(name);
     }
     String faultAt = facts.get("faultAt");
-    if (!name.equals(faultAt) && !place.equals(faultAt)) return false;
-    switch (facts.get("fault")) {
-      case "throw":
-        throw new IllegalStateException(name);
-      case "error":
-        throw new NoSuchMethodError(name);
-      case "hang":
-        hung.release();
-        released.acquireUninterruptibly();
-        return false;
-      case "null":
-        return true;
-      default:
-        throw new AssertionError("Unknown fault");
-    }
+    return (name.equals(faultAt) || place.equals(faultAt)) && Fault.strike(name);
   }
 
   public static <T> T give(String name, T value) {
