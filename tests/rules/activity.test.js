@@ -20,7 +20,13 @@ test("the oldest are dropped beyond 500, even when the clock was set back", () =
 });
 
 test("torn lines, strange entries and unmasked numbers are passed over", () => {
-  const strange = [7, null, decisionNumbered(8, { callerMasked: "•••12025550142" })];
+  const strange = [
+    7,
+    null,
+    ...["•••12025550142", "12025550•••142"].map((callerMasked) =>
+      decisionNumbered(8, { callerMasked }),
+    ),
+  ];
   const text =
     journal(entries(1)) + journal(entries(2)).slice(0, 60) + journal([...strange, ...entries(3)]);
   expect(mergeJournal([], text)).toEqual(entries(3, 1));
@@ -30,4 +36,17 @@ test("filters pick by decision", () => {
   const activity = [decisionNumbered(1), decisionNumbered(2, { decision: "allowed" })];
   expect(filterActivity(activity, "all")).toEqual(activity);
   expect(filterActivity(activity, "rejected")).toEqual([activity[0]]);
+});
+
+test.each([
+  ["allowed", "scheduleOpen"],
+  ["allowed", "overrideOpen"],
+  ["allowed", "notWorkLine"],
+  ["rejected", "scheduleClosed"],
+  ["rejected", "overrideClosed"],
+  ["failSafeAllowed", "unknownSim"],
+  ["failSafeAllowed", "error"],
+])("%s/%s is kept", (decision, reason) => {
+  const entry = decisionNumbered(1, { decision, reason });
+  expect(mergeJournal([], journal([entry]))).toEqual([entry]);
 });

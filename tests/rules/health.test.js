@@ -11,7 +11,7 @@ const RESTART = { at: monday("07:00"), roleHeld: false };
 
 test("a healthy phone passes seven checks", () => {
   const checks = checksOf();
-  expect(checks.map(({ state }) => state)).toEqual(Array(7).fill("pass"));
+  expect(checks.map(({ state }) => state)).toStrictEqual(Array(7).fill("pass"));
   expect(worstState(checks)).toBe("pass");
 });
 
