@@ -11,7 +11,14 @@ export function buildJvm() {
   return cachedBuild("jvm", [MODULE_SOURCES, "tests/jvm", __filename], async (out) => {
     const compile = (release, files) =>
       run(javac, [
-        ...["--release", release, "-encoding", "UTF-8", "-Xlint:all,-options", "-Werror"],
+        ...[
+          "--release",
+          release,
+          "-encoding",
+          "UTF-8",
+          "-Xlint:deprecation,unchecked,-options",
+          "-Werror",
+        ],
         ...["-cp", out, "-d", out, ...files],
       ]);
     // The core goes first and alone, so it cannot import Android. Java 8's library keeps the

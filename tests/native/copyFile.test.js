@@ -48,6 +48,11 @@ test.each([
   expect(await screened(jvm, CLOSED_HOURS)).toBe(ERROR);
 });
 
+test("only an override that says closed rejects", async () => {
+  await jvm.call("publishCopy", { ...copyWith(), overrideMode: "paused" });
+  expect(await screened(jvm, CLOSED_HOURS)).toBe("allow allowed/overrideOpen");
+});
+
 test("an absent copy means no work line", async () => {
   await install(jvm);
   await jvm.call("removeCopy");

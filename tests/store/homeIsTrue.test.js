@@ -1,5 +1,4 @@
 import fs from "node:fs";
-import { setTimeout as sleep } from "node:timers/promises";
 import * as fc from "fast-check";
 import { SIMS } from "../../src/mock/fixtures";
 import { discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
@@ -18,7 +17,7 @@ import { HOUR } from "../../src/rules/time";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE } from "../support/examples";
 import { seeded } from "../support/model";
-import { failOn, storeText, world } from "../support/world";
+import { failOn, killAfter, storeText } from "../support/world";
 
 const app = appOnJvm();
 
@@ -66,8 +65,7 @@ const EVENTS = {
   damageCopy: () => fs.writeFileSync(app.jvm.copyFile, "version=1\n"),
   restart: () => app.start(),
   async killMidSave(a, b) {
-    world.killedAfter = world.writes.length + (a % 2);
-    await Promise.race([app.run(OWNER_ACTIONS.override(b, a)).catch(() => {}), sleep(25)]);
+    await Promise.race([killAfter(a % 2), perform(["override", b, a])]);
     await app.start();
   },
   async mendAll() {

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { clearActivity, finishOnboarding, resetApp } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
@@ -10,7 +9,7 @@ import {
 } from "../../src/redux/thunks/workLine";
 import { NINE_TO_FIVE, appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, count, monday } from "../support/examples";
-import { failOn, storedText, storedValue, world } from "../support/world";
+import { failOn, killAfter, storedText, storedValue, world } from "../support/world";
 
 const app = appOnJvm();
 
@@ -102,10 +101,7 @@ test("when going back fails too, the copy is removed and Home shows Fail-safe", 
 
 describe("a copy that is out of date and cannot be replaced", () => {
   beforeEach(async () => {
-    world.killedAfter = 1;
-    app.run(SAVES.periods());
-    while (world.writes.length === 0) await sleep(1);
-    await sleep(20);
+    await Promise.race([killAfter(1), app.run(SAVES.periods())]);
   });
 
   test("is removed", async () => {
@@ -129,10 +125,7 @@ describe("killed between each two steps", () => {
     for (const done of count(world.writes.length)) {
       await app.install();
       await app.setUp();
-      world.killedAfter = done;
-      app.run(thunk());
-      while (world.writes.length < done) await sleep(1);
-      await sleep(30);
+      await Promise.race([killAfter(done), app.run(thunk())]);
       await check(done);
     }
   }

@@ -103,3 +103,10 @@ describe("with a closed work line", () => {
     expect(app.state().saved.unreadable).toEqual([]);
   });
 });
+
+test("discarding a report deletes its file too", async () => {
+  storeText("report", "{");
+  world.files.set("file:///cache/work-line-report.txt", "report");
+  await app.run(discardUnreadable(["report"]));
+  expect(world.files.size).toBe(0);
+});

@@ -12,7 +12,7 @@ export function resetWorld({ module, granted }) {
     storage: createMemoryStorage(),
     files: new Map(),
     writes: [],
-    // `fails(step)` and `killedAfter` are how a test breaks things.
+    // A test makes steps fail through this.
     fails: () => false,
     killedAfter: Infinity,
   });
@@ -22,11 +22,17 @@ export function resetWorld({ module, granted }) {
 export async function step(name, run) {
   if (WRITES.test(name)) {
     // A killed app never gets any further.
-    if (world.writes.length >= world.killedAfter) await new Promise(() => {});
+    if (world.writes.length >= world.killedAfter) await new Promise(() => world.onKilled());
     world.writes.push(name);
   }
   if (world.fails(name)) throw new Error(`${name} failed`);
   return run();
+}
+
+/** Lets `count` more writes through. Resolves when the app is killed at the next. */
+export function killAfter(count) {
+  world.killedAfter = world.writes.length + count;
+  return new Promise((resolve) => (world.onKilled = resolve));
 }
 
 export const failOn = (...names) => (world.fails = (name) => names.includes(name));
