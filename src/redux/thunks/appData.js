@@ -34,6 +34,7 @@ export const discardUnreadable = (confirmed) =>
     const keys = unreadable.filter((key) => confirmed.includes(key));
     // With its hours gone, a work line that stayed chosen would reject every call.
     if (keys.includes("periods")) await removeRecord("workLine");
+    if (keys.includes("report")) deleteReportFile();
     for (const key of keys) await writeRecord(key, values[key]);
   });
 

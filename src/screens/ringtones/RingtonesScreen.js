@@ -14,8 +14,8 @@ export default function RingtonesScreen() {
       ))}
       <Notice text={error} />
       <AppText type="small" color={COLORS.textSoft}>
-        Whenever a chosen tone might not be heard, such as with Do Not Disturb or Bluetooth audio,
-        the phone rings in its usual way.
+        Tones play once a work SIM is chosen. Whenever one might not be heard, such as with Do Not
+        Disturb or Bluetooth audio, the phone rings in its usual way.
       </AppText>
     </Screen>
   );
