@@ -10,7 +10,9 @@ export default async function playCases(args) {
   const jvm = await startJvmPhone();
   try {
     for (const each of cases) {
-      const plays = await playCase(jvm, each);
+      const plays = await playCase(jvm, each).catch((error) => {
+        throw new Error(`Cannot play "${each.name}": ${error.message}`);
+      });
       for (const engine of ["js", "native"]) {
         console.log(JSON.stringify({ name: each.name, engine, ...plays[engine] }));
         for (const difference of differences(plays[engine], each.expect)) {

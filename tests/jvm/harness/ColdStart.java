@@ -10,9 +10,18 @@ import java.util.HashMap;
 import java.util.Map;
 
 /** One call in a fresh JVM, on the real clock. Takes facts as name and value; prints the answer. */
-public final class ColdStart {
+public final class ColdStart extends Call.Details {
 
-  public static void main(String[] args) throws Exception {
+  private ColdStart() {
+    super(DIRECTION_INCOMING, "tel:+12025550142");
+  }
+
+  @Override
+  protected void fakeAnswer(String response) {
+    System.out.println(response);
+  }
+
+  public static void main(String[] args) {
     Zygote.begin();
     Map<String, String> facts = new HashMap<>();
     for (int at = 0; at < args.length; at += 2) facts.put(args[at], args[at + 1]);
@@ -27,9 +36,6 @@ public final class ColdStart {
       channel.setSound(Uri.parse(facts.get("channelSound")), null);
       World.channels.put(channel.getId(), channel);
     }
-    Call.Details details = new Call.Details(Call.Details.DIRECTION_INCOMING, "tel:+12025550142");
-    new ScreeningService().onScreenCall(details);
-    details.fakeAnswered.await();
-    System.out.println(details.fakeResponses.get(0));
+    new ScreeningService().onScreenCall(new ColdStart());
   }
 }
