@@ -7,8 +7,6 @@ import { blocksDecisions } from "../rules/records";
 const copyFor = ({ values, unreadable }) =>
   blocksDecisions(unreadable) ? UNREADABLE_COPY : encodeCopy(values);
 
-const readCopy = () => CallScreening.readCopy().catch(() => UNREADABLE_COPY);
-
 export async function publish(records) {
   const copy = copyFor(records);
   await CallScreening.publishCopy(copy);
@@ -17,16 +15,17 @@ export async function publish(records) {
 
 /** Takes the copy away, so that every call rings. */
 export async function withdraw() {
-  const copy = await CallScreening.removeCopy().then(() => null, readCopy);
+  const readLeft = () => CallScreening.readCopy().catch(() => UNREADABLE_COPY);
+  const copy = await CallScreening.removeCopy().then(() => null, readLeft);
   return { copy, inSync: false };
 }
 
-/** Never rejects. A copy that cannot be replaced stays only if it is right as it is. */
+/** Never rejects. A copy that cannot be replaced stays only if it reads back right. */
 export async function publishOrWithdraw(records) {
   try {
     return await publish(records);
   } catch {
-    const copy = await readCopy();
+    const copy = await CallScreening.readCopy().catch(() => null);
     return shallowEqual(copy, copyFor(records)) ? { copy, inSync: true } : withdraw();
   }
 }

@@ -73,6 +73,13 @@ describe("with a closed work line", () => {
     expect(await app.ring()).toBe("allow");
   });
 
+  test("a copy that can be neither replaced nor read back is removed", async () => {
+    failOn("getItem periods", "publishCopy", "readCopy");
+    await app.resume();
+    expect(await app.ring()).toBe("allow");
+    expect(app.home()).toMatchObject({ open: true, source: "failSafe" });
+  });
+
   test("a schedule that has vanished is not taken for an empty one", async () => {
     world.storage.items.delete("workLine:periods");
     await app.start();
