@@ -42,6 +42,11 @@ test("a save goes to storage, then the copy, and only then the screen", async ()
   await expectHomeAndService("allow");
 });
 
+test("a resume that finds nothing new stores only the health results", async () => {
+  await app.resume();
+  expect(world.writes.filter((name) => name.startsWith("setItem"))).toEqual(["setItem health"]);
+});
+
 test("saves asked for at once are made one at a time, each checked against the last", async () => {
   const saves = [savePeriod(EVENING), savePeriod(EVENING), copyDayTo(1, [2, 3])];
   const results = await Promise.allSettled(saves.map(app.run));
@@ -77,6 +82,8 @@ describe("the previous value stays, with a message,", () => {
 test.each(["health", "activity", "appState"])(
   "when %s fails on write at a resume, Health warns and nothing is lost",
   async (key) => {
+    // The same hours under another name, which gives app state something to write.
+    await app.change({ timeZone: "Europe/Paris" });
     failOn(`setItem ${key}`);
     expect(await app.outcome()).toBe("reject scheduleClosed");
     expect(app.health("storage").detail).toContain("refused a write");

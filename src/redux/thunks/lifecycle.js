@@ -1,3 +1,4 @@
+import { shallowEqual } from "react-redux";
 import { readPhone } from "../../api/phone";
 import CallScreening from "../../api/screening";
 import { readRecords, writeRecord } from "../../api/storage";
@@ -22,7 +23,10 @@ async function writeFindings(dispatch, state, stored) {
   const { activity, appState } = state.saved.values;
   const findings = { activity, appState, health: selectHealth(state) };
   const writes = Object.entries(findings)
-    .filter(([key, value]) => value !== stored.values[key] && !stored.unreadable.includes(key))
+    .filter(
+      ([key, value]) =>
+        !shallowEqual(value, stored.values[key]) && !stored.unreadable.includes(key),
+    )
     .map(([key, value]) => writeRecord(key, value));
   const failed = (await Promise.allSettled(writes)).some(({ status }) => status === "rejected");
   dispatch(writeEnded({ failed }));
