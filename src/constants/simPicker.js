@@ -1,3 +1,5 @@
+import { SECOND_SIM_NEEDED } from "../rules/sims";
+
 export const PICKER_OBSTACLES = {
   phonePermission: {
     title: "The phone permission is off",
@@ -10,7 +12,7 @@ export const PICKER_OBSTACLES = {
     fix: { settings: "network" },
   },
   oneSim: {
-    title: "A second active SIM is needed",
+    title: SECOND_SIM_NEEDED,
     text: "Insert or turn on another SIM, then come back.",
     fix: { settings: "network" },
   },

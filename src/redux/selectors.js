@@ -7,5 +7,9 @@ export const selectSaved = (state) => state.saved;
 
 export const selectValue = (key) => (state) => state.saved.values[key];
 
+/** An unreadable schedule is shown as empty, and is not. */
+export const selectHasNoHours = ({ saved }) =>
+  saved.values.periods.length === 0 && !saved.unreadable.includes("periods");
+
 export const selectOutlook = createSelector([selectSaved, selectPhone], workCallOutlook);
 export const selectHealth = createSelector([selectSaved, selectPhone], runHealthChecks);

@@ -1,4 +1,6 @@
-export const MIN_SIMS_TO_PICK = 2;
+export const SECOND_SIM_NEEDED = "A second active SIM is needed";
+
+export const canPickFrom = (sims) => sims !== null && sims.length >= 2;
 
 /** Swaps a raw ICCID for its hash. Android blanks it, and a blank's hash would match every SIM. */
 export async function withIccIdHash({ iccId, ...sim }, sha256) {

@@ -1,5 +1,11 @@
 import { useSelector } from "react-redux";
-import { selectHealth, selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
+import {
+  selectHasNoHours,
+  selectHealth,
+  selectOutlook,
+  selectPhone,
+  selectSaved,
+} from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
 import { worstState } from "../../rules/health";
 import { describeOverride, formatInstant } from "../../rules/labels";
@@ -12,11 +18,12 @@ export default function useHome() {
   const { values, unreadable } = useSelector(selectSaved);
   const { zone, now, sims, contactsPermission } = useSelector(selectPhone);
   const outlook = useSelector(selectOutlook);
+  const hasNoHours = useSelector(selectHasNoHours);
   const checks = useSelector(selectHealth);
   const { run, error } = useAction();
 
-  const { workLine, periods, override } = values;
-  const readable = !blocksDecisions(unreadable);
+  const { workLine, override } = values;
+  const isSetUp = workLine !== null && !blocksDecisions(unreadable);
 
   return {
     needsWorkSim: outlook.cause === "noWorkLine" && !workLine,
@@ -24,11 +31,11 @@ export default function useHome() {
     sim: workLine && (findWorkSim(workLine, sims ?? []) ?? workLine),
     outlook,
     nextChange: outlook.nextChangeAt && formatInstant(zone, outlook.nextChangeAt, now),
-    needsFixing: readable && workLine !== null && outlook.cause !== null,
-    canOverride: readable && workLine !== null,
+    needsFixing: isSetUp && outlook.cause !== null,
+    canOverride: isSetUp,
     override: isOverrideActive(override, now) ? describeOverride(override, zone, now) : null,
     cancelOverride: () => run(cancelOverride(), "Override cancelled"),
-    noHours: readable && workLine !== null && periods.length === 0,
+    noHours: isSetUp && hasNoHours,
     contactsStillRing: !outlook.open && !contactsPermission,
     health: worstState(checks),
     error,

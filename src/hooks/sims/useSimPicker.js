@@ -1,20 +1,21 @@
 import { useSelector } from "react-redux";
-import { selectPhone, selectSaved } from "../../redux/selectors";
+import { selectHasNoHours, selectPhone, selectValue } from "../../redux/selectors";
 import { chooseWorkSim } from "../../redux/thunks/workLine";
 import { simName } from "../../rules/labels";
-import { MIN_SIMS_TO_PICK, findWorkSim } from "../../rules/sims";
+import { canPickFrom, findWorkSim } from "../../rules/sims";
 import useAction from "../app/useAction";
 import useDialog from "../app/useDialog";
 
 function obstacle({ phonePermission, sims }) {
   if (!phonePermission) return "phonePermission";
   if (sims === null) return "simsUnreadable";
-  return sims.length < MIN_SIMS_TO_PICK ? "oneSim" : null;
+  return canPickFrom(sims) ? null : "oneSim";
 }
 
 export default function useSimPicker({ onChosen, onAddHours }) {
   const phone = useSelector(selectPhone);
-  const { values, unreadable } = useSelector(selectSaved);
+  const workLine = useSelector(selectValue("workLine"));
+  const noHours = useSelector(selectHasNoHours);
   const ask = useDialog();
   const { run, error } = useAction();
   const sims = phone.sims ?? [];
@@ -30,7 +31,6 @@ export default function useSimPicker({ onChosen, onAddHours }) {
     });
 
   async function pick(sim) {
-    const noHours = values.periods.length === 0 && !unreadable.includes("periods");
     const next = noHours ? await askAboutHours(sim) : "save";
     if (next === "addHours") onAddHours(sim);
     if (next === "save" && (await run(chooseWorkSim(sim), "Work SIM saved"))) onChosen();
@@ -38,7 +38,7 @@ export default function useSimPicker({ onChosen, onAddHours }) {
 
   return {
     sims,
-    workSim: values.workLine && findWorkSim(values.workLine, sims),
+    workSim: workLine && findWorkSim(workLine, sims),
     obstacle: obstacle(phone),
     pick,
     error,

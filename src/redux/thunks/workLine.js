@@ -2,14 +2,12 @@ import { newId } from "../../api/crypto";
 import { startOverride } from "../../rules/override";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import { copyDay, periodProblem, withPeriod, withoutPeriod } from "../../rules/periods";
-import { MIN_SIMS_TO_PICK } from "../../rules/sims";
+import { SECOND_SIM_NEEDED, canPickFrom } from "../../rules/sims";
 import { commit, exclusive, save } from "../commit";
 
 export const chooseWorkSim = (sim) =>
   exclusive(async (dispatch, getState) => {
-    if (!(getState().phone.sims?.length >= MIN_SIMS_TO_PICK)) {
-      throw new OwnerMessage("A second active SIM is needed");
-    }
+    if (!canPickFrom(getState().phone.sims)) throw new OwnerMessage(SECOND_SIM_NEEDED);
     // Stored even when empty, so that a schedule which later goes missing is not taken for none.
     await commit(dispatch, "periods", ({ periods }) => periods);
     await commit(dispatch, "workLine", (values, { now }) => ({ ...sim, chosenAt: now }));
