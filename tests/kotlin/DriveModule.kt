@@ -12,6 +12,7 @@ fun main(args: Array<String>) {
   val definition = module.definition()
   println("name ${definition.name}")
   definition.arity.forEach { (name, count) -> println("function $name/$count") }
+  definition.components.filterValues { it.onExposThread }.keys.forEach { println("queued $it") }
 
   fun call(name: String, vararg values: Any?) {
     val promise = object : Promise {
@@ -23,6 +24,7 @@ fun main(args: Array<String>) {
   call("readCopy")
   call("removeCopy")
   call("readCopy")
+  call("readEmergencyTime")
   call("setRingtone", "work", null)
   call("requestScreeningRole")
   val activity = module.appContext.throwingActivity

@@ -57,6 +57,8 @@ test.each([
   ["isDefaultDialer", { defaultDialler: "b", systemDialler: "a" }, false],
   ["isDefaultDialer", { defaultDialler: "b" }, false],
   ["isDefaultDialer", {}, false],
+  ["isMediaAudible", {}, true],
+  ["isMediaAudible", { mediaVolumeZero: true }, false],
 ])("%s with %j is %s", async (name, facts, value) => {
   expect(await callWith(facts, name)).toBe(value);
 });
@@ -100,25 +102,38 @@ describe("system screens", () => {
   });
 
   test.each([
-    ["defaultApps", "default apps"],
-    ["battery", "battery list"],
-    ["network", "wireless"],
-  ])("%s opens its settings", async (name, action) => {
-    expect((await visitWith({}, { name })).started).toEqual([{ action }]);
+    ["defaultApps", { action: "default apps" }],
+    ["battery", { action: "battery list" }],
+    ["network", { action: "wireless" }],
+    ["sound", { action: "sound" }],
+    ["notifications", { action: "app notifications", package: "app.workline" }],
+  ])("%s opens its settings", async (name, intent) => {
+    expect((await visitWith({}, { name })).started).toEqual([intent]);
   });
 });
 
-test("the open app hears of a clock change, a zone change and a call, until it stops listening", async () => {
+test("the open app hears of a change of clock, zone or SIM and of a call, until it stops listening", async () => {
   async function stir() {
     await jvm.send("broadcast", { action: "android.intent.action.TIME_SET" });
     await jvm.send("broadcast", { action: "android.intent.action.TIMEZONE_CHANGED" });
     await jvm.send("fileWritten", { path: "journal.jsonl" });
+    await jvm.send("simsChanged");
     // The app's own write must not send it round again.
     await jvm.send("fileWritten", { path: "copy.properties.draft" });
     return jvm.send("changes");
   }
   for (const op of ["watch", "watch"]) await jvm.send(op);
-  expect(await stir()).toBe(3);
+  // Android tells of the SIMs once on registering, too.
+  expect(await stir()).toBe(5);
   for (const op of ["unwatch", "unwatch"]) await jvm.send(op);
-  expect(await stir()).toBe(3);
+  expect(await stir()).toBe(5);
+});
+
+test("a phone that will not report SIM changes does not close the app", async () => {
+  await jvm.setFacts({ fault: "throw", faultAt: "addOnSubscriptionsChangedListener" });
+  const before = await jvm.send("changes");
+  await jvm.send("watch");
+  await jvm.send("fileWritten", { path: "journal.jsonl" });
+  await jvm.send("unwatch");
+  expect(await jvm.send("changes")).toBe(before + 1);
 });

@@ -39,13 +39,14 @@ describe("a damaged copy lets the call ring", () => {
 });
 
 test.each([
-  ["of an unknown version", { ...copyWith(), version: "2" }],
-  ["marked unreadable", { ...copyWith(), ...UNREADABLE_COPY }],
-  ["without today's hours", { ...copyWith(), day1: null }],
-  ["with hours that make no sense", { ...copyWith(), day1: "nine-five" }],
-])("a whole copy %s lets the call ring", async (_, copy) => {
+  ["of an unknown version", { ...copyWith(), version: "2" }, "unknownVersion"],
+  ["marked unreadable", { ...copyWith(), ...UNREADABLE_COPY }, "unreadableStorage"],
+  ["without today's hours", { ...copyWith(), day1: null }, "NullPointerException"],
+  ["with hours that make no sense", { ...copyWith(), day1: "nine-five" }, "NumberFormatException"],
+])("a whole copy %s lets the call ring", async (_, copy, fault) => {
   await jvm.call("publishCopy", copy);
   expect(await screened(jvm, CLOSED_HOURS)).toBe(ERROR);
+  expect(await jvm.activity()).toMatchObject([{ fault }]);
 });
 
 test("only an override that says closed rejects", async () => {
@@ -70,7 +71,8 @@ test("a file over 64 KB is refused unread, however well sealed", async () => {
   expect(await screened(jvm, CLOSED_HOURS)).toBe(REJECTED);
   writeSealed(64 * 1024 + 1);
   expect(await screened(jvm, CLOSED_HOURS)).toBe(ERROR);
-  await expect(jvm.call("readCopy")).rejects.toThrow("Wrong size");
+  expect((await jvm.activity())[0].fault).toBe("damagedCopy");
+  expect(await jvm.call("readCopy")).toEqual({});
 });
 
 test("a copy too large to be read back is not written", async () => {
@@ -169,4 +171,19 @@ test("a copy and a journal in the released format open whole", async () => {
   expect(await screened(jvm, { ...CLOSED_HOURS, now: CLOSED_HOURS.now + 3_600_000 })).toBe(
     REJECTED,
   );
+});
+
+test("the journal's later fields and the emergency stamp, as released, open whole", async () => {
+  await install(jvm);
+  fs.copyFileSync(`${__dirname}/../released/journal-1.1.jsonl`, jvm.journalFile);
+  fs.copyFileSync(
+    `${__dirname}/../released/emergency-1.1.properties`,
+    `${jvm.storage}/emergency.properties`,
+  );
+  expect(await jvm.activity()).toMatchObject([
+    { reason: "emergency", answerMs: 30 },
+    { reason: "error", fault: "IllegalStateException" },
+    { reason: "scheduleOpen", tone: "played" },
+  ]);
+  expect(await screened(jvm, CLOSED_HOURS)).toBe("allow failSafeAllowed/emergency");
 });

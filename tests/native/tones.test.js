@@ -65,38 +65,63 @@ describe("a call is never left silent", () => {
     "BLE_BROADCAST",
     "HEARING_AID",
   ];
-  const OBSTACLES = [
-    "locked",
-    "notificationsOff",
-    "notificationsPaused",
-    "channelOff",
-    "channelSilent",
-    "channelSoundNone",
-    "ringerSilent",
-    "ringerVibrate",
-    "ringVolumeZero",
-    "notificationVolumeZero",
-    "doNotDisturb",
-    "internetCall",
-    "toneDeleted",
-    "toneForbidden",
-  ];
+  const OBSTACLES = {
+    locked: "locked",
+    notificationsOff: "notificationsOff",
+    notificationsPaused: "notificationsOff",
+    channelOff: "channelMuted",
+    channelSilent: "channelMuted",
+    channelSoundNone: "channelMuted",
+    ringerSilent: "ringerOff",
+    ringerVibrate: "ringerOff",
+    ringVolumeZero: "ringerOff",
+    notificationVolumeZero: "ringerOff",
+    doNotDisturb: "doNotDisturb",
+    internetCall: "otherCall",
+    toneDeleted: "cannotOpen",
+    toneForbidden: "cannotOpen",
+  };
 
-  async function expectPlainAllow(facts, outcome = "allowed/scheduleOpen") {
+  /** `tone` is what the journal says became of it. */
+  async function expectPlainAllow(facts, tone, outcome = "allowed/scheduleOpen") {
     expect(await screened(jvm, { ...OPEN_HOURS, ...facts })).toBe(`allow ${outcome}`);
     expect(await sounds()).toEqual([]);
+    expect((await jvm.activity())[0].tone).toBe(tone);
   }
 
-  test.each(OBSTACLES)("%s", (fact) => expectPlainAllow({ [fact]: true }));
+  test.each(Object.entries(OBSTACLES))("%s", (fact, tone) =>
+    expectPlainAllow({ [fact]: true }, tone),
+  );
 
-  test.each(BLUETOOTH)("audio on %s", (type) => expectPlainAllow({ audioOutput: `TYPE_${type}` }));
+  test.each([{}, { chimePlaying: true }, { musicStarts: true }])(
+    "the phone takes the notification and mutes it, with %j",
+    (facts) => expectPlainAllow({ toneMuted: true, ...facts }, "notHeard"),
+  );
+
+  test("the player starts too late", async () => {
+    await expectPlainAllow({ manualTimer: true, playerDelay: 701 }, "notHeard");
+    expect((await jvm.activity())[0].answerMs).toBe(730);
+  });
+
+  test("the caller hangs up during screening", () =>
+    expectPlainAllow({ hangsUpAtTone: true }, "callEnded"));
+
+  test("Android is about to ring by itself", () => expectPlainAllow({ callAge: 4400 }, "failed"));
+
+  test.each(BLUETOOTH)("audio on %s", (type) =>
+    expectPlainAllow({ audioOutput: `TYPE_${type}` }, "bluetooth"),
+  );
 
   test("a call in progress on the other SIM", () =>
-    expectPlainAllow({ sims: simsIn("offhook", "ringing") }));
+    expectPlainAllow({ sims: simsIn("offhook", "ringing") }, "otherCall"));
 
   test("the line is not identified", async () => {
     await install(jvm, { ringtones: [WORK_TONE, PRIVATE_TONE] });
-    await expectPlainAllow({ sims: simsIn("ringing", "ringing") }, "failSafeAllowed/unknownSim");
+    await expectPlainAllow(
+      { sims: simsIn("ringing", "ringing") },
+      undefined,
+      "failSafeAllowed/unknownSim",
+    );
   });
 
   test("no tone is chosen, though its channel is left", async () => {
@@ -106,7 +131,7 @@ describe("a call is never left silent", () => {
 
   test("the channel is gone", async () => {
     await jvm.call("setRingtone", "work", null);
-    await expectPlainAllow({});
+    await expectPlainAllow({}, "noChannel");
   });
 
   test("a call that gave up late does not stop the next call's tone", async () => {
@@ -128,16 +153,51 @@ test("a rejected call plays no tone", async () => {
   expect(await sounds()).toEqual([]);
 });
 
+test.each([
+  { playerDelay: 0 },
+  { playerDelay: 700 },
+  { usageChanged: true },
+  { chimePlaying: true },
+])("a tone that plays with %j replaces the ring", async (facts) => {
+  expect(await screened(jvm, { ...OPEN_HOURS, manualTimer: true, ...facts })).toBe(
+    "silence allowed/scheduleOpen",
+  );
+  expect(await jvm.activity()).toMatchObject([{ tone: "played" }]);
+});
+
 describe("a playing tone", () => {
-  beforeEach(async () => {
-    await screened(jvm, OPEN_HOURS);
-    await phoneState("RINGING");
-    expect(await sounds()).toHaveLength(1);
+  const simsNow = (...states) => jvm.setFacts({ ...OPEN_HOURS, sims: simsIn(...states) });
+
+  // Each must do the job alone: broadcasts get lost, and Android freezes or kills the process.
+  describe.each([
+    ["its follower", () => jvm.send("follow")],
+    ["a broadcast", () => jvm.send("killFollowers").then(() => phoneState("IDLE"))],
+  ])("left to %s", (_, look) => {
+    test.each([
+      ["is answered", ["idle", "offhook"], 0],
+      ["ends", ["idle", "idle"], 0],
+      ["ends while a private one rings", ["ringing", "idle"], 0],
+      ["still rings", ["idle", "ringing"], 1],
+      ["still rings beside a private one", ["ringing", "ringing"], 1],
+    ])("when the call %s", async (__, states, left) => {
+      await simsNow(...states);
+      await look();
+      expect(await sounds()).toHaveLength(left);
+    });
+
+    test("goes on while its SIM cannot be read, and stops once it can", async () => {
+      await jvm.setFacts({ ...OPEN_HOURS, fault: "throw", faultAt: "getCallStateForSubscription" });
+      await look();
+      expect(await sounds()).toHaveLength(1);
+      await simsNow("idle", "idle");
+      await look();
+      expect(await sounds()).toEqual([]);
+    });
   });
 
-  test.each(["OFFHOOK", "IDLE"])("stops when the phone goes %s", async (state) => {
-    await phoneState(state);
-    expect(await sounds()).toEqual([]);
+  beforeEach(async () => {
+    await screened(jvm, OPEN_HOURS);
+    expect(await sounds()).toHaveLength(1);
   });
 
   test("stops at Silence", async () => {
@@ -145,10 +205,65 @@ describe("a playing tone", () => {
     expect(await sounds()).toEqual([]);
   });
 
-  test("goes on through a late broadcast about an earlier call", async () => {
-    await jvm.setFacts({ ringingAfterScreening: true });
+  test("is followed for a minute and no longer", async () => {
+    await simsNow("idle", "ringing");
+    let polls = 1;
+    while (await jvm.send("follow")) polls += 1;
+    expect(polls).toBe(600);
+  });
+
+  test("that nothing stopped gives way to the next call's", async () => {
+    await jvm.send("killFollowers");
+    await install(jvm, { ringtones: [WORK_TONE, PRIVATE_TONE] });
+    expect(await screened(jvm, PRIVATE)).toBe("silence allowed/notWorkLine");
+    expect(await sounds()).toEqual([PRIVATE_TONE.toneUri]);
+  });
+});
+
+test.each([
+  ["work", OPEN_HOURS],
+  ["private", PRIVATE],
+])(
+  "an earlier call's IDLE broadcast, just after a %s tone is posted, leaves it playing",
+  async (_, facts) => {
+    await install(jvm, { ringtones: [WORK_TONE, PRIVATE_TONE] });
+    await jvm.setFacts({ ...facts, manualTimer: true, fault: "hang", faultAt: "setSilenceCall" });
+    await jvm.send("ring", { direction: "incoming", handle: CALLER });
+    await jvm.send("awaitHang");
     await phoneState("IDLE");
+    expect(await jvm.send("settle")).toEqual([["silence"]]);
     expect(await sounds()).toHaveLength(1);
+  },
+);
+
+describe("a trial", () => {
+  const TRIED = "content://tones/3";
+
+  test("plays just as a call's tone does, and leaves the saved tone working", async () => {
+    await screened(jvm, OPEN_HOURS);
+    const [onCall] = await jvm.send("ringing");
+    await jvm.send("tapAction");
+
+    expect(await jvm.call("startToneTrial", "work", TRIED)).toBeNull();
+    expect(await jvm.send("ringing")).toEqual([
+      { ...onCall, title: "Trying your tone", sound: TRIED },
+    ]);
+    await jvm.call("stopToneTrial");
+    expect(await sounds()).toEqual([]);
+    expect(await screened(jvm, OPEN_HOURS)).toBe("silence allowed/scheduleOpen");
+  });
+
+  test("stops when a call comes", async () => {
+    await jvm.call("startToneTrial", "work", TRIED);
+    await phoneState("RINGING");
+    expect(await sounds()).toEqual([]);
+  });
+
+  test("finds a channel that comes back muted", async () => {
+    await jvm.send("muteChannels");
+    await jvm.call("setRingtone", "work", null);
+    expect(await jvm.call("startToneTrial", "work", WORK_TONE.toneUri)).toBe("channelMuted");
+    expect(await sounds()).toEqual([]);
   });
 });
 
@@ -170,6 +285,7 @@ test.each([
   ["notificationsOff", "notificationsOff"],
   ["channelSilent", "channelMuted"],
   ["toneForbidden", "cannotOpen"],
+  ["ringerVibrate", "ringerOff"],
 ])("with %s the module reports %s", async (fact, problem) => {
   await jvm.setFacts({ [fact]: true });
   expect(await jvm.call("getRingtone", "work")).toMatchObject({ problem });

@@ -54,15 +54,19 @@ final class Calls {
       : null;
   }
 
+  void awaitWatchdogs() throws InterruptedException {
+    for (Thread thread : Followers.liveThreads()) {
+      if (thread.getName().equals("screening-watchdog")) thread.join();
+    }
+  }
+
   /** Waits until the service is done with every call, and returns each call's answers. */
   List<List<String>> settle() throws InterruptedException {
-    Thread[] threads = new Thread[Thread.activeCount() + 8];
-    int count = Thread.enumerate(threads);
-    for (int at = 0; at < count; at++) {
-      if (!threads[at].getName().startsWith("screening-")) continue;
-      while (threads[at].isAlive()) {
+    for (Thread thread : Followers.liveThreads()) {
+      if (!thread.getName().startsWith("screening-")) continue;
+      while (thread.isAlive()) {
         if (Fault.released.hasQueuedThreads()) Fault.released.release();
-        threads[at].join(1);
+        thread.join(1);
       }
     }
     Fault.hung.drainPermits();
@@ -83,7 +87,7 @@ final class Calls {
       World.facts.put("now", Long.toString(clock.now() + Long.parseLong(World.get("step", "0"))));
       ring("incoming", NUMBER);
       tally.merge(String.join("+", settle().get(0)), 1, Integer::sum);
-      World.calls.clear();
+      forgetCall();
     }
     return tally;
   }
@@ -95,9 +99,14 @@ final class Calls {
       ring("incoming", NUMBER);
       times.add(awaitAnswer(5000));
       settle();
-      World.calls.clear();
-      World.posted.clear();
+      forgetCall();
     }
     return times;
+  }
+
+  void forgetCall() throws InterruptedException {
+    clock.followers.kill();
+    World.calls.clear();
+    World.posted.clear();
   }
 }

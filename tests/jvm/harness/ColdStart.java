@@ -22,9 +22,9 @@ public final class ColdStart extends Call.Details {
   }
 
   public static void main(String[] args) {
-    Zygote.begin();
     Map<String, String> facts = new HashMap<>();
     for (int at = 0; at < args.length; at += 2) facts.put(args[at], args[at + 1]);
+    if (facts.containsKey("preloadFakes")) Zygote.begin();
     World.set(facts);
     // On a phone the system keeps channels between processes.
     if (facts.containsKey("channel")) {

@@ -1,5 +1,6 @@
 package harness;
 
+import android.app.NotificationManager;
 import android.os.Build;
 import android.os.FileObserver;
 import fake.Fault;
@@ -51,8 +52,17 @@ public final class Harness {
       }
       case "wipe" -> {
         World.channels.clear();
-        World.posted.clear();
+        World.deletedChannels.clear();
+        calls.forgetCall();
       }
+      case "awaitWatchdogs" -> calls.awaitWatchdogs();
+      case "killFollowers" -> calls.clock.followers.kill();
+      case "muteChannels" -> World.channels
+        .values()
+        .forEach(channel -> channel.fakeImportance = NotificationManager.IMPORTANCE_LOW);
+      case "simsChanged" -> World.simListeners.forEach(listener ->
+        listener.onSubscriptionsChanged()
+      );
       case "ring" -> calls.ring(request.get("direction"), request.get("handle"));
       case "advance" -> calls.clock.advance(
         number(request, "millis"),
@@ -77,6 +87,7 @@ public final class Harness {
     return switch (request.get("op")) {
       case "awaitHang" -> Fault.hung.tryAcquire(20, TimeUnit.SECONDS);
       case "awaitAnswer" -> calls.awaitAnswer(number(request, "millis"));
+      case "follow" -> calls.clock.followers.poll();
       case "settle" -> calls.settle();
       case "ringMany" -> calls.ringMany(number(request, "count"));
       case "time" -> calls.time(number(request, "count"));

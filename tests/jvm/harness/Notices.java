@@ -6,7 +6,6 @@ import android.content.BroadcastReceiver;
 import android.content.Context;
 import android.content.Intent;
 import android.media.AudioAttributes;
-import android.telephony.TelephonyManager;
 import fake.World;
 import java.util.List;
 import java.util.Map;
@@ -17,7 +16,7 @@ final class Notices {
   /** `receiver` names a class from the manifest. Without it, registered receivers get the intent. */
   static void broadcast(Map<String, String> request) throws ReflectiveOperationException {
     Intent intent = new Intent(request.get("action"));
-    intent.fakeExtras.put(TelephonyManager.EXTRA_STATE, request.get("state"));
+    intent.fakeExtras.put("state", request.get("state"));
     if (request.containsKey("receiver")) deliver(Class.forName(request.get("receiver")), intent);
     else World.receivers.forEach((receiver, filter) -> {
       if (filter.hasAction(intent.getAction())) receiver.onReceive(new Context(), intent);
@@ -25,7 +24,11 @@ final class Notices {
   }
 
   static void tapAction() throws ReflectiveOperationException {
-    Intent intent = World.posted.values().iterator().next().actions[0].actionIntent.fakeIntent;
+    Intent intent = World.posted
+      .values()
+      .iterator()
+      .next()
+      .fakeNotification.actions[0].actionIntent.fakeIntent;
     deliver(intent.fakeTarget, intent);
   }
 
@@ -35,7 +38,11 @@ final class Notices {
   }
 
   static List<Object> ringing() {
-    return World.posted.values().stream().map(Notices::describe).toList();
+    return World.posted
+      .values()
+      .stream()
+      .map(posted -> describe(posted.fakeNotification))
+      .toList();
   }
 
   private static Object describe(Notification notification) {

@@ -8,7 +8,7 @@ import java.util.concurrent.TimeUnit;
 /** The test's wall clock. With the fact `manualTimer`, time passes only when the test says so. */
 final class TestClock extends Clock {
 
-  private volatile long uptime;
+  final Followers followers = new Followers();
   private volatile long watchdogUptime;
 
   @Override
@@ -18,7 +18,14 @@ final class TestClock extends Clock {
 
   @Override
   public long uptimeMillis() {
-    return World.is("manualTimer") ? uptime : super.uptimeMillis();
+    return World.uptimeMillis();
+  }
+
+  /** The wait for a tone's player passes at once, for the service and the fakes alike. */
+  @Override
+  public void sleep(long millis) throws InterruptedException {
+    if (Followers.isFollower(Thread.currentThread())) followers.awaitTurn();
+    else advance(millis, false);
   }
 
   @Override
@@ -28,8 +35,8 @@ final class TestClock extends Clock {
   }
 
   /** A starved watchdog does not notice. */
-  void advance(long millis, boolean starveWatchdog) {
-    uptime += millis;
-    if (!starveWatchdog) watchdogUptime = uptime;
+  synchronized void advance(long millis, boolean starveWatchdog) {
+    World.skippedMillis += millis;
+    if (!starveWatchdog) watchdogUptime = World.skippedMillis;
   }
 }

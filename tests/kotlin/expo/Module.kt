@@ -5,9 +5,19 @@ import android.app.Activity
 import android.content.Intent
 import android.os.Parcelable
 import expo.modules.kotlin.AppContext
+import expo.modules.kotlin.CoroutineScope
 import expo.modules.kotlin.Promise
 
 class OnActivityResultPayload(val requestCode: Int, val resultCode: Int, val data: Intent?)
+
+class AsyncFunctionComponent {
+  var onExposThread = true
+
+  fun runOnQueue(queue: Queues) = this
+  fun runOnQueue(scope: CoroutineScope) = apply { onExposThread = false }
+}
+
+enum class Queues { MAIN, DEFAULT }
 
 abstract class Module {
   val appContext = AppContext()
@@ -25,11 +35,13 @@ class ModuleDefinitionData {
   val observers = mutableMapOf<String, () -> Unit>()
   val arity = mutableMapOf<String, Int>()
   val functions = mutableMapOf<String, (List<Any?>, Promise) -> Unit>()
+  val components = mutableMapOf<String, AsyncFunctionComponent>()
   var onResult: (Activity, OnActivityResultPayload) -> Unit = { _, _ -> }
 
-  fun add(name: String, count: Int, body: (List<Any?>, Promise) -> Unit) {
+  fun add(name: String, count: Int, body: (List<Any?>, Promise) -> Unit): AsyncFunctionComponent {
     arity[name] = count
     functions[name] = body
+    return components.getOrPut(name) { AsyncFunctionComponent() }
   }
 
   fun Name(name: String) { this.name = name }

@@ -9,7 +9,10 @@ interface Promise {
   fun resolve(result: String) = resolve(result as Any?)
 }
 
+class CoroutineScope
+
 class AppContext {
+  val backgroundCoroutineScope = CoroutineScope()
   val throwingActivity = Activity()
   val reactContext: Context? = Context()
 }

@@ -10,6 +10,8 @@ public final class Fault {
 
   private Fault() {}
 
+  static final class MakersOwnExceptionWithANameOfMoreThanFortyLetters extends RuntimeException {}
+
   static void deny(String permission) {
     throw new SecurityException(permission);
   }
@@ -21,6 +23,8 @@ public final class Fault {
         throw new IllegalStateException(name);
       case "error":
         throw new NoSuchMethodError(name);
+      case "longName":
+        throw new MakersOwnExceptionWithANameOfMoreThanFortyLetters();
       case "hang":
         hung.release();
         released.acquireUninterruptibly();

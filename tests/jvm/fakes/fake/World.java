@@ -1,12 +1,13 @@
 package fake;
 
-import android.app.Notification;
 import android.app.NotificationChannel;
 import android.content.BroadcastReceiver;
 import android.content.Intent;
 import android.content.IntentFilter;
 import android.os.FileObserver;
+import android.service.notification.StatusBarNotification;
 import android.telephony.SubscriptionInfo;
+import android.telephony.SubscriptionManager.OnSubscriptionsChangedListener;
 import java.util.ArrayList;
 import java.util.Collections;
 import java.util.HashMap;
@@ -27,13 +28,26 @@ public final class World {
   public static final List<String> calls = Collections.synchronizedList(new ArrayList<>());
   public static final List<Intent> started = new ArrayList<>();
   public static final Map<String, NotificationChannel> channels = new LinkedHashMap<>();
-  public static final Map<String, Notification> posted = Collections.synchronizedMap(
+  public static final Map<String, NotificationChannel> deletedChannels = new HashMap<>();
+  public static final Map<String, StatusBarNotification> posted = Collections.synchronizedMap(
     new LinkedHashMap<>()
   );
   public static final Map<BroadcastReceiver, IntentFilter> receivers = new HashMap<>();
   public static final List<FileObserver> observers = new ArrayList<>();
+  public static final List<OnSubscriptionsChangedListener> simListeners = new ArrayList<>();
+
+  /** Time that the test has let pass without waiting for it. */
+  public static volatile long skippedMillis;
 
   private World() {}
+
+  public static long uptimeMillis() {
+    return skippedMillis + (is("manualTimer") ? 0 : System.nanoTime() / 1_000_000);
+  }
+
+  public static long number(String fact, long otherwise) {
+    return facts.containsKey(fact) ? Long.parseLong(facts.get(fact)) : otherwise;
+  }
 
   public static void set(Map<String, String> newFacts) {
     facts = newFacts;
