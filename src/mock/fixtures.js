@@ -38,11 +38,17 @@ export const freshPhone = () => ({
   batteryExempt: false,
   systemDialler: true,
   doNotDisturb: false,
+  // The phone takes a notification and plays nothing.
+  toneMuted: false,
+  mediaMuted: false,
+  emergencyNumbers: ["112", "911"],
   locked: false,
   fault: null,
   copy: null,
   journal: [],
   recovery: null,
+  dialledAt: null,
   channels: {},
+  trialChannel: null,
   sharedFile: null,
 });

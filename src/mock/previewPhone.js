@@ -1,4 +1,4 @@
-import { newId, sha256 } from "../api/crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { createStandInPhone } from "./standInPhone";
 
 const KEY = "standInPhone";
@@ -9,8 +9,8 @@ const PASSING = { question: null, playing: null };
 /** The one stand-in phone of the web preview. It lives in localStorage, beside the app's data. */
 export const previewPhone = createStandInPhone({
   state: { ...JSON.parse(localStorage.getItem(KEY)), ...PASSING },
-  sha256,
-  newId,
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  newId: randomUUID,
   ask: (title, options) =>
     new Promise((resolve) => {
       const answer = (option) => {

@@ -21,6 +21,14 @@ const SCREENS = {
     title: "Settings: Battery optimisation",
     switches: { "Do not optimise Work Line": { batteryExempt: true } },
   },
+  notifications: {
+    title: "Settings: Work Line notifications",
+    switches: { "Allow, with sound": { notifications: true, toneMuted: false } },
+  },
+  sound: {
+    title: "Settings: Sound",
+    switches: { "Turn off Do Not Disturb": { doNotDisturb: false } },
+  },
   network: { title: "Settings: SIMs", switches: { "Turn on both SIMs": { sims: SIMS } } },
 };
 

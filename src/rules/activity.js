@@ -1,4 +1,5 @@
 import { isCallDecision } from "./records";
+import { DAY } from "./time";
 
 export const ACTIVITY_LIMIT = 500;
 
@@ -12,23 +13,27 @@ function parseEntry(line) {
 }
 
 /**
- * Activity, newest first, with the journal's lines merged in by id. Order is that of arrival,
- * so a clock set back hides no call. Torn lines are passed over.
+ * Activity, newest first, with the journal's lines that came after the last one it holds. Order is
+ * that of arrival, so a clock set back hides no call. Torn lines are passed over, and a line lost
+ * from the journal takes nothing out of Activity.
  */
 export function mergeJournal(activity, journal) {
-  const merged = new Map();
+  const known = new Set(activity.map(({ id }) => id));
+  const fresh = new Map();
   for (const line of journal.split("\n").reverse()) {
-    if (merged.size === ACTIVITY_LIMIT) break;
     const entry = line && parseEntry(line);
-    if (entry) merged.set(entry.id, entry);
+    if (!entry) continue;
+    if (known.has(entry.id) || fresh.size === ACTIVITY_LIMIT) break;
+    fresh.set(entry.id, entry);
   }
-  const older = activity.filter((entry) => !merged.has(entry.id));
-  const entries = [...merged.values(), ...older].slice(0, ACTIVITY_LIMIT);
-
-  const unchanged =
-    entries.length === activity.length && entries.every(({ id }, at) => id === activity[at].id);
-  return unchanged ? activity : entries;
+  return fresh.size === 0 ? activity : [...fresh.values(), ...activity].slice(0, ACTIVITY_LIMIT);
 }
+
+export const RECENT_DAYS = 7;
+
+export const countRecentlyRejected = (activity, now) =>
+  activity.filter(({ decision, at }) => decision === "rejected" && now - at < RECENT_DAYS * DAY)
+    .length;
 
 export const filterActivity = (activity, decision) =>
   decision === "all" ? activity : activity.filter((entry) => entry.decision === decision);

@@ -1,76 +1,140 @@
 import { formatTimestamp, simKind, slotName } from "./labels";
-import { blocksDecisions, recordNames } from "./records";
+import { decodeCopy } from "./nativeCopy";
+import { judgeRecentCalls } from "./recentCalls";
+import { LINES, recordNames } from "./records";
 import { findWorkSim } from "./sims";
+import { isLasting, toneObstacle } from "./tones";
 
 const pass = (detail) => ({ state: "pass", detail });
 const warn = (detail) => ({ state: "warn", detail });
 const fail = (detail) => ({ state: "fail", detail });
 
-export const CHECK_NAMES = {
-  phonePermission: "Phone permission",
-  contactsPermission: "Contacts permission",
-  role: "Call-screening role",
-  workSim: "Work SIM",
-  battery: "Battery optimisation",
-  bootRecovery: "Last boot recovery",
-  dialler: "Default dialler",
-  storage: "Saved data",
-};
+const UNCHECKED = warn("Could not check.");
+const WORST_FIRST = ["fail", "warn", "pass"];
+
+function either(fact, ifTrue, ifFalse) {
+  if (fact === undefined) return UNCHECKED;
+  return fact ? ifTrue : ifFalse;
+}
 
 // Details go into the diagnostic report, so they never name a SIM.
-function checkWorkSim(workLine, { phonePermission, sims }) {
+function checkWorkSim({ values: { workLine }, unreadable }, { phonePermission, sims }) {
+  if (unreadable.includes("workLine")) return fail("Your choice of work SIM could not be read.");
   if (!workLine) return fail("No work SIM is chosen. Every call rings.");
-  if (!phonePermission) return fail("SIMs cannot be seen without the phone permission.");
-  if (sims === null) return fail("The phone did not list its SIMs. Every call rings.");
+  if (phonePermission === false) return fail("SIMs cannot be seen without the phone permission.");
+  if (sims === undefined) return UNCHECKED;
   const sim = findWorkSim(workLine, sims);
   return sim
     ? pass(`Present: ${slotName(sim.slotIndex)}, ${simKind(sim)}.`)
     : fail("Work SIM missing. Every call rings.");
 }
 
-function checkRecovery({ recovery, roleHeld, zone }) {
-  if (!recovery) return pass("No restart or update yet.");
+function checkRecentCalls({ values }, { zone }) {
+  const { failing, identifiedAt } = judgeRecentCalls(values.activity);
+  if (failing) return fail("They rang because the app could not tell which SIM they were on.");
+  return identifiedAt === null
+    ? pass("No call has been identified yet. A test call will show that it works.")
+    : pass(`A call was last identified ${formatTimestamp(zone, identifiedAt)}.`);
+}
+
+function checkRecovery(saved, { recovery, roleHeld, zone }) {
+  if (recovery === undefined) return UNCHECKED;
+  if (recovery === null) return pass("No restart or update yet.");
   const when = formatTimestamp(zone, recovery.at);
-  return recovery.roleHeld || roleHeld
-    ? pass(`Recovered ${when}.`)
-    : warn(`Restarted ${when} without the call-screening role.`);
+  if (recovery.roleHeld) return pass(`Recovered ${when}.`);
+  const without = `Restarted ${when} with call screening off.`;
+  return roleHeld ? pass(`${without} It has been turned on since.`) : warn(without);
 }
 
-function checkStorage({ unreadable, inSync, writeFailed }) {
-  if (unreadable.length > 0) {
-    const effect = blocksDecisions(unreadable) ? " Every call rings." : "";
-    return warn(`Could not read: ${recordNames(unreadable)}.${effect}`);
-  }
-  if (!inSync) return warn("Your settings did not reach call screening.");
-  return writeFailed ? warn("The phone refused a write. Its storage may be full.") : null;
+function checkTones({ values }, phone) {
+  const lines = LINES.filter((line) => isLasting(toneObstacle(line, values, phone)));
+  if (lines.length === 0) return null;
+  return warn(`The ${lines.join(" and ")} tone cannot play. Calls use the system ringtone.`);
 }
 
-/** The seven checks, and an eighth while something is wrong with storage. */
+function checkStorage(saved, { zone }) {
+  const { unreadable, copy, inSync, writeFailed, journalUnreadable, resetPending } = saved;
+  const { restoredAt } = saved.values.appState;
+  const effect = copy !== undefined && !decodeCopy(copy).readable ? " Every call rings." : "";
+  const problems = [
+    resetPending && "The reset did not finish.",
+    unreadable.length > 0 && `Could not read: ${recordNames(unreadable)}.${effect}`,
+    !inSync && "Your settings did not reach call screening.",
+    writeFailed && "The phone refused a write. Its storage may be full.",
+    journalUnreadable && "The latest calls could not be read, so Activity may lack some.",
+    restoredAt &&
+      `The phone lost the app's saved data. Your work SIM, hours, override and tones were restored ${formatTimestamp(zone, restoredAt)}.`,
+  ].filter(Boolean);
+  return problems.length > 0 ? warn(problems.join(" ")) : null;
+}
+
+/** A check that gives null has no row. */
+const CHECKS = {
+  phonePermission: {
+    name: "Phone permission",
+    run: (saved, phone) =>
+      either(
+        phone.phonePermission,
+        pass("Allowed."),
+        fail("Not allowed. The app cannot tell which SIM rings, so every call rings."),
+      ),
+  },
+  contactsPermission: {
+    name: "Contacts permission",
+    run: (saved, phone) =>
+      either(
+        phone.contactsPermission,
+        pass("Allowed."),
+        fail("Not allowed. Saved contacts still ring outside your hours."),
+      ),
+  },
+  role: {
+    name: "Call screening",
+    run: (saved, phone) =>
+      either(
+        phone.roleHeld,
+        pass("On."),
+        fail("Off, so every call rings. Choose Work Line as your caller ID and spam app."),
+      ),
+  },
+  workSim: { name: "Work SIM", run: checkWorkSim },
+  recentCalls: { name: "Recent calls", run: checkRecentCalls },
+  battery: {
+    name: "Battery optimisation",
+    run: (saved, phone) =>
+      either(
+        phone.batteryExempt,
+        pass("Not optimised."),
+        warn(
+          "Optional. Some phones start an optimised app late, and the call then rings. In Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
+        ),
+      ),
+  },
+  bootRecovery: { name: "Last restart", run: checkRecovery },
+  dialler: {
+    name: "Default dialler",
+    run: (saved, phone) =>
+      either(
+        phone.systemDialler,
+        pass("The phone's own."),
+        warn("Another dialler is the default. Screening should still work: make a test call."),
+      ),
+  },
+  tones: { name: "Ringtones", run: checkTones },
+  storage: { name: "Saved data", run: checkStorage },
+};
+
+export const CHECK_KEYS = Object.keys(CHECKS);
+
+export const checkName = (key) => CHECKS[key].name;
+
+/** Problems come first. */
 export function runHealthChecks(saved, phone) {
-  const results = {
-    phonePermission: phone.phonePermission
-      ? pass("Granted.")
-      : fail("Not granted. The app cannot tell which SIM rings, so every call rings."),
-    contactsPermission: phone.contactsPermission
-      ? pass("Granted.")
-      : fail("Not granted. Saved contacts still ring when the work line is closed."),
-    role: phone.roleHeld
-      ? pass("Held by this app.")
-      : fail("Not held. Android does not ask this app about calls, so every call rings."),
-    workSim: checkWorkSim(saved.values.workLine, phone),
-    battery: phone.batteryExempt
-      ? pass("Exempt.")
-      : warn("Not exempt. Some phones then start screening late, and the call rings."),
-    bootRecovery: checkRecovery(phone),
-    dialler: phone.systemDialler
-      ? pass("The system dialler is the default.")
-      : warn("Another dialler is the default. Screening should still work: make a test call."),
-    storage: checkStorage(saved),
-  };
-  return Object.entries(results)
-    .filter(([, result]) => result !== null)
-    .map(([key, result]) => ({ key, ...result, checkedAt: phone.now }));
+  const checks = CHECK_KEYS.flatMap((key) => {
+    const result = CHECKS[key].run(saved, phone);
+    return result ? [{ key, ...result, checkedAt: phone.now }] : [];
+  });
+  return WORST_FIRST.flatMap((state) => checks.filter((check) => check.state === state));
 }
 
-export const worstState = (checks) =>
-  ["fail", "warn"].find((state) => checks.some((check) => check.state === state)) ?? "pass";
+export const worstState = (checks) => checks[0].state;

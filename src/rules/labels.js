@@ -1,11 +1,15 @@
 import dayjs from "dayjs";
+import relativeTime from "dayjs/plugin/relativeTime";
 import utc from "dayjs/plugin/utc";
-import { DAY, wallClock } from "./time";
+import { DAY, repetitionAt, wallClock } from "./time";
 
 dayjs.extend(utc);
+dayjs.extend(relativeTime);
 
 const DAY_NAMES = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
-const NEAR_DAYS = { "-1": "yesterday ", 0: "", 1: "tomorrow " };
+const NEAR_DAYS = { "-1": "yesterday", 0: "", 1: "tomorrow" };
+const REPETITIONS = { first: "(before the clocks go back)", second: "(after the clocks go back)" };
+const ISO_DATE = "YYYY-MM-DD";
 
 const twoDigits = (value) => String(value).padStart(2, "0");
 
@@ -17,23 +21,40 @@ export const formatMinute = (minute) =>
 export const formatRange = ({ startMinute, endMinute }) =>
   `${formatMinute(startMinute)}–${formatMinute(endMinute)}`;
 
+const clockAt = (zone, at) => dayjs.utc(wallClock(zone, at));
+
+export const dateAt = (zone, at) => clockAt(zone, at).format(ISO_DATE);
+
+export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format(ISO_DATE);
+
+/** "Mon 25 Jan", with the year when it is not today's. Both are as `dateAt` gives them. */
+export const formatDate = (date, today) =>
+  dayjs.utc(date).format(date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "ddd D MMM YYYY");
+
+function formatMoment(zone, at, now, beforeTime) {
+  const daysAhead = Math.floor(wallClock(zone, at) / DAY) - Math.floor(wallClock(zone, now) / DAY);
+  const day = NEAR_DAYS[daysAhead] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
+  const time = clockAt(zone, at).format("HH:mm");
+  return [day, beforeTime, time, REPETITIONS[repetitionAt(zone, at)]].filter(Boolean).join(" ");
+}
+
 /** "17:00" today, "tomorrow 09:00", or "Mon 11 Jan 09:00". */
-export function formatInstant(zone, at, now) {
-  const wall = wallClock(zone, at);
-  const daysAhead = Math.floor(wall / DAY) - Math.floor(wallClock(zone, now) / DAY);
-  const clock = dayjs.utc(wall);
-  return (NEAR_DAYS[daysAhead] ?? clock.format("ddd D MMM ")) + clock.format("HH:mm");
-}
+export const formatInstant = (zone, at, now) => formatMoment(zone, at, now, "");
 
-export const formatTimestamp = (zone, at) =>
-  dayjs.utc(wallClock(zone, at)).format("YYYY-MM-DD HH:mm:ss");
+/** The same to follow a verb: "at 17:00", "tomorrow at 09:00". */
+export const formatWhen = (zone, at, now) => formatMoment(zone, at, now, "at");
 
-export function describeOverride({ mode, endsAt }, zone, now) {
-  const end = endsAt === null ? "cancelled" : formatInstant(zone, endsAt, now);
-  return `Override: ${mode} until ${end}`;
-}
+export const formatAge = (at, now) => dayjs(at).from(now);
 
-export const slotName = (slotIndex) => `Slot ${slotIndex + 1}`;
+export const formatTimestamp = (zone, at) => clockAt(zone, at).format("YYYY-MM-DD HH:mm:ss");
+
+export const zoneName = ({ id }) => id.replaceAll("_", " ");
+
+/** Of a work line restored while its SIM was away, only the identity is known. */
+export const hasBeenSeen = ({ slotIndex }) => slotIndex >= 0;
+
+export const slotName = (slotIndex) =>
+  hasBeenSeen({ slotIndex }) ? `Slot ${slotIndex + 1}` : "Unknown slot";
 
 export const simName = (sim) => sim.displayName || sim.carrierName || slotName(sim.slotIndex);
 
@@ -43,3 +64,8 @@ export const simDetails = ({ slotIndex, carrierName, numberSuffix }) =>
   [slotName(slotIndex), carrierName, numberSuffix && `ends in ${numberSuffix}`]
     .filter(Boolean)
     .join(" · ");
+
+export function callerName({ callerMasked, reason }) {
+  if (reason === "notWorkLine") return "Number not kept";
+  return /\d/.test(callerMasked) ? `Caller ${callerMasked}` : "Hidden or short number";
+}

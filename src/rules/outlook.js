@@ -1,28 +1,65 @@
-import { decodeCopy } from "./nativeCopy";
+import { copyFor, decodeCopy } from "./nativeCopy";
+import { judgeRecentCalls } from "./recentCalls";
 import { findWorkSim } from "./sims";
 import { lineStatus, nextChange } from "./status";
 
+// A fact that is undefined could not be checked, and proves nothing either way.
 function failSafeCause(plan, inSync, phone) {
   if (!inSync && !plan.workLine) return "notPublished";
   if (!plan.readable) return "unreadable";
   if (!plan.workLine) return "noWorkLine";
-  if (!phone.phonePermission) return "phonePermission";
-  if (!phone.roleHeld) return "role";
-  if (phone.sims === null) return "simsUnreadable";
-  return findWorkSim(plan.workLine, phone.sims) ? null : "simMissing";
+  if (phone.phonePermission === false) return "phonePermission";
+  if (phone.roleHeld === false) return "role";
+  return phone.sims && !findWorkSim(plan.workLine, phone.sims) ? "simMissing" : null;
 }
 
+/** Why a call that should be rejected might ring all the same. */
+function doubt(activity, { phonePermission, roleHeld, sims, dialledAt }) {
+  if (judgeRecentCalls(activity).failing) return "recentCalls";
+  return [phonePermission, roleHeld, sims, dialledAt].includes(undefined) ? "unchecked" : null;
+}
+
+const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt: null });
+
 /**
- * What an ordinary work call meets now. It is worked out from the copy that the service holds and
- * not from storage, so it stays true when the two could not be brought in step.
+ * What an ordinary work call meets now: `open` is true when it rings, false when it is rejected and
+ * null when the app cannot tell. It is worked out from the copy that the service holds and not from
+ * storage, so it stays true when the two could not be brought in step.
  */
-export function workCallOutlook({ copy, inSync }, phone) {
-  const plan = decodeCopy(copy);
-  const cause = failSafeCause(plan, inSync, phone);
-  if (cause) return { open: true, source: "failSafe", cause, nextChangeAt: null };
-  return {
-    ...lineStatus(plan, phone.zone, phone.now),
-    cause: null,
-    nextChangeAt: nextChange(plan, phone.zone, phone.now),
-  };
+export function workCallOutlook({ copy, inSync, values }, phone) {
+  if (copy === undefined) return unknown("unchecked");
+  const plan = { ...decodeCopy(copy), dialledAt: phone.dialledAt };
+  const failSafe = failSafeCause(plan, inSync, phone);
+  if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
+
+  if (phone.zoneUnread) return unknown("unchecked");
+
+  const { open, source } = lineStatus(plan, phone.zone, phone.now);
+  const nextChangeAt = nextChange(plan, phone.zone, phone.now);
+  if (source === "emergency") return { open, source: "failSafe", cause: source, nextChangeAt };
+
+  const cause = doubt(values.activity, phone);
+  if (!cause) return { open, source, cause, nextChangeAt };
+  return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
+}
+
+/** The outlook once `changes` to the stored values are saved. */
+export function outlookAfter(changes, saved, phone) {
+  const values = { ...saved.values, ...changes };
+  return workCallOutlook({ copy: copyFor({ ...saved, values }), inSync: true, values }, phone);
+}
+
+/** The key of the outlook in the tables of words and colours. */
+export function lineState({ open, source }) {
+  if (source === "unknown" || source === "failSafe") return source;
+  return open ? "open" : "closed";
+}
+
+/** True while something that the owner can mend keeps calls from being screened. */
+export const isUnscreened = ({ source, cause }) => source === "failSafe" && cause !== "emergency";
+
+/** The override that would flip the line, or null when none would. */
+export function flippingMode(outlook) {
+  if (isUnscreened(outlook)) return null;
+  return outlook.open ? "closed" : "open";
 }

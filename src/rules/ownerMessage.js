@@ -1,2 +1,4 @@
 /** An error whose message is written for the owner, and is shown as it stands. */
-export class OwnerMessage extends Error {}
+export class OwnerMessage extends Error {
+  name = "OwnerMessage";
+}

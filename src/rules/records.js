@@ -1,10 +1,11 @@
 // The shape and the empty value of everything the app stores.
 import * as v from "valibot";
-import { LINES } from "./nativeCopy";
 import { END_KINDS, OVERRIDE_MODES } from "./override";
 import { DAY_MINUTES } from "./time";
 
 const FORMAT_VERSION = 1;
+
+export const LINES = ["private", "work"];
 
 const integer = v.pipe(v.number(), v.safeInteger());
 const between = (min, max) => v.pipe(integer, v.minValue(min), v.maxValue(max));
@@ -51,6 +52,7 @@ const ringtone = v.object({
   line: v.picklist(LINES),
   toneUri: v.nullable(text),
   toneTitle: v.nullable(text),
+  chosenAt: v.optional(instant),
 });
 
 const callDecision = v.object({
@@ -67,9 +69,13 @@ const callDecision = v.object({
     "unknownSim",
     "notWorkLine",
     "error",
+    "emergency",
   ]),
   callerMasked: v.pipe(text, v.regex(/^•••(\d{3})?$/)),
   slots: v.array(v.object({ slotIndex: integer, callState: text })),
+  answerMs: v.optional(integer),
+  fault: v.optional(text),
+  tone: v.optional(text),
 });
 
 const healthCheck = v.object({
@@ -83,7 +89,10 @@ const appState = v.object({
   onboardingDone: v.boolean(),
   lastBootRecoveryAt: v.nullable(instant),
   timezone: text,
+  restoredAt: v.optional(instant),
 });
+
+const fault = v.object({ at: instant, place: text, kind: text });
 
 const report = v.object({
   id: text,
@@ -113,13 +122,23 @@ const RECORDS = {
     lastBootRecoveryAt: null,
     timezone: "",
   }),
+  faults: record("list of faults", v.array(fault), []),
 };
 
 export const KEYS = Object.keys(RECORDS);
 export const EMPTY = Object.fromEntries(KEYS.map((key) => [key, RECORDS[key].empty]));
 
+// An owner with unreadable app state must not be held in an onboarding that cannot be saved.
+export const SHOWN_WHEN_UNREADABLE = {
+  ...EMPTY,
+  appState: { ...EMPTY.appState, onboardingDone: true },
+};
+
 /** Without any one of these, no call may be rejected. */
 export const DECIDING_KEYS = ["workLine", "periods", "override"];
+
+/** The native copy holds these. */
+export const COPIED_KEYS = [...DECIDING_KEYS, "ringtones"];
 
 export const blocksDecisions = (unreadable) =>
   unreadable.some((key) => DECIDING_KEYS.includes(key));

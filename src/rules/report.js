@@ -1,4 +1,4 @@
-import { CHECK_NAMES } from "./health";
+import { checkName } from "./health";
 import { formatTimestamp, simKind, slotName } from "./labels";
 import { findWorkSim } from "./sims";
 
@@ -12,7 +12,7 @@ function safeCarrier(name) {
 }
 
 function describeSims(workLine, sims) {
-  if (sims === null) return ["The phone did not list its SIMs"];
+  if (sims === undefined) return ["Could not check"];
   const workSim = workLine && findWorkSim(workLine, sims);
   return sims.map((sim) => {
     const line = sim === workSim ? "work" : "private";
@@ -20,16 +20,23 @@ function describeSims(workLine, sims) {
   });
 }
 
-function describeDecision({ at, decision, reason, callerMasked, slots }, zone) {
+function describeDecision(call, zone) {
+  const { at, decision, reason, callerMasked, slots, answerMs, fault, tone } = call;
   const states = slots.map((slot) => `${slotName(slot.slotIndex)} ${slot.callState}`).join(", ");
-  const outcome = `${decision}/${reason} ${callerMasked}`;
-  return `${formatTimestamp(zone, at)} ${outcome} (${states || "no SIM read"})`;
+  return [
+    `${formatTimestamp(zone, at)} ${decision}/${reason} ${callerMasked} (${states || "no SIM read"})`,
+    answerMs === undefined ? "answer time unknown" : `answered in ${answerMs} ms`,
+    fault && `fault: ${fault}`,
+    tone && `tone: ${tone}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
 }
 
 const section = (title, lines) => [title, ...(lines.length > 0 ? lines : ["None"])].join("\n");
 
-/** Holds no ICCID or hash, subscription id, own number or SIM display name. */
-export function buildReport({ device, checks, workLine, activity, phone }) {
+/** Holds no ICCID or hash, subscription id, own number, SIM display name or error message. */
+export function buildReport({ device, checks, workLine, activity, faults, phone }) {
   return [
     section("WORK LINE DIAGNOSTIC REPORT", [
       `Created: ${formatTimestamp(phone.zone, phone.now)} (${phone.zone.id})`,
@@ -39,9 +46,13 @@ export function buildReport({ device, checks, workLine, activity, phone }) {
     ]),
     section(
       "HEALTH",
-      checks.map(({ key, state, detail }) => `${CHECK_NAMES[key]}: ${state}. ${detail}`),
+      checks.map(({ key, state, detail }) => `${checkName(key)}: ${state}. ${detail}`),
     ),
     section("SIMS", describeSims(workLine, phone.sims)),
+    section(
+      "FAULTS IN THE APP (newest first)",
+      faults.map(({ at, place, kind }) => `${formatTimestamp(phone.zone, at)} ${place}: ${kind}`),
+    ),
     section(
       `DECISIONS (last ${REPORTED_DECISIONS}, newest first)`,
       activity.slice(0, REPORTED_DECISIONS).map((entry) => describeDecision(entry, phone.zone)),

@@ -28,14 +28,32 @@ export const weekdayAt = (zone, at) => Math.floor(weekMinuteAt(zone, at) / DAY_M
 
 export const minuteOfDayAt = (zone, at) => weekMinuteAt(zone, at) % DAY_MINUTES;
 
+/**
+ * The next instant at which the clock turns to `wall`, a date and time as `wallClock` gives them, or
+ * jumps over it. Null when it never will again.
+ */
+export function nextWallTime(zone, after, wall) {
+  const at = after + wall - wallClock(zone, after);
+  const shift = nextShift(zone, after);
+  if (at > after && !(shift?.at <= at)) return at;
+  if (!shift) return null;
+
+  const landsOn = wallClock(zone, shift.at);
+  const reached = landsOn === wall || (at > after && landsOn > wall);
+  return reached ? shift.at : nextWallTime(zone, shift.at, wall);
+}
+
 /** The next instant at which the clock turns to `minute`, or jumps over it. */
 export function nextClockTime(zone, after, minute) {
-  const wall = wallClock(zone, after);
-  const wait = DAY - modulo(wall - minute * MINUTE, DAY);
-  const shift = nextShift(zone, after);
-  if (!shift || after + wait < shift.at) return after + wait;
+  const today = Math.floor(wallClock(zone, after) / DAY) * DAY + minute * MINUTE;
+  return nextWallTime(zone, after, today) ?? nextWallTime(zone, after, today + DAY);
+}
 
-  const jumpedOver = wall + wait < wallClock(zone, shift.at);
-  if (jumpedOver || minuteOfDayAt(zone, shift.at) === minute) return shift.at;
-  return nextClockTime(zone, shift.at, minute);
+/** For an instant whose clock time comes twice, whether it is the "first" or "second". Else null. */
+export function repetitionAt(zone, at) {
+  const shift = zone.shifts.find((each) => Math.abs(each.at - at) < DAY);
+  if (!shift) return null;
+  const back = wallClock(zone, shift.at - 1) + 1 - wallClock(zone, shift.at);
+  if (at < shift.at - back || at >= shift.at + back) return null;
+  return at < shift.at ? "first" : "second";
 }

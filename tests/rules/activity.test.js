@@ -1,4 +1,5 @@
-import { filterActivity, mergeJournal } from "../../src/rules/activity";
+import { countRecentlyRejected, filterActivity, mergeJournal } from "../../src/rules/activity";
+import { DAY } from "../../src/rules/time";
 import { count, decisionNumbered } from "../support/examples";
 
 const entries = (...ids) => ids.map((id) => decisionNumbered(id));
@@ -32,6 +33,26 @@ test("torn lines, strange entries and unmasked numbers are passed over", () => {
   expect(mergeJournal([], text)).toEqual(entries(3, 1));
 });
 
+test("a journal whose last line is cut takes nothing out of Activity", () => {
+  const whole = journal(entries(...count(600)));
+  const activity = mergeJournal([], whole);
+  const cut = whole.slice(0, -20);
+  expect(mergeJournal(activity, cut)).toBe(activity);
+  expect(mergeJournal(activity, cut + journal(entries("next")))).toEqual([
+    ...entries("next"),
+    ...activity.slice(0, 499),
+  ]);
+});
+
+test("rejected calls count for seven days", () => {
+  const activity = [
+    decisionNumbered(1, { at: 1 }),
+    decisionNumbered(2, { at: 1, decision: "allowed" }),
+    decisionNumbered(3, { at: 0 }),
+  ];
+  expect(countRecentlyRejected(activity, 7 * DAY)).toBe(1);
+});
+
 test("filters pick by decision", () => {
   const activity = [decisionNumbered(1), decisionNumbered(2, { decision: "allowed" })];
   expect(filterActivity(activity, "all")).toEqual(activity);
@@ -46,6 +67,7 @@ test.each([
   ["rejected", "overrideClosed"],
   ["failSafeAllowed", "unknownSim"],
   ["failSafeAllowed", "error"],
+  ["failSafeAllowed", "emergency"],
 ])("%s/%s is kept", (decision, reason) => {
   const entry = decisionNumbered(1, { decision, reason });
   expect(mergeJournal([], journal([entry]))).toEqual([entry]);

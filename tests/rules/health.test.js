@@ -1,51 +1,150 @@
-import { runHealthChecks, worstState } from "../../src/rules/health";
-import { monday, phoneWith, valuesWith } from "../support/examples";
+import { CHECK_KEYS, checkName, runHealthChecks, worstState } from "../../src/rules/health";
+import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
+import {
+  ONBOARDED,
+  WORK_TONE,
+  decisionNumbered,
+  failedCall,
+  monday,
+  phoneWith,
+  savedWith,
+} from "../support/examples";
 
-const checksOf = (saved, phone) =>
-  runHealthChecks(
-    { values: valuesWith(), unreadable: [], inSync: true, writeFailed: false, ...saved },
-    phoneWith(phone),
-  );
+const checksOf = (saved = savedWith(), phone) => runHealthChecks(saved, phoneWith(phone));
+const checkOf = (key, ...state) => checksOf(...state).find((check) => check.key === key);
 
 const RESTART = { at: monday("07:00"), roleHeld: false };
+const SOUND = savedWith();
+const troubled = (more) => savedWith({}, more);
+const WITH_TONE = savedWith({ ringtones: [WORK_TONE] });
 
-test("a healthy phone passes seven checks", () => {
+test("a healthy phone passes eight checks", () => {
   const checks = checksOf();
-  expect(checks.map(({ state }) => state)).toStrictEqual(Array(7).fill("pass"));
+  expect(checks.map(({ state }) => state)).toStrictEqual(Array(8).fill("pass"));
   expect(worstState(checks)).toBe("pass");
 });
 
+test("every check has a name of its own", () => {
+  expect(new Set(CHECK_KEYS.map(checkName).filter(Boolean)).size).toBe(CHECK_KEYS.length);
+});
+
 test.each([
-  ["phonePermission", "fail", "every call rings", {}, { phonePermission: false }],
-  ["contactsPermission", "fail", "Saved contacts still ring", {}, { contactsPermission: false }],
-  ["role", "fail", "Not held", {}, { roleHeld: false }],
-  ["workSim", "fail", "Work SIM missing", {}, { sims: [] }],
-  ["workSim", "fail", "did not list", {}, { sims: null }],
-  ["workSim", "fail", "phone permission", {}, { phonePermission: false }],
-  ["workSim", "fail", "No work SIM", { values: valuesWith({ workLine: null }) }, {}],
-  ["battery", "warn", "Not exempt", {}, { batteryExempt: false }],
-  ["dialler", "warn", "Another dialler", {}, { systemDialler: false }],
-  ["bootRecovery", "pass", "Recovered 2027-01-04 07:00:00", {}, { recovery: RESTART }],
+  ["phonePermission", "fail", "every call rings", SOUND, { phonePermission: false }],
+  ["contactsPermission", "fail", "Saved contacts still ring", SOUND, { contactsPermission: false }],
+  ["role", "fail", "Off, so every call rings", SOUND, { roleHeld: false }],
+  ["role", "warn", "Could not check", SOUND, { roleHeld: undefined }],
+  ["workSim", "fail", "Work SIM missing", SOUND, { sims: [] }],
+  ["workSim", "warn", "Could not check", SOUND, { sims: undefined }],
+  ["workSim", "fail", "phone permission", SOUND, { phonePermission: false }],
+  ["workSim", "fail", "No work SIM", savedWith({ workLine: null }), {}],
+  [
+    "workSim",
+    "fail",
+    "could not be read",
+    savedWith({ workLine: null }, { unreadable: ["workLine"] }),
+    {},
+  ],
+  ["battery", "warn", "tap Work Line", SOUND, { batteryExempt: false }],
+  ["dialler", "warn", "Another dialler", SOUND, { systemDialler: false }],
+  [
+    "bootRecovery",
+    "pass",
+    "Recovered 2027-01-04 07:00:00",
+    SOUND,
+    { recovery: { ...RESTART, roleHeld: true } },
+  ],
+  [
+    "bootRecovery",
+    "pass",
+    /^Restarted 2027-01-04 07:00:00 with call screening off/,
+    SOUND,
+    { recovery: RESTART },
+  ],
+  [
+    "tones",
+    "warn",
+    "work tone cannot play",
+    WITH_TONE,
+    { tones: { work: { problem: "channelMuted" } } },
+  ],
   [
     "storage",
     "warn",
     /schedule, activity\. Every call rings\.$/,
-    { unreadable: ["periods", "activity"] },
+    troubled({ unreadable: ["periods", "activity"], copy: UNREADABLE_COPY }),
     {},
   ],
-  ["storage", "warn", /read: activity\.$/, { unreadable: ["activity"] }, {}],
-  ["storage", "warn", "did not reach", { inSync: false }, {}],
-  ["storage", "warn", "refused a write", { writeFailed: true }, {}],
+  ["storage", "warn", /read: activity\.$/, troubled({ unreadable: ["activity"] }), {}],
+  [
+    "storage",
+    "warn",
+    /did not reach.*refused a write/,
+    troubled({ inSync: false, writeFailed: true }),
+    {},
+  ],
+  ["storage", "warn", "latest calls could not be read", troubled({ journalUnreadable: true }), {}],
+  [
+    "storage",
+    "warn",
+    "were restored",
+    savedWith({ appState: { ...ONBOARDED, restoredAt: 1 } }),
+    {},
+  ],
 ])("%s is %s: %s", (key, state, detail, saved, phone) => {
-  const checks = checksOf(saved, phone);
-  const check = checks.find((each) => each.key === key);
-  expect(check.state).toBe(state);
-  expect(check.detail).toMatch(detail);
-  expect(worstState(checks)).toBe(state);
+  expect(checkOf(key, saved, phone)).toMatchObject({
+    state,
+    detail: expect.stringMatching(detail),
+  });
+  expect(worstState(checksOf(saved, phone))).toBe(state);
 });
 
-test("a restart without the role warns, and a failure outranks it", () => {
-  const checks = checksOf({}, { recovery: RESTART, roleHeld: false });
-  expect(checks.find(({ key }) => key === "bootRecovery").state).toBe("warn");
-  expect(worstState(checks)).toBe("fail");
+test("a phone on vibrate is not unhealthy", () => {
+  expect(
+    checkOf("tones", WITH_TONE, { tones: { work: { problem: "ringerOff" } } }),
+  ).toBeUndefined();
+});
+
+test("failures come first, then warnings", () => {
+  const checks = checksOf(SOUND, { recovery: RESTART, roleHeld: false });
+  expect(checks.slice(0, 3).map(({ key, state }) => `${key} ${state}`)).toEqual([
+    "role fail",
+    "bootRecovery warn",
+    "phonePermission pass",
+  ]);
+});
+
+describe("recent calls", () => {
+  const unknownSim = (...states) => ({
+    reason: "unknownSim",
+    fault: undefined,
+    slots: states.map((callState, slotIndex) => ({ slotIndex, callState })),
+  });
+  const CALLS = {
+    good: decisionNumbered(1),
+    error: failedCall(1),
+    idle: failedCall(1, unknownSim("idle", "idle")),
+    both: failedCall(1, unknownSim("ringing", "ringing")),
+    noLine: failedCall(1, unknownSim()),
+    simMissing: failedCall(1, unknownSim("unread")),
+    unreadable: failedCall(1, { fault: "unreadableStorage" }),
+    emergency: decisionNumbered(1, { decision: "failSafeAllowed", reason: "emergency" }),
+  };
+
+  test.each([
+    ["good", "pass", "last identified 2027-01-04 18:00:00"],
+    ["error idle", "pass", "A test call will show"],
+    ["error idle error good", "fail", "could not tell"],
+    ["error idle good error", "pass", "last identified"],
+    ["good error error error", "pass", "last identified"],
+    ["noLine simMissing unreadable emergency error error", "pass", "A test call"],
+    ["error noLine idle emergency unreadable error", "fail", "could not tell"],
+    ["error both error error", "pass", "A test call"],
+    ["both error error error", "fail", "could not tell"],
+  ])("newest first, %s: %s", (names, state, detail) => {
+    const activity = names.split(" ").map((name) => CALLS[name]);
+    expect(checkOf("recentCalls", savedWith({ activity }))).toMatchObject({
+      state,
+      detail: expect.stringMatching(detail),
+    });
+  });
 });

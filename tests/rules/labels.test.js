@@ -1,10 +1,4 @@
-import {
-  dayName,
-  describeOverride,
-  formatInstant,
-  simDetails,
-  simName,
-} from "../../src/rules/labels";
+import { callerName, dayName, formatInstant, simDetails, simName } from "../../src/rules/labels";
 import { WEEKDAYS } from "../../src/rules/time";
 import { BERLIN, WORK_LINE, berlin, monday } from "../support/examples";
 
@@ -19,10 +13,23 @@ test.each([
   expect(formatInstant(BERLIN, berlin(local), monday("18:00"))).toBe(label);
 });
 
-test("an override says when it ends", () => {
-  const describe = (mode, endsAt) => describeOverride({ mode, endsAt }, BERLIN, monday("18:00"));
-  expect(describe("open", monday("19:00"))).toBe("Override: open until 19:00");
-  expect(describe("closed", null)).toBe("Override: closed until cancelled");
+test.each([
+  ["2027-10-30T23:59Z", "Sun 31 Oct 01:59"],
+  ["2027-10-31T00:00Z", "Sun 31 Oct 02:00 (before the clocks go back)"],
+  ["2027-10-31T01:59Z", "Sun 31 Oct 02:59 (after the clocks go back)"],
+  ["2027-10-31T02:00Z", "Sun 31 Oct 03:00"],
+  ["2027-03-28T01:00Z", "Sun 28 Mar 03:00"],
+  ["2028-01-03T08:00Z", "Mon 3 Jan 2028 09:00"],
+])("%s cannot be mistaken: %s", (instant, label) => {
+  expect(formatInstant(BERLIN, Date.parse(instant), monday("18:00"))).toBe(label);
+});
+
+test.each([
+  ["•••142", "scheduleClosed", "Caller •••142"],
+  ["•••", "scheduleClosed", "Hidden or short number"],
+  ["•••", "notWorkLine", "Number not kept"],
+])("the caller %s of a %s call is %s", (callerMasked, reason, name) => {
+  expect(callerName({ callerMasked, reason })).toBe(name);
 });
 
 test("the week runs from Monday to Sunday", () => {

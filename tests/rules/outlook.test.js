@@ -1,6 +1,16 @@
 import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
-import { workCallOutlook } from "../../src/rules/outlook";
-import { WORK_LINE, berlin, copyWith, phoneWith } from "../support/examples";
+import { flippingMode, workCallOutlook } from "../../src/rules/outlook";
+import {
+  WORK_LINE,
+  berlin,
+  copyWith,
+  count,
+  failedCall,
+  monday,
+  phoneWith,
+  savedWith,
+  valuesWith,
+} from "../support/examples";
 
 const CLOSED = {
   open: false,
@@ -9,14 +19,20 @@ const CLOSED = {
   nextChangeAt: berlin("2027-01-11T09:00"),
 };
 
-const outlook = (held, phone) =>
-  workCallOutlook({ copy: copyWith(), inSync: true, ...held }, phoneWith(phone));
+const FAILING = { values: valuesWith({ activity: count(3).map((id) => failedCall(id)) }) };
+
+const outlook = (held, phone) => workCallOutlook(savedWith({}, held), phoneWith(phone));
 
 test.each([
   ["all is well", {}, {}],
   ["only contacts are missing", {}, { contactsPermission: false }],
   ["only the work SIM is active", {}, { sims: [WORK_LINE] }],
   ["an old copy could not be taken away", { inSync: false }, {}],
+  [
+    "what screening does not need could not be checked",
+    {},
+    { batteryExempt: undefined, recovery: undefined },
+  ],
 ])("Home says Closed when %s", (_, held, phone) => {
   expect(outlook(held, phone)).toEqual(CLOSED);
 });
@@ -26,8 +42,7 @@ test.each([
   ["unreadable", { copy: UNREADABLE_COPY }, {}],
   ["noWorkLine", { copy: copyWith({ workLine: null }) }, {}],
   ["phonePermission", {}, { phonePermission: false }],
-  ["role", {}, { roleHeld: false }],
-  ["simsUnreadable", {}, { sims: null }],
+  ["role", {}, { roleHeld: false, sims: undefined }],
   ["simMissing", {}, { sims: [] }],
 ])("Home says Open, Fail-safe: %s", (cause, held, phone) => {
   expect(outlook(held, phone)).toEqual({
@@ -36,4 +51,65 @@ test.each([
     cause,
     nextChangeAt: null,
   });
+});
+
+test.each([
+  ["unchecked", { copy: undefined }, {}],
+  ["unchecked", {}, { zoneUnread: true, now: monday("10:00") }],
+  ...["phonePermission", "roleHeld", "sims", "dialledAt"].map((fact) => [
+    "unchecked",
+    {},
+    { [fact]: undefined },
+  ]),
+  ["recentCalls", FAILING, {}],
+])("Home cannot tell (%#): %s", (cause, held, phone) => {
+  expect(outlook(held, phone)).toEqual({
+    open: null,
+    source: "unknown",
+    cause,
+    nextChangeAt: null,
+  });
+});
+
+test("in open hours a doubt leaves the line open, and promises no closing", () => {
+  expect(outlook(FAILING, { now: monday("10:00") })).toMatchObject({
+    open: true,
+    cause: "recentCalls",
+    nextChangeAt: null,
+  });
+});
+
+describe("after an emergency call", () => {
+  const dialledAt = monday("17:55");
+
+  test("the line is open for a day", () => {
+    expect(outlook({}, { dialledAt })).toEqual({
+      open: true,
+      source: "failSafe",
+      cause: "emergency",
+      nextChangeAt: berlin("2027-01-05T17:55"),
+    });
+  });
+
+  test("a day that ends in open hours lasts until they do", () => {
+    const phone = { dialledAt: berlin("2027-01-03T10:00"), now: berlin("2027-01-03T12:00") };
+    expect(outlook({}, phone).nextChangeAt).toBe(monday("17:00"));
+  });
+
+  test("a later override closes it, and it opens again when that ends", () => {
+    const override = { mode: "closed", startsAt: monday("17:58"), endsAt: monday("18:58") };
+    expect(outlook({ copy: copyWith({ override }) }, { dialledAt })).toMatchObject({
+      open: false,
+      nextChangeAt: override.endsAt,
+    });
+  });
+});
+
+test.each([
+  [{}, "open"],
+  [{ now: monday("10:00") }, "closed"],
+  [{ dialledAt: monday("17:55") }, "closed"],
+  [{ roleHeld: false }, null],
+])("with %j the override that flips the line is %s", (phone, mode) => {
+  expect(flippingMode(outlook({}, phone))).toBe(mode);
 });

@@ -1,38 +1,34 @@
 import { formatMinute, formatRange } from "../../src/rules/labels";
 import {
   copyDay,
+  draftProblem,
   lostByCopy,
-  periodProblem,
+  nearestStep,
   periodsOn,
-  suggestTimes,
-  withPeriod,
-  withoutPeriod,
+  withDraft,
+  withStart,
 } from "../../src/rules/periods";
-import { count, period } from "../support/examples";
+import { count, hours, period } from "../support/examples";
 
 const MORNING = period(1, "09:00", "12:00");
 const STEPS = "Choose times in 5-minute steps between 00:00 and 24:00.";
 
-const draft = (...args) => ({ ...period(...args), id: undefined });
+const editOf = ({ id, weekday }, start, end) => ({ ...hours([weekday], start, end), ids: [id] });
 
 describe("validation", () => {
   test.each([
-    [1, "11:00", "13:00", "Overlaps 09:00–12:00"],
-    [1, "08:00", "09:05", "Overlaps 09:00–12:00"],
-    [1, "10:00", "10:30", "Overlaps 09:00–12:00"],
-    [1, "00:00", "24:00", "Overlaps 09:00–12:00"],
+    [1, "11:00", "13:00", "Overlaps 09:00–12:00 on Monday"],
+    [1, "08:00", "09:05", "Overlaps 09:00–12:00 on Monday"],
+    [1, "10:00", "10:30", "Overlaps 09:00–12:00 on Monday"],
+    [1, "00:00", "24:00", "Overlaps 09:00–12:00 on Monday"],
     [1, "12:00", "13:00", null],
     [1, "08:00", "09:00", null],
     [2, "00:00", "24:00", null],
     [2, "00:00", "00:05", null],
     [2, "23:55", "24:00", null],
     [2, "10:00", "10:00", "The end must be after the start."],
-    [
-      7,
-      "22:00",
-      "06:00",
-      "The end must be after the start. A period cannot cross midnight: add 22:00–24:00 on Sunday and 00:00–06:00 on Monday.",
-    ],
+    [7, "22:00", "06:00", null],
+    [7, "22:00", "09:30", "Overlaps 09:00–12:00 on Monday"],
     [2, "10:01", "11:00", STEPS],
     [2, "10:00", "11:01", STEPS],
     [2, "24:00", "24:00", STEPS],
@@ -41,41 +37,73 @@ describe("validation", () => {
     [0, "10:00", "11:00", "Choose a day."],
     [8, "10:00", "11:00", "Choose a day."],
   ])("day %d, %s to %s: %s", (weekday, start, end, problem) => {
-    expect(periodProblem([MORNING], draft(weekday, start, end))).toBe(problem);
+    expect(draftProblem([MORNING], hours([weekday], start, end))).toBe(problem);
   });
 
   test("a period never overlaps itself", () => {
-    expect(periodProblem([MORNING], { ...MORNING, endMinute: 780 })).toBeNull();
+    expect(draftProblem([MORNING], editOf(MORNING, "09:00", "13:00"))).toBeNull();
+  });
+
+  test("several days are taken all or none, and the day in the way is named", () => {
+    const week = hours([1, 2, 3, 4, 5], "09:00", "17:00");
+    expect(draftProblem([period(4, "16:00", "18:00")], week)).toBe(
+      "Overlaps 16:00–18:00 on Thursday",
+    );
+    expect(draftProblem([], { ...week, weekdays: [] })).toBe("Choose a day.");
   });
 
   test("a day takes twelve periods, each of which can still be edited", () => {
     const full = count(12).map((hour) =>
       period(1, formatMinute(hour * 60), formatMinute(hour * 60 + 30)),
     );
-    expect(periodProblem(full.slice(1), draft(1, "20:00", "21:00"))).toBeNull();
-    expect(periodProblem(full, draft(1, "20:00", "21:00"))).toBe("A day holds at most 12 periods.");
-    expect(periodProblem(full, { ...full[0], endMinute: 45 })).toBeNull();
+    const evening = hours([1], "20:00", "21:00");
+    expect(draftProblem(full.slice(1), evening)).toBeNull();
+    expect(draftProblem(full, evening)).toBe("Monday is full: a day holds at most 12 periods.");
+    expect(draftProblem(full, editOf(full[0], "00:00", "00:45"))).toBeNull();
+    // Sunday's night ends on Monday, so this would be two more.
+    expect(draftProblem(full.slice(1), hours([7, 1], "22:00", "00:30"))).toMatch(/^Monday is full/);
   });
 });
 
-test("saving adds or replaces by id, and keeps the creation time", () => {
-  const other = { ...period(2, "10:00", "11:00"), createdAt: 5, updatedAt: 5 };
-  expect(withPeriod([MORNING], other, 5)).toEqual([MORNING, other]);
-  expect(withPeriod([other, MORNING], { ...MORNING, weekday: 3 }, 9)).toEqual([
+test("saving replaces by id, and keeps the creation time", () => {
+  const other = period(2, "10:00", "11:00");
+  const moved = { ...editOf(MORNING, "09:00", "12:00"), weekdays: [3] };
+  expect(withDraft([other, MORNING], moved, 9)).toEqual([
     other,
     { ...MORNING, weekday: 3, updatedAt: 9 },
   ]);
-  expect(withoutPeriod([MORNING, other], MORNING.id)).toEqual([other]);
+});
+
+test("a night is two periods a day, however often it is saved", () => {
+  const nights = hours([5, 7], "22:00", "06:00");
+  const saved = withDraft(withDraft([], nights, 1), nights, 2);
+  expect(saved.map((each) => `${each.weekday} ${formatRange(each)}`)).toEqual([
+    "5 22:00–24:00",
+    "6 00:00–06:00",
+    "7 22:00–24:00",
+    "1 00:00–06:00",
+  ]);
+  expect(new Set(saved.map(({ id }) => id)).size).toBe(4);
 });
 
 test.each([
-  [[], "09:00–17:00"],
-  [[period(1, "06:00", "07:00")], "09:00–17:00"],
-  [[period(1, "18:00", "19:00"), MORNING, period(1, "06:00", "07:00")], "19:00–20:00"],
-  [[period(1, "09:00", "23:30")], "23:30–24:00"],
-  [[period(1, "09:00", "24:00")], "23:55–24:00"],
-])("suggested times %#", (periods, range) => {
-  expect(formatRange(suggestTimes(periods, 1))).toBe(range);
+  ["09:00", "12:00", 600, "10:00–12:00"],
+  ["09:00", "12:00", 720, "12:00–15:00"],
+  ["09:00", "12:00", 780, "13:00–16:00"],
+  ["09:00", "17:00", 1320, "22:00–24:00"],
+  ["09:00", "06:00", 1320, "22:00–06:00"],
+])("moving the start of %s–%s to minute %d gives %s", (start, end, minute, range) => {
+  expect(formatRange(withStart(hours([1], start, end), minute))).toBe(range);
+});
+
+test.each([
+  [542, false, 540],
+  [543, false, 545],
+  [1439, false, 1435],
+  [1439, true, 1440],
+  [0, true, 1440],
+])("the picked minute %d, as an end: %s, is %d", (minute, isEnd, step) => {
+  expect(nearestStep(minute, isEnd)).toBe(step);
 });
 
 describe("copying a day", () => {

@@ -8,7 +8,8 @@ import {
 } from "../../src/rules/records";
 import { MONDAY_HOURS, WORK_LINE } from "../support/examples";
 
-const released = JSON.parse(fs.readFileSync(`${__dirname}/../released/storage-1.json`, "utf8"));
+const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));
+const released = sample("storage-1.1.json");
 
 const stored = (data, version = 1) => JSON.stringify({ version, data });
 
@@ -17,6 +18,13 @@ const OVERRIDE = { id: "a", mode: "open", startsAt: 5, endsAt: 9, endKind: "chos
 test("the stored keys are those of the released format", () => {
   expect(KEYS.map((key) => `workLine:${key}`)).toEqual(Object.keys(released));
 });
+
+test.each(Object.entries(sample("storage-1.json")))(
+  "%s of the first release reads whole",
+  (key, record) => {
+    expect(parseRecord(key.split(":")[1], JSON.stringify(record))).toEqual(record.data);
+  },
+);
 
 test.each(KEYS)("%s reads back as written, and as empty when absent", (key) => {
   const { data } = released[`workLine:${key}`];

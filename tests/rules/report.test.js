@@ -1,19 +1,33 @@
 import { buildReport } from "../../src/rules/report";
-import { WORK_LINE, count, decisionNumbered, phoneWith } from "../support/examples";
+import { WORK_LINE, count, decisionNumbered, monday, phoneWith } from "../support/examples";
 
 const report = (changes) =>
   buildReport({
     device: { appVersion: "1.2.3", model: "Acme One", system: "Android 14 (API 34)" },
-    checks: [{ key: "role", state: "pass", detail: "Held by this app." }],
+    checks: [{ key: "role", state: "pass", detail: "On." }],
     workLine: WORK_LINE,
     activity: [],
+    faults: [],
     phone: phoneWith(),
     ...changes,
   });
 
 test("the report has the spec's parts, and what each slot reported", () => {
-  const failed = { decision: "failSafeAllowed", reason: "error", slots: [] };
-  expect(report({ activity: [decisionNumbered(1), decisionNumbered(2, failed)] })).toBe(
+  const failed = {
+    decision: "failSafeAllowed",
+    reason: "error",
+    slots: [],
+    fault: "timeout",
+    answerMs: 2031,
+  };
+  const faults = [{ at: monday("17:00"), place: "reading sims", kind: "SecurityException" }];
+  const heard = { decision: "allowed", reason: "scheduleOpen", tone: "played", answerMs: 180 };
+  expect(
+    report({
+      activity: [decisionNumbered(1), decisionNumbered(2, failed), decisionNumbered(3, heard)],
+      faults,
+    }),
+  ).toBe(
     `WORK LINE DIAGNOSTIC REPORT
 Created: 2027-01-04 18:00:00 (Europe/Berlin)
 App version: 1.2.3
@@ -21,15 +35,19 @@ Device: Acme One
 System: Android 14 (API 34)
 
 HEALTH
-Call-screening role: pass. Held by this app.
+Call screening: pass. On.
 
 SIMS
 Slot 1: Physical SIM, O2, private
 Slot 2: eSIM, Trade Telecom, work
 
+FAULTS IN THE APP (newest first)
+2027-01-04 17:00:00 reading sims: SecurityException
+
 DECISIONS (last 50, newest first)
-2027-01-04 18:00:00 rejected/scheduleClosed •••142 (Slot 1 idle, Slot 2 ringing)
-2027-01-04 18:00:00 failSafeAllowed/error •••142 (no SIM read)`,
+2027-01-04 18:00:00 rejected/scheduleClosed •••142 (Slot 1 idle, Slot 2 ringing), answer time unknown
+2027-01-04 18:00:00 failSafeAllowed/error •••142 (no SIM read), answered in 2031 ms, fault: timeout
+2027-01-04 18:00:00 allowed/scheduleOpen •••142 (Slot 1 idle, Slot 2 ringing), answered in 180 ms, tone: played`,
   );
 });
 
@@ -50,6 +68,8 @@ test.each([
 });
 
 test("it can be made with no work line, SIM list or call", () => {
-  expect(report({ workLine: null })).toMatch(/Trade Telecom, private\n\nDECISIONS.*\nNone$/);
-  expect(report({ phone: phoneWith({ sims: null }) })).toContain("did not list its SIMs");
+  expect(report({ workLine: null })).toMatch(
+    /Trade Telecom, private\n\nFAULTS.*\nNone\n\nDECISIONS.*\nNone$/,
+  );
+  expect(report({ phone: phoneWith({ sims: undefined }) })).toContain("SIMS\nCould not check");
 });

@@ -24,7 +24,7 @@ const instant = (text) => text && Date.parse(text);
 
 test("status, override ends and next change agree with a minute-by-minute model", async () => {
   const agrees = async (timing) => {
-    const { js } = await playOnStandIn({ ...ORDINARY_CALL, ...timing });
+    const js = await playOnStandIn({ ...ORDINARY_CALL, ...timing });
     expect({
       open: js.decision === "allowed",
       overrideEndsAt: instant(js.overrideEndsAt),

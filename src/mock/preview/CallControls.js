@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { REASONS } from "../../constants/activity";
 import { decodeCopy } from "../../rules/nativeCopy";
 import { SIMS, TONES } from "../fixtures";
 import { previewPhone } from "../previewPhone";
@@ -9,7 +8,7 @@ function describe(call) {
   const { decision, reason } = call.entry;
   const tone = TONES.find(({ uri }) => uri === call.toneUri)?.title ?? "the system ringtone";
   const outcome = call.response === "reject" ? "Rejected" : `Rang with ${tone}`;
-  return `${outcome}. ${REASONS[reason]} (${decision}/${reason}).`;
+  return `${outcome} (${decision}/${reason}).`;
 }
 
 export default function CallControls({ state }) {
@@ -28,6 +27,11 @@ export default function CallControls({ state }) {
     setResult(describe(skipsScreening ? null : await previewPhone.ring(subscriptionId, handle)));
   }
 
+  async function dialEmergency() {
+    await previewPhone.dial("tel:112");
+    setResult("Dialled 112, on the stand-in only.");
+  }
+
   return (
     <fieldset>
       <legend>Call</legend>
@@ -41,8 +45,9 @@ export default function CallControls({ state }) {
       </label>
       <button onClick={() => ring(workId)}>Ring work SIM</button>
       <button onClick={() => ring(privateId)}>Ring private SIM</button>
+      <button onClick={dialEmergency}>Dial 112</button>
       <output aria-label="Last call">{result}</output>
-      {state.playing && <p>Previewing {state.playing}.</p>}
+      {state.playing && <p>Playing {state.playing}.</p>}
     </fieldset>
   );
 }

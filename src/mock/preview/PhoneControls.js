@@ -10,10 +10,19 @@ const SWITCHES = {
   batteryExempt: "Battery exempt",
   systemDialler: "System dialler",
   doNotDisturb: "Do Not Disturb",
+  toneMuted: "Mutes app tones",
+  mediaMuted: "Media volume off",
   largeText: "200% text",
 };
 
-const FAULTS = { "": "None", throw: "Throw", delay: "Delay over 2 s", noSim: "No SIM" };
+const FAULTS = {
+  "": "None",
+  throw: "Throw",
+  delay: "Delay over 2 s",
+  noSim: "No SIM",
+  neverRinging: "No SIM reads ringing",
+  slowSave: "Slow saves",
+};
 
 // On a phone, these are changed outside the app, which sees them when it resumes.
 function changeAndResume(changes) {
@@ -28,8 +37,12 @@ function reinstall() {
 
 export default function PhoneControls({ state }) {
   const isIn = (sim) => state.sims.some((each) => each.subscriptionId === sim.subscriptionId);
-  const toggleSim = (sim) =>
-    changeAndResume({ sims: SIMS.filter((each) => isIn(each) !== (each === sim)) });
+
+  // A SIM comes and goes with the app in front.
+  function toggleSim(sim) {
+    previewPhone.change({ sims: SIMS.filter((each) => isIn(each) !== (each === sim)) });
+    previewPhone.emit("onChange");
+  }
 
   const toggle = (label, checked, onChange) => (
     <label key={label} className="half">
