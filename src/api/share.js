@@ -3,16 +3,15 @@ import Share from "react-native-share";
 
 const reportFile = () => new File(Paths.cache, "work-line-report.txt");
 
-/** Resolves to whether the owner picked somewhere to send it. */
-export async function shareReportFile(body) {
+/** Most targets report "cancelled" whether or not they sent it, so the result tells nothing. */
+export async function openShareSheet(body) {
   const file = reportFile();
   file.create({ overwrite: true });
   file.write(body);
-  const { success } = await Share.open({ url: file.uri, type: "text/plain", failOnCancel: false });
-  return success;
+  await Share.open({ url: file.uri, type: "text/plain", failOnCancel: false });
 }
 
-export function deleteReportFile() {
+export async function deleteReportFile() {
   const file = reportFile();
   if (file.exists) file.delete();
 }

@@ -1,8 +1,8 @@
 import { previewPhone } from "../mock/previewPhone";
 
-export async function shareReportFile(body) {
+export async function openShareSheet(body) {
   previewPhone.change({ sharedFile: body });
-  return (await previewPhone.ask("Share work-line-report.txt", ["Send", "Cancel"])) === "Send";
+  await previewPhone.ask("Share work-line-report.txt", ["Send", "Cancel"]);
 }
 
-export const deleteReportFile = () => previewPhone.change({ sharedFile: null });
+export const deleteReportFile = async () => previewPhone.change({ sharedFile: null });

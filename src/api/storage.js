@@ -1,26 +1,34 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { EMPTY, parseRecord, serialiseRecord } from "../rules/records";
+import { SHOWN_WHEN_UNREADABLE, parseRecord, serialiseRecord } from "../rules/records";
+import { noteFault, orElse, succeeds } from "./faults";
+import { DISK_LIMIT_MS, limited } from "./limit";
 
 const storageKey = (key) => `workLine:${key}`;
 
-const readText = (key) => AsyncStorage.getItem(storageKey(key));
+const readText = (key) => limited(AsyncStorage.getItem(storageKey(key)), DISK_LIMIT_MS);
 
-export const removeRecord = (key) => AsyncStorage.removeItem(storageKey(key));
+export const removeRecord = (key) =>
+  limited(AsyncStorage.removeItem(storageKey(key)), DISK_LIMIT_MS);
 
+const writeText = (key, text) =>
+  limited(AsyncStorage.setItem(storageKey(key), text), DISK_LIMIT_MS);
+
+/** Resolves to whether the phone took it. A value of the wrong shape is our own fault, and rejects. */
 export const writeRecord = async (key, value) =>
-  AsyncStorage.setItem(storageKey(key), serialiseRecord(key, value));
-
-// An owner with unreadable app state must not be held in an onboarding that cannot be saved.
-const SHOWN_WHEN_UNREADABLE = { ...EMPTY, appState: { ...EMPTY.appState, onboardingDone: true } };
+  succeeds(`writing ${key}`, writeText(key, serialiseRecord(key, value)));
 
 /** Unreadable is not empty: such a key is named in `unreadable`, and its value is only for show. */
 export async function readRecords(keys) {
   const texts = {};
   const values = {};
-  await Promise.allSettled(
+  await Promise.all(
     keys.map(async (key) => {
-      texts[key] = await readText(key);
-      values[key] = parseRecord(key, texts[key]);
+      try {
+        texts[key] = await readText(key);
+        values[key] = parseRecord(key, texts[key]);
+      } catch (fault) {
+        noteFault(`reading ${key}`, fault);
+      }
     }),
   );
   // Picking a work line stores the schedule first, even an empty one. So this one was lost.
@@ -33,14 +41,8 @@ export async function readRecords(keys) {
 
 /** Makes `key` hold `text` again, and resolves to whether it does. */
 export async function restoreText(key, text) {
-  try {
-    await (text === null ? removeRecord(key) : AsyncStorage.setItem(storageKey(key), text));
-    return true;
-  } catch {
-    // The write that is being undone may never have landed.
-    return readText(key).then(
-      (held) => held === text,
-      () => false,
-    );
-  }
+  const undo = text === null ? removeRecord(key) : writeText(key, text);
+  if (await succeeds(`undoing ${key}`, undo)) return true;
+  // The write that is being undone may never have landed.
+  return (await orElse(`reading ${key}`, readText(key))) === text;
 }

@@ -3,10 +3,16 @@ import { Audio } from "expo-av";
 // Settings.System.DEFAULT_RINGTONE_URI
 const SYSTEM_RINGTONE = "content://settings/system/ringtone";
 
-/** Plays a tone, or the phone's own for null. Resolves to what stops it. */
+// That address only stands for a tone, and the default player, ExoPlayer, does not look it up.
+const PLAY = { shouldPlay: true, androidImplementation: "MediaPlayer" };
+
+/** Plays a tone, or the phone's own for null. Resolves to what stops it, or rejects if it is not playing. */
 export async function playTone(uri) {
   const source = { uri: uri ?? SYSTEM_RINGTONE };
   // The last argument is downloadFirst: the tone is on the phone already.
-  const { sound } = await Audio.Sound.createAsync(source, { shouldPlay: true }, null, false);
-  return () => sound.unloadAsync();
+  const { sound, status } = await Audio.Sound.createAsync(source, PLAY, null, false);
+  // Refused the audio focus, expo-av still reports a good load.
+  if (status.isPlaying) return () => sound.unloadAsync();
+  await sound.unloadAsync();
+  throw Object.assign(new Error("The tone loaded and did not start"), { code: "notPlaying" });
 }

@@ -8,38 +8,54 @@ import {
   confirmOverride,
   copyDayTo,
   deletePeriod,
-  savePeriod,
+  saveHours,
 } from "../../src/redux/thunks/workLine";
-import { END_KINDS } from "../../src/rules/override";
+import { END_KINDS, OVERRIDE_MODES, startOverride } from "../../src/rules/override";
 import { OwnerMessage } from "../../src/rules/ownerMessage";
 import { KEYS } from "../../src/rules/records";
+import {
+  CAUSES,
+  describeChange,
+  describeEffect,
+  describeNoHours,
+  describeOverride,
+  previewOverride,
+  warnOfNoHours,
+} from "../../src/rules/sentences";
 import { HOUR } from "../../src/rules/time";
 import { appOnJvm } from "../support/appOnJvm";
-import { WORK_LINE } from "../support/examples";
+import { WORK_LINE, hours } from "../support/examples";
 import { seeded } from "../support/model";
-import { failOn, killAfter, storeText } from "../support/world";
+import { failOn, killAfter, storeText, world } from "../support/world";
 
 const app = appOnJvm();
 
 const pick = (list, number) => list[number % list.length];
 
+const simFor = (a) => ({ ...WORK_LINE, subscriptionId: pick([1, 2], a) });
+
+function overrideFor(a, b) {
+  const choice = {
+    mode: pick(OVERRIDE_MODES, a),
+    endKind: pick(END_KINDS, b),
+    untilMinute: (a % 288) * 5,
+  };
+  const { zone } = app.state().phone;
+  return startOverride(choice, { periods: app.values().periods, zone, now: app.facts().now });
+}
+
 const OWNER_ACTIONS = {
-  addPeriod: (a, b) =>
-    savePeriod({
-      weekday: (a % 7) + 1,
-      startMinute: (b % 12) * 60,
+  addHours: (a, b) =>
+    saveHours({
+      ...hours([(a % 7) + 1], "00:00", "00:00"),
+      startMinute: (b % 24) * 60,
       endMinute: 720 + (a % 13) * 60,
     }),
-  deletePeriod: (a) => deletePeriod(pick(app.values().periods, a)?.id),
+  deletePeriod: (a) => deletePeriod(pick(app.values().periods, a)?.id, { noHoursAgreed: true }),
   copyDay: (a, b) => copyDayTo((a % 7) + 1, [(b % 7) + 1, 1]),
-  override: (a, b) =>
-    confirmOverride({
-      mode: pick(["open", "closed"], a),
-      endKind: pick(END_KINDS, b),
-      untilMinute: (a % 288) * 5,
-    }),
+  override: (a, b) => confirmOverride(overrideFor(a, b)),
   cancelOverride,
-  pickSim: (a) => chooseWorkSim({ ...WORK_LINE, subscriptionId: pick([1, 2], a) }),
+  pickSim: (a) => chooseWorkSim(simFor(a), { noHoursAgreed: true }),
   discard: () => discardUnreadable(KEYS),
   reset: (a) => (a % 4 === 0 ? resetApp() : cancelOverride()),
 };
@@ -60,6 +76,8 @@ const EVENTS = {
   swapSims: (a) => app.change({ sims: pick([[SIMS[0]], [SIMS[1]], [], [...SIMS].reverse()], a) }),
   revoke: (a) => app.change({ [pick(["phoneDenied", "roleLost"], a)]: true }),
   breakTelephony: () => app.change({ fault: "throw", faultAt: "getActiveSubscriptionInfoList" }),
+  dialEmergency: (a) => a % 2 === 0 && app.dial("tel:112"),
+  eraseStorage: () => world.storage.items.clear(),
   breakWrites: (a) => failOn(...pick(FAILURES, a)),
   damageStorage: (a) => storeText(pick(KEYS, a), "{"),
   damageCopy: () => fs.writeFileSync(app.jvm.copyFile, "version=1\n"),
@@ -83,7 +101,49 @@ async function perform([name, a, b]) {
   });
 }
 
-test("after each resume, what Home says is what the service does with a work call", async () => {
+const SAYS_CLOSED = /closed|rejected|ring again|Closes/i;
+const SAYS_OPEN = /Every call rings|Work calls ring(?! again)/;
+
+/** Rings both SIMs, and fails if one of `sentences` said otherwise of the work line. */
+async function expectTrue(sentences) {
+  const workId = Number(app.state().saved.copy?.subscriptionId ?? 2);
+  const answer = await app.ring(workId);
+  expect(await app.ring(3 - workId)).toBe("allow");
+  const wrong = answer === "reject" ? SAYS_OPEN : SAYS_CLOSED;
+  // "Closes at 17:00" is said of a line that is open.
+  const claims = sentences
+    .filter(Boolean)
+    .map((text) => text.replace(/^Closes/, "Work calls ring"));
+  expect(claims.filter((text) => wrong.test(text))).toEqual([]);
+  return answer;
+}
+
+/** Each says beforehand what a change will do. Returns the sentences, and the change's thunks. */
+const PROMISES = {
+  overrideSheet(a, b, { saved, phone }) {
+    const override = overrideFor(a, b);
+    return [Object.values(previewOverride(override, saved, phone)), [confirmOverride(override)]];
+  },
+  lastHours: (a, b, { saved, phone }) => [
+    [warnOfNoHours("it", {}, saved, phone)],
+    saved.values.periods.map(({ id }) => deletePeriod(id, { noHoursAgreed: true })),
+  ],
+  pickWithNoHours: (a, b, { saved, phone }) => [
+    saved.values.periods.length === 0
+      ? [warnOfNoHours("it", { workLine: simFor(a) }, saved, phone)]
+      : [],
+    [chooseWorkSim(simFor(a), { noHoursAgreed: true })],
+  ],
+};
+
+async function keepPromise(name, a, b) {
+  const [sentences, thunks] = PROMISES[name](a, b, app.state());
+  const results = await Promise.allSettled(thunks.map(app.run));
+  const made = results.length > 0 && results.every(({ status }) => status === "fulfilled");
+  return made && `${name} ${await expectTrue(sentences)}`;
+}
+
+test("after each resume, all that the screens say is what the service does with a work call", async () => {
   const seen = new Set();
   const anyStep = fc.tuple(fc.constantFrom(...NAMES), fc.nat(999), fc.nat(999), fc.boolean());
 
@@ -91,22 +151,36 @@ test("after each resume, what Home says is what the service does with a work cal
     await app.install();
     await app.setUp();
     for (const step of steps) {
+      const [, a, b, looksAway] = step;
       await perform(step);
       // Sometimes several things happen before the owner looks again.
-      if (step[3]) continue;
+      if (looksAway) continue;
       await app.resume();
-      const { open, source, cause } = app.home();
-      const workId = Number(app.state().saved.copy?.subscriptionId ?? 2);
-      expect(await app.ring(workId)).toBe(open ? "allow" : "reject");
-      expect(await app.ring(3 - workId)).toBe("allow");
-      seen.add(cause ?? `${source} ${open}`);
+      const { saved, phone } = app.state();
+      const outlook = app.home();
+      const { override, periods } = saved.values;
+      const answer = await expectTrue([
+        describeEffect(outlook),
+        describeChange(outlook, override, phone),
+        describeOverride(override, phone),
+        periods.length === 0 && describeNoHours(outlook),
+        app.health("storage")?.detail,
+      ]);
+      if (outlook.open !== null) expect(answer).toBe(outlook.open ? "allow" : "reject");
+      seen.add(outlook.cause ?? `${outlook.source} ${outlook.open}`);
+      if (b % 3 === 0) seen.add(await keepPromise(pick(Object.keys(PROMISES), a), b, a));
     }
   }
   await fc.assert(
     fc.asyncProperty(fc.array(anyStep, { minLength: 30, maxLength: 40 }), holds),
-    seeded(40),
+    seeded(60),
   );
 
-  // Open and closed by each source, and all seven causes of Fail-safe.
-  expect(seen.size).toBe(11);
+  expect([...seen]).toEqual(
+    expect.arrayContaining([
+      ...["schedule true", "schedule false", "override true", "override false"],
+      ...Object.keys(CAUSES),
+      ...Object.keys(PROMISES).flatMap((name) => [`${name} allow`, `${name} reject`]),
+    ]),
+  );
 });

@@ -3,11 +3,13 @@ import { PermissionsAndroid } from "react-native";
 import { world } from "./world";
 
 jest.mock("../../modules/call-screening", () => {
-  const { step, world } = require("./world");
-  const forward = (name) =>
-    name === "addListener"
-      ? world.module.addListener
-      : (...args) => step(name, () => world.module[name](...args));
+  const { ON_EXPOS_THREAD } = require("./exposThread");
+  const { queuedStep, step, world } = require("./world");
+  const forward = (name) => {
+    if (name === "addListener") return world.module.addListener;
+    const run = ON_EXPOS_THREAD.includes(name) ? queuedStep : step;
+    return (...args) => run(name, () => world.module[name](...args));
+  };
   return { __esModule: true, default: new Proxy({}, { get: (_, name) => forward(name) }) };
 });
 
@@ -22,10 +24,12 @@ jest.mock("@react-native-async-storage/async-storage", () => {
 
 jest.mock("expo-crypto", () => {
   const { createHash, randomUUID } = require("node:crypto");
+  const { queuedStep } = require("./world");
   return {
     CryptoDigestAlgorithm: { SHA256: "sha256" },
-    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest("hex"),
-    randomUUID,
+    digestStringAsync: (algorithm, text) =>
+      queuedStep("digest", () => createHash(algorithm).update(text).digest("hex")),
+    randomUUID: () => randomUUID(),
   };
 });
 
@@ -53,18 +57,45 @@ jest.mock("expo-file-system", () => {
 });
 
 jest.mock("expo-constants", () => ({ expoConfig: require("../../app.json").expo }));
-jest.mock("expo-av", () => ({ Audio: { Sound: { createAsync: jest.fn() } } }));
+
+jest.mock("expo-av", () => {
+  const { step, world } = require("./world");
+  const createAsync = ({ uri }, { shouldPlay, androidImplementation }) =>
+    step("loadSound", () => {
+      if (uri.startsWith("content://settings/") && androidImplementation !== "MediaPlayer") {
+        throw new Error("ExoPlayer cannot open it");
+      }
+      const loaded = { uri };
+      world.sounds.push(loaded);
+      const unloadAsync = async () =>
+        (world.sounds = world.sounds.filter((each) => each !== loaded));
+      // Without the audio focus the load still succeeds.
+      return {
+        sound: { unloadAsync },
+        status: { isLoaded: true, isPlaying: shouldPlay && world.hasAudioFocus },
+      };
+    });
+  return { Audio: { Sound: { createAsync } } };
+});
+
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 jest.mock("expo-notifications/build/NotificationPermissions", () => ({
   requestPermissionsAsync: jest.fn(),
 }));
-jest.mock("react-native-share", () => ({ open: jest.fn() }));
+// Most targets report this even when they sent the file.
+jest.mock("react-native-share", () => ({
+  open: jest.fn(async () => ({ success: false, dismissedAction: true, message: "CANCELED" })),
+}));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@react-native-community/datetimepicker", () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: {
+    open: jest.fn(({ minuteInterval }) => {
+      if (minuteInterval) throw new Error("This phone's picker lacks the view that steps need");
+    }),
+  },
 }));
 
 beforeEach(() => {

@@ -2,12 +2,14 @@ import { SIMS } from "../../src/mock/fixtures";
 import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
-import { chooseWorkSim, savePeriod } from "../../src/redux/thunks/workLine";
-import { monday } from "./examples";
+import { chooseWorkSim, confirmOverride, saveHours } from "../../src/redux/thunks/workLine";
+import { startOverride } from "../../src/rules/override";
+import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
-import { resetWorld, world } from "./world";
+import { resetWorld, restartProcess, world } from "./world";
 
-export const NINE_TO_FIVE = { weekday: 1, startMinute: 540, endMinute: 1020 };
+// Only timers are faked, so that a killed app's time limits never fire, and a test can let them.
+const ONLY_TIMERS = { doNotFake: ["Date", "nextTick", "queueMicrotask", "setImmediate"] };
 
 /** The app's real store, joined to the shipping native code on a JVM. It is Monday, 18:00. */
 export function appOnJvm() {
@@ -32,12 +34,14 @@ export function appOnJvm() {
 
     /** A new process, as after the app was killed. */
     async start() {
-      world.killedAfter = Infinity;
+      jest.clearAllTimers();
+      restartProcess();
       store = createAppStore();
       await app.resume();
     },
 
     async install() {
+      jest.useFakeTimers(ONLY_TIMERS);
       await jvm.wipe();
       resetWorld({
         module: new Proxy({}, { get: (_, name) => jvm.call.bind(null, name) }),
@@ -51,7 +55,7 @@ export function appOnJvm() {
 
     /** The eSIM, open on Mondays from nine to five. */
     async setUp() {
-      await app.run(savePeriod(NINE_TO_FIVE));
+      await app.run(saveHours(hours([1], "09:00", "17:00")));
       await app.run(chooseWorkSim(app.state().phone.sims[1]));
       await app.resume();
       world.writes = [];
@@ -68,6 +72,18 @@ export function appOnJvm() {
       const answers = await jvm.ring({ handle });
       await app.change({});
       return answers.join("+");
+    },
+
+    dial: (handle) => jvm.ring({ direction: "outgoing", handle }),
+
+    /** Confirms an override as the sheet would. */
+    override(choice) {
+      const context = {
+        periods: app.values().periods,
+        zone: app.state().phone.zone,
+        now: facts.now,
+      };
+      return app.run(confirmOverride(startOverride(choice, context)));
     },
 
     /** The service's answer to a call, and the reason that Activity then gives. */

@@ -1,5 +1,7 @@
 import { launchChromium } from "../../scripts/lib/chromium";
 import { servePreview } from "../../scripts/lib/preview";
+import { serialiseRecord } from "../../src/rules/records";
+import { ONBOARDED, READY_PHONE, WORKING_WEEK, WORK_LINE } from "./examples";
 
 const MONDAY_MORNING = "2027-01-04T08:00";
 
@@ -16,11 +18,21 @@ function ownerOf(page) {
     panel,
     control,
     shown,
-    tap: (name, role) => control(name, role).last().click(),
+
+    /** Waits until the app takes presses again. */
+    settled: () => page.waitForFunction(() => !document.querySelector("[data-testid=tap-guard]")),
+
+    async tap(name, role) {
+      await control(name, role).last().waitFor();
+      await owner.settled();
+      await control(name, role).last().click();
+    },
+
     sees: (text) => shown(text).first().waitFor(),
     seesNo: (text) => shown(text).first().waitFor({ state: "hidden" }),
     setTime: (field, label) => control(field, "combobox").selectOption({ label }),
     flip: (label) => panel.getByLabel(label).click(),
+    setFault: (label) => panel.getByLabel("Fault").selectOption({ label }),
     press: (name) => panel.getByRole("button", { name }).click(),
 
     /** Waits until the part with this test id matches. */
@@ -57,28 +69,69 @@ function ownerOf(page) {
       await owner.sees("Which SIM is for work?");
     },
 
-    async enterHours(start, end) {
+    async enterHours(start, end, save = "Save") {
       await owner.setTime("Start", start);
       await owner.setTime("End", end);
-      await owner.tap("Save");
+      await owner.tap(save);
     },
 
-    /** Ends on Home, with the eSIM open on Mondays from 09:00. */
+    /** Ends on Home, with the eSIM open Monday to Friday from 09:00. */
     async setUp(end = "17:00") {
       await owner.onboard();
       await owner.tap(/Slot 2/);
       await owner.tap("Add hours");
-      await owner.tap("Monday", "radio");
       await owner.enterHours("09:00", end);
-      await owner.sees(`09:00–${end}`);
-      await owner.tap("Back");
+      await owner.reads("status", "Business");
     },
 
-    async chooseTone(line, title) {
+    async pickTone(line, title) {
       await owner.tap(new RegExp(`^${line} `));
       await owner.answer(title);
       if (!(await panel.getByLabel("Notifications").isChecked())) await owner.answer("Allow");
-      await owner.tap("Got it");
+    },
+
+    async chooseTone(line, title) {
+      await owner.pickTone(line, title);
+      await owner.tap("Yes, save it");
+      await owner.reads(`tone-${line.toLowerCase()}`, title);
+    },
+
+    stored: async (key) =>
+      (await page.evaluate((name) => JSON.parse(localStorage[`workLine:${name}`] ?? "{}"), key))
+        .data,
+
+    /** Stores records and lays `state` over the stand-in's, then starts the app again. */
+    async plant(records, state) {
+      const texts = Object.entries(records).map(([key, value]) => [
+        `workLine:${key}`,
+        serialiseRecord(key, value),
+      ]);
+      await page.evaluate(
+        ([items, changes]) => {
+          for (const [key, text] of items) localStorage[key] = text;
+          localStorage.standInPhone = JSON.stringify({
+            ...JSON.parse(localStorage.standInPhone),
+            ...changes,
+          });
+        },
+        [texts, state],
+      );
+      await page.reload();
+    },
+
+    /** As `setUp`, without the taps. */
+    async startSetUp(records) {
+      await owner.sees("Step 1 of 4");
+      await owner.plant(
+        { workLine: WORK_LINE, periods: WORKING_WEEK, appState: ONBOARDED, ...records },
+        READY_PHONE,
+      );
+      await owner.reads("status", "Business");
+    },
+
+    async callAt(local, line) {
+      await owner.setClock(local);
+      return owner.ring(line);
     },
 
     async activity() {

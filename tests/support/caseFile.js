@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { filesIn } from "../../scripts/lib/project";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
+import { LINES } from "../../src/rules/records";
 
 const whole = v.pipe(v.number(), v.integer());
 const between = (min, max) => v.pipe(whole, v.minValue(min), v.maxValue(max));
@@ -44,6 +45,7 @@ const screeningCase = v.looseObject({
         startsAt: instant,
         endKind: v.picklist(END_KINDS),
         untilMinute: v.nullish(between(0, 1439)),
+        untilDate: v.nullish(v.pipe(v.string(), v.isoDate())),
       }),
       v.check(
         ({ endKind, untilMinute }) => endKind !== "chosen" || Number.isInteger(untilMinute),
@@ -64,6 +66,10 @@ const screeningCase = v.looseObject({
   direction: v.picklist(["incoming", "outgoing"]),
   handle: v.nullable(v.string()),
   fault: v.nullable(v.picklist(["throw", "delay", "noSim", "corruptCopy"])),
+  dialled: v.optional(v.array(v.object({ at: instant, handle: v.nullable(v.string()) }))),
+  emergencyNumbers: v.optional(v.array(v.string())),
+  tones: v.optional(v.array(v.picklist(LINES))),
+  toneMuted: v.optional(v.boolean()),
 });
 
 /** The file's cases, each laid over its defaults. docs/testing.md describes the format. */

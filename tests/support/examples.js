@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { encodeCopy } from "../../src/rules/nativeCopy";
+import { IDS_PER_DRAFT } from "../../src/rules/periods";
 import { EMPTY } from "../../src/rules/records";
 
 /** A time in Berlin in winter. 4 January 2027 is a Monday. */
@@ -23,6 +25,14 @@ export const period = (weekday, start, end) => ({
   updatedAt: 1,
 });
 
+/** What the Period Editor saves. */
+export const hours = (weekdays, start, end) => ({
+  ids: Array.from({ length: IDS_PER_DRAFT }, () => randomUUID()),
+  weekdays,
+  startMinute: minuteOf(start),
+  endMinute: minuteOf(end),
+});
+
 export const WORK_LINE = {
   subscriptionId: 2,
   iccIdHash: null,
@@ -35,6 +45,13 @@ export const WORK_LINE = {
 };
 
 export const MONDAY_HOURS = [period(1, "09:00", "17:00")];
+
+export const WORKING_WEEK = [1, 2, 3, 4, 5].map((weekday) => period(weekday, "09:00", "17:00"));
+
+export const ONBOARDED = { onboardingDone: true, lastBootRecoveryAt: null, timezone: "" };
+
+/** The stand-in's state once onboarding has granted everything. */
+export const READY_PHONE = { phonePermission: true, contactsPermission: true, roleHeld: true };
 
 export const WORK_TONE = {
   line: "work",
@@ -90,11 +107,34 @@ export const phoneWith = (changes) => ({
   batteryExempt: true,
   systemDialler: true,
   recovery: null,
+  dialledAt: null,
+  tones: {},
   sims: [
     { ...WORK_LINE, subscriptionId: 1, slotIndex: 0, isEsim: false, carrierName: "O2" },
     WORK_LINE,
   ],
   ...changes,
 });
+
+/** The store's `saved` when the service holds the values that `changes` give. */
+export const savedWith = (changes, more) => ({
+  values: valuesWith(changes),
+  unreadable: [],
+  copy: copyWith(changes),
+  inSync: true,
+  ...more,
+});
+
+/** A call that rang because of a fault. */
+export const failedCall = (id, changes) =>
+  decisionNumbered(id, {
+    subscriptionId: null,
+    isWorkLine: null,
+    decision: "failSafeAllowed",
+    reason: "error",
+    fault: "timeout",
+    slots: [],
+    ...changes,
+  });
 
 export const count = (length) => Array.from({ length }, (_, index) => index);

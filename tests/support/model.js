@@ -1,5 +1,6 @@
-// The spec, walked a minute at a time on Intl's clock. It shares no code with the rules.
+// The spec, walked a minute at a time on Intl's clock. It shares no logic with the rules.
 import * as fc from "fast-check";
+import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
 
 const MINUTE = 60_000;
 const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
@@ -20,6 +21,8 @@ function clockAt(timeZone, at) {
   const [day, hours, minutes] = formats.get(timeZone).format(at).split(/\W+/);
   return { weekday: DAYS.indexOf(day) + 1, minute: hours * 60 + Number(minutes) };
 }
+
+const dateIn = (timeZone, at) => new Date(at).toLocaleDateString("en-CA", { timeZone });
 
 function scheduled({ periods, timeZone }, at) {
   const { weekday, minute } = clockAt(timeZone, at);
@@ -42,25 +45,32 @@ function firstAfter(from, test, extra) {
   return null;
 }
 
-export function modelOverrideEnd(each) {
-  if (!each.override) return null;
-  const { endKind, untilMinute } = each.override;
-  const start = Date.parse(each.override.startsAt);
-  if (endKind === "manual") return null;
-  if (endKind === "oneHour") return start + 60 * MINUTE;
-  if (endKind === "nextChange") {
-    const open = scheduled(each, start);
-    return firstAfter(start, (at) => scheduled(each, at) !== open);
-  }
+function chosenEnd({ timeZone, override: { untilMinute, untilDate } }, start) {
   return firstAfter(start, (at) => {
-    const before = clockAt(each.timeZone, at - MINUTE).minute;
-    const { minute } = clockAt(each.timeZone, at);
+    const before = clockAt(timeZone, at - MINUTE).minute;
+    const { minute } = clockAt(timeZone, at);
     const since = (later) => (later - before + 1440) % 1440;
     const jumpedOver =
       since(minute) < 720 && since(untilMinute) > 0 && since(untilMinute) < since(minute);
-    return minute === untilMinute || jumpedOver;
+    return (
+      (minute === untilMinute || jumpedOver) && (!untilDate || dateIn(timeZone, at) >= untilDate)
+    );
   });
 }
+
+const ENDS = {
+  manual: () => null,
+  oneHour: (each, start) => start + 60 * MINUTE,
+  nextChange(each, start) {
+    const open = scheduled(each, start);
+    return firstAfter(start, (at) => scheduled(each, at) !== open);
+  },
+  chosen: chosenEnd,
+};
+
+/** Throws for a kind of end that the app has and the model lacks. */
+export const modelOverrideEnd = (each) =>
+  each.override && ENDS[each.override.endKind](each, Date.parse(each.override.startsAt));
 
 /** Whether the line is open, as a function of the instant. */
 export function modelIsOpen(each) {
@@ -70,6 +80,14 @@ export function modelIsOpen(each) {
     each.override && (end === null || (start <= at && at < end))
       ? each.override.mode === "open"
       : scheduled(each, at);
+}
+
+export function modelAwaitsCallBack(each, dialledAt) {
+  const now = Date.parse(each.at);
+  if (dialledAt === null || Math.abs(now - dialledAt) >= 1440 * MINUTE) return false;
+  const start = each.override && Date.parse(each.override.startsAt);
+  const end = modelOverrideEnd(each);
+  return !(start > dialledAt && (end === null || (start <= now && now < end)));
 }
 
 export function modelNextChange(each) {
@@ -128,12 +146,20 @@ export const anyTiming = fc.constantFrom(...SHIFTS).chain(([timeZone, shift]) =>
   const instant = secondsAway.map((away) =>
     new Date(Date.parse(shift) + away * 1000).toISOString(),
   );
-  const override = fc.record({
-    mode: fc.constantFrom("open", "closed"),
-    startsAt: instant,
-    endKind: fc.constantFrom("nextChange", "oneHour", "chosen", "manual"),
-    untilMinute: minute.map((value) => value % 1440),
-  });
+  const override = fc
+    .record({
+      mode: fc.constantFrom(...OVERRIDE_MODES),
+      startsAt: instant,
+      endKind: fc.constantFrom(...END_KINDS),
+      untilMinute: minute.map((value) => value % 1440),
+      daysAhead: fc.option(fc.integer({ min: 1, max: 3 }), { freq: 2 }),
+    })
+    .map(({ daysAhead, ...choice }) => {
+      const today = Date.parse(dateIn(timeZone, Date.parse(choice.startsAt)));
+      const untilDate =
+        daysAhead && new Date(today + daysAhead * 1440 * MINUTE).toISOString().slice(0, 10);
+      return { ...choice, untilDate };
+    });
   return fc.record({
     timeZone: fc.constant(timeZone),
     at: instant,

@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from "node:crypto";
 import fs from "node:fs";
+import { TONES } from "../../src/mock/fixtures";
 import { createStandInPhone } from "../../src/mock/standInPhone";
 import { screenCall } from "../../src/mock/standInService";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { encodeCopy } from "../../src/rules/nativeCopy";
 import { startOverride } from "../../src/rules/override";
+import { LINES } from "../../src/rules/records";
 import { withIccIdHash } from "../../src/rules/sims";
 import { nextChange } from "../../src/rules/status";
 import { DAY } from "../../src/rules/time";
@@ -12,6 +14,8 @@ import { DAY } from "../../src/rules/time";
 export const sha256 = (text) => createHash("sha256").update(text).digest("hex");
 
 const JVM_FAULTS = { throw: "throw", delay: "hang", noSim: "null" };
+
+const WHEN_ABSENT = { dialled: [], emergencyNumbers: ["112", "911"], tones: [], toneMuted: false };
 
 const iso = (at) => (at === null ? null : new Date(at).toISOString());
 
@@ -22,39 +26,46 @@ const outcome = (entry) => ({
 });
 
 /** What the app would have stored for this case, by its own rules. */
-async function storedFor({ timeZone, at, periods, override, workLine }) {
+async function storedFor({ timeZone, at, periods, override, workLine, tones }) {
   const now = Date.parse(at);
   const startsAt = override ? Date.parse(override.startsAt) : now;
-  const zone = zoneTable(timeZone, Math.min(now, startsAt), Math.max(now, startsAt) + 30 * DAY);
+  const last = Math.max(now, startsAt, override?.untilDate ? Date.parse(override.untilDate) : now);
+  const zone = zoneTable(timeZone, Math.min(now, startsAt), last + 30 * DAY);
   const values = {
     workLine: workLine && (await withIccIdHash(workLine, sha256)),
     periods,
     override: override && startOverride(override, { periods, zone, now: startsAt }),
-    ringtones: [],
+    ringtones: tones.map((line) => ({ line, toneUri: TONES[LINES.indexOf(line)].uri })),
   };
   return { values, zone, now };
 }
 
-/** The `js` line of a case, and beside it the stand-in's response. */
-export async function playOnStandIn(each) {
-  const { timeZone, phonePermission, fault } = each;
+/** The `js` line of a case. */
+export async function playOnStandIn(given) {
+  const each = { ...WHEN_ABSENT, ...given };
+  const { timeZone, phonePermission, fault, emergencyNumbers, toneMuted } = each;
   const { values, zone, now } = await storedFor(each);
   const phone = createStandInPhone({
-    state: { timeZone, phonePermission, fault },
+    state: { timeZone, phonePermission, fault, emergencyNumbers, toneMuted, notifications: true },
     sha256,
     newId: randomUUID,
     realNow: () => now,
   });
-  await phone.module.publishCopy(
-    fault === "corruptCopy" ? { damaged: "true" } : encodeCopy(values),
-  );
+  await phone.module.publishCopy(fault === "corruptCopy" ? {} : encodeCopy(values));
+  for (const { line, toneUri } of values.ringtones) await phone.module.setRingtone(line, toneUri);
+  for (const { at, handle } of each.dialled) {
+    phone.setClock(Date.parse(at));
+    await screenCall(phone, { direction: "outgoing", handle });
+  }
+  phone.setClock(now);
+
   const call = await screenCall(phone, each);
-  const js = {
+  return {
     ...outcome(call?.entry),
+    response: call?.response ?? null,
     overrideEndsAt: iso(values.override?.endsAt ?? null),
     nextChangeAt: iso(nextChange(values, zone, now)),
   };
-  return { js, standInResponse: call?.response ?? null };
 }
 
 function flipMiddleByte(file) {
@@ -63,21 +74,28 @@ function flipMiddleByte(file) {
   fs.writeFileSync(file, bytes);
 }
 
-async function playOnJvm(jvm, each) {
+async function playOnJvm(jvm, given) {
+  const each = { ...WHEN_ABSENT, ...given };
   const { values, now } = await storedFor(each);
-  const { timeZone, sims, phonePermission, fault, direction, handle } = each;
-  await jvm.setFacts({
+  const { timeZone, sims, phonePermission, fault, direction, handle, toneMuted } = each;
+  const facts = {
     timeZone,
-    now,
     sims,
+    toneMuted,
     phoneDenied: !phonePermission,
-    fault: JVM_FAULTS[fault],
-    faultAt: JVM_FAULTS[fault] && "getActiveSubscriptionInfoList",
-  });
-  await jvm.call("clearJournal");
+    emergencyNumbers: each.emergencyNumbers.join(),
+  };
+  await jvm.wipe();
   await jvm.call("publishCopy", encodeCopy(values));
   if (fault === "corruptCopy") flipMiddleByte(jvm.copyFile);
+  for (const { line, toneUri } of values.ringtones) await jvm.call("setRingtone", line, toneUri);
+  for (const earlier of each.dialled) {
+    await jvm.setFacts({ ...facts, now: Date.parse(earlier.at) });
+    await jvm.ring({ direction: "outgoing", handle: earlier.handle });
+  }
 
+  const faultAt = JVM_FAULTS[fault] && "getActiveSubscriptionInfoList";
+  await jvm.setFacts({ ...facts, now, fault: JVM_FAULTS[fault], faultAt });
   await jvm.send("ring", { direction, handle });
   // A stalled phone stays stalled until the service has answered without it.
   if (direction === "incoming") await jvm.send("awaitAnswer", { millis: 5000 });
@@ -88,17 +106,12 @@ async function playOnJvm(jvm, each) {
 
 /** Plays one case on both engines at once. */
 export async function playCase(jvm, each) {
-  const [standIn, native] = await Promise.all([playOnStandIn(each), playOnJvm(jvm, each)]);
-  return { ...standIn, native };
+  const [js, native] = await Promise.all([playOnStandIn(each), playOnJvm(jvm, each)]);
+  return { js, native };
 }
 
 /** Where a play differs from the case's `expect`, in words. */
-export function differences(play, expected) {
-  const wanted = { ...expected };
-  if ("decision" in wanted) {
-    wanted.response = wanted.decision && (wanted.decision === "rejected" ? "reject" : "allow");
-  }
-  return Object.entries(play)
-    .filter(([key, value]) => key in wanted && wanted[key] !== value)
-    .map(([key, value]) => `${key} is ${value}, expected ${wanted[key]}`);
-}
+export const differences = (play, expected) =>
+  Object.entries(play)
+    .filter(([key, value]) => key in { ...expected } && expected[key] !== value)
+    .map(([key, value]) => `${key} is ${value}, expected ${expected[key]}`);

@@ -6,17 +6,22 @@ import { createStandInPhone } from "../../src/mock/standInPhone";
 import Root from "../../src/Root";
 import { serialiseRecord } from "../../src/rules/records";
 import { MINUTE } from "../../src/rules/time";
-import { monday, valuesWith } from "./examples";
+import { ONBOARDED, READY_PHONE, monday, valuesWith } from "./examples";
 import { sha256 } from "./playCase";
 import { resetWorld, storeText } from "./world";
 
 // The default is too short while Babel's cache is cold.
 configure({ asyncUtilTimeout: 10_000 });
 
-afterEach(() => jest.useRealTimers());
+const appStateListeners = new Set();
 
-const READY = { phonePermission: true, contactsPermission: true, roleHeld: true };
-const ONBOARDED = { onboardingDone: true, lastBootRecoveryAt: null, timezone: "" };
+beforeEach(() =>
+  AppState.addEventListener.mockImplementation((event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  }),
+);
+afterEach(() => jest.useRealTimers());
 
 /** A minute at a time at most, since React runs effects only between one `act` and the next. */
 export async function pass(millis) {
@@ -31,7 +36,7 @@ export async function pass(millis) {
 export async function renderApp({ fresh, values, state, before } = {}) {
   jest.useFakeTimers({ now: monday("18:00") });
   const phone = createStandInPhone({
-    state: { timeZone: "Europe/Berlin", ...(fresh ? {} : READY), ...state },
+    state: { timeZone: "Europe/Berlin", ...(fresh ? {} : READY_PHONE), ...state },
     sha256,
     newId: randomUUID,
     ask: jest.fn(),
@@ -48,6 +53,7 @@ export async function renderApp({ fresh, values, state, before } = {}) {
   return phone;
 }
 
+/** A press here would go through the tap guard, which only a real screen has: see tests/browser. */
 export async function tap(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await pass(0);
@@ -56,13 +62,28 @@ export async function tap(name, role = "button") {
 export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
 export async function moveApp(state) {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  act(() => [...appStateListeners].forEach((listener) => listener(state)));
   await pass(0);
 }
 
-/** Opens Android's time picker from a field, and confirms the hour and minute in it. */
-export async function pickTime(field, hour, minute) {
+async function pick(field, date) {
   await tap(new RegExp(`^${field},`));
   const { onChange } = DateTimePickerAndroid.open.mock.lastCall[0];
-  act(() => onChange({ type: "set" }, new Date(Date.UTC(1970, 0, 1, hour, minute))));
+  act(() => onChange({ type: "set" }, date));
+}
+
+/** Opens Android's time picker from a field, and confirms the hour and minute in it. */
+export const pickTime = (field, hour, minute) =>
+  pick(field, new Date(Date.UTC(1970, 0, 1, hour, minute)));
+
+export const pickDate = (field, date) => pick(field, new Date(date));
+
+export const expectStatus = (pattern) =>
+  expect(screen.getByTestId("status")).toHaveTextContent(pattern);
+
+/** Starts the app and follows one of Home's links. */
+export async function openFromHome(link, options) {
+  const phone = await renderApp(options);
+  await tap(new RegExp(`^${link}`));
+  return phone;
 }

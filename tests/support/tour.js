@@ -1,3 +1,5 @@
+import { SIMS } from "../../src/mock/fixtures";
+
 /** Visits every screen and its main states as a new owner, calling `look(name)` at each. */
 export async function tour(owner, look) {
   const at = async (name, text) => {
@@ -31,13 +33,20 @@ export async function tour(owner, look) {
   await owner.tap(/Slot 2/);
   await at("no-hours", "No working hours yet");
   await owner.tap("Add hours");
+  await at("first-hours", "Saving makes");
   await owner.enterHours("09:00", "12:00");
+  await owner.open("Schedule");
   await owner.tap("Add hours on Monday");
-  await owner.enterHours("22:00", "06:00");
-  await at("editor", "cannot cross midnight");
+  await owner.setTime("Start", "22:00");
+  await owner.setTime("End", "06:00");
+  await at("editor-night", "A night is two periods");
+  await owner.setTime("Start", "11:00");
+  await owner.setTime("End", "17:00");
+  await at("editor", "Overlaps 09:00–12:00 on Monday");
   await owner.enterHours("13:00", "17:00");
   await owner.tap("Copy day to… (Monday)");
-  for (const day of ["Tues", "Wednes", "Thurs"]) await owner.tap(new RegExp(day), "checkbox");
+  for (const day of ["Tues", "Wednes", "Thurs", "Fri"])
+    await owner.tap(new RegExp(day), "checkbox");
   await at("copy-day", "Copy Monday to…");
   await owner.tap("Copy");
   await owner.seesNo("Copy Monday to…");
@@ -50,25 +59,52 @@ export async function tour(owner, look) {
   await owner.setClock("2027-01-04T18:00");
   await owner.ring("work");
   await owner.ring("private");
-  await at("home-closed", "Opens tomorrow 09:00");
-  await owner.tap("Open now");
+  await at("home-closed", "Work calls ring again tomorrow at 09:00");
+  await owner.press("Dial 112");
+  await owner.ring("work");
+  await at("home-emergency", "You called an emergency number");
+
+  await owner.tap("Close now");
   await owner.tap("Until a chosen time", "radio");
-  await at("override", "Override: open until 20:00");
+  await owner.phone.getByLabel("End date").fill("2027-01-25");
+  await at("override", "Work calls ring again Mon 25 Jan at 09:00");
   await owner.tap("Confirm");
   await at("home-override", "Cancel override");
-  await owner.ring("work");
+  await owner.tap("Open now");
+  await owner.tap("For 1 hour", "radio");
+  await at("override-replacing", "It replaces");
+  await owner.tap("Confirm");
+  await owner.reads("status", "Work calls ring");
 
   await owner.open("Ringtones");
-  await owner.chooseTone("Work", "Office bell");
-  await owner.chooseTone("Private", "Deleted file");
-  await at("ringtones", "cannot be played");
+  await owner.pickTone("Work", "Office bell");
+  await at("tone-trial", "Can you hear the tone?");
+  await owner.tap("Yes, save it");
+  await owner.pickTone("Private", "Deleted file");
+  await at("tone-unheard", "cannot be opened");
+  await owner.tap("Not now");
+  await owner.flip("Notifications");
+  await at("ringtones", "This tone cannot play");
   await owner.tap("Back");
+  await owner.tap("Cancel override");
   await owner.open("Settings");
   await at("settings", "Reset app");
   await owner.open("Reset app");
   await at("reset", "Reset the app?");
   await owner.tap("Cancel");
+  await owner.open("Change work SIM");
+  await owner.tap(/Slot 1/);
+  await at("change-sim", "Change the work SIM?");
+  await owner.tap("Cancel");
   await owner.tap("Back");
+  await owner.tap("Back");
+
+  await owner.setClock("2027-01-06T18:00");
+  await owner.setFault("No SIM reads ringing");
+  for (const line of ["work", "private", "work"]) await owner.ring(line);
+  await at("home-unknown", "Recent calls could not be screened");
+  await owner.setFault("None");
+  await owner.ring("work");
 
   await owner.flip("Slot 2");
   await owner.ring("work");
@@ -90,8 +126,17 @@ export async function tour(owner, look) {
 
 const LONG_NAME = "Telekommunikationsgesellschaft für Handwerk & Gewerbe <b>AG!";
 
-/** The hardest phone to fit: 200% text, and names of 60 characters. */
-export const crampedPhone = (sims) => ({
-  largeText: true,
-  sims: sims.map((sim) => ({ ...sim, carrierName: LONG_NAME, displayName: LONG_NAME })),
-});
+const SHORT = { width: 900, height: 680 };
+
+/** What `newOwner` takes for a 360×780 phone, and for the two that are harder to fit, at 360×640. */
+export const PHONES = {
+  normal: {},
+  large: { viewport: SHORT, phone: { largeText: true } },
+  "long-names": {
+    viewport: SHORT,
+    phone: {
+      largeText: true,
+      sims: SIMS.map((sim) => ({ ...sim, carrierName: LONG_NAME, displayName: LONG_NAME })),
+    },
+  },
+};

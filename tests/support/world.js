@@ -1,9 +1,17 @@
+import { forgetFaults } from "../../src/api/faults";
 import { createMemoryStorage } from "../../src/mock/memoryStorage";
 
 /** What lies behind the libraries that androidLibraries.js replaces. */
 export const world = {};
 
-const WRITES = /^(setItem|removeItem|publishCopy|removeCopy|clearJournal|setRingtone)/;
+const WRITES =
+  /^(setItem|removeItem|publishCopy|removeCopy|clearJournal|clearRecovery|setRingtone)/;
+
+/** A new process: nothing is queued, and it remembers no fault. */
+export function restartProcess() {
+  Object.assign(world, { killedAfter: Infinity, exposThread: Promise.resolve() });
+  forgetFaults();
+}
 
 export function resetWorld({ module, granted }) {
   Object.assign(world, {
@@ -12,11 +20,16 @@ export function resetWorld({ module, granted }) {
     storage: createMemoryStorage(),
     files: new Map(),
     writes: [],
-    // A test makes steps fail through this.
+    // A test makes steps fail through the first, and take so many milliseconds through the second.
     fails: () => false,
-    killedAfter: Infinity,
+    takes: {},
+    hasAudioFocus: true,
+    sounds: [],
   });
+  restartProcess();
 }
+
+const wait = (millis) => new Promise((done) => millis < Infinity && setTimeout(done, millis));
 
 /** Runs one step outside the app, named as in "setItem periods" or "publishCopy". */
 export async function step(name, run) {
@@ -25,8 +38,16 @@ export async function step(name, run) {
     if (world.writes.length >= world.killedAfter) await new Promise(() => world.onKilled());
     world.writes.push(name);
   }
+  if (name in world.takes) await wait(world.takes[name]);
   if (world.fails(name)) throw new Error(`${name} failed`);
   return run();
+}
+
+/** The same on Expo's one thread, where it waits for all that came before. */
+export function queuedStep(name, run) {
+  const result = world.exposThread.then(() => step(name, run));
+  world.exposThread = Promise.allSettled([result]);
+  return result;
 }
 
 /** Lets `count` more writes through. Resolves when the app is killed at the next. */

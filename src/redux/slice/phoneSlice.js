@@ -1,14 +1,31 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { recordsRead } from "./savedSlice";
 
-// What the phone last reported: see api/phone.js. Null until it has.
+// What the phone last reported: see api/phone.js.
 const phoneSlice = createSlice({
   name: "phone",
-  initialState: null,
+  initialState: { reading: 0, tones: {}, toneOnTrial: false },
   reducers: {
-    phoneRead: (state, { payload }) => payload,
-    timeRead: (state, { payload }) => state && { ...state, ...payload },
+    timeRead(state, { payload: { zone, now } }) {
+      Object.assign(state, { zone: zone ?? state.zone, now, zoneUnread: zone === undefined });
+    },
+    /** A slow reading does not replace one that was begun after it. */
+    factsRead(state, { payload }) {
+      if (payload.reading > state.reading) Object.assign(state, payload);
+    },
+    tonesRead(state, { payload }) {
+      state.tones = payload;
+    },
+    toneTrialChanged(state, { payload }) {
+      state.toneOnTrial = payload;
+    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(recordsRead, (state, { payload: { now, wasReset } }) => {
+      state.now = now;
+      if (wasReset) state.recovery = null;
+    }),
 });
 
-export const { phoneRead, timeRead } = phoneSlice.actions;
+export const { timeRead, factsRead, tonesRead, toneTrialChanged } = phoneSlice.actions;
 export default phoneSlice.reducer;

@@ -1,4 +1,5 @@
 // Android's own dialogs and screens. None waits its turn: the owner may stay in one for minutes.
+import { orElse } from "../../api/faults";
 import { openAppSettings, requestPermissions } from "../../api/permissions";
 import CallScreening from "../../api/screening";
 import { refresh } from "./lifecycle";
@@ -7,7 +8,7 @@ import { refresh } from "./lifecycle";
 export const askFor = (request) => async (dispatch, getState) => {
   if (request.includes("roleHeld")) {
     // Some phones have no such dialog. The caller then offers the settings.
-    await CallScreening.requestScreeningRole().catch(() => {});
+    await orElse("asking for the role", CallScreening.requestScreeningRole());
   } else {
     await requestPermissions(request);
   }

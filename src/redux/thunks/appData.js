@@ -1,47 +1,69 @@
-import CallScreening from "../../api/screening";
+import { noteFault, succeeds } from "../../api/faults";
+import { clearJournal, removeCopy, writeCopy } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
-import { readRecords, removeRecord, writeRecord } from "../../api/storage";
+import { removeRecord, writeRecord } from "../../api/storage";
+import { RESETTING_COPY } from "../../rules/nativeCopy";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import { KEYS } from "../../rules/records";
-import { exclusive, save } from "../commit";
-import { reload } from "./lifecycle";
+import { requireWritable, save } from "../commit";
+import { eraseEverything } from "../erase";
+import { loadRecords } from "../load";
+import { erased } from "../slice/savedSlice";
+import { exclusive } from "../turns";
+import { refresh } from "./lifecycle";
 
 export const finishOnboarding = () =>
   save("appState", ({ appState }) => ({ ...appState, onboardingDone: true }));
 
-export const clearActivity = () =>
-  save("activity", async () => {
-    await CallScreening.clearJournal();
-    return [];
-  });
+export const acknowledgeRestore = () =>
+  save("appState", ({ appState: { restoredAt, ...appState } }) => appState);
 
-/** However far `steps` get, the screens and the copy then follow what storage holds. */
-const thenReload = (failure, steps) =>
-  exclusive(async (dispatch, getState) => {
-    try {
-      await steps();
-    } catch {
-      throw new OwnerMessage(failure);
-    } finally {
-      await reload(dispatch, getState);
-    }
+/**
+ * Runs `steps`, which resolve to whether they finished. However far they get, the screens and the
+ * copy then follow what storage holds.
+ */
+const erasing = (what, steps) => async (dispatch) => {
+  const unfinished = new OwnerMessage(`${what} did not finish. Try again.`);
+  try {
+    if (!(await dispatch(exclusive(() => steps().finally(() => dispatch(erased()))))))
+      throw unfinished;
+  } catch (fault) {
+    if (fault instanceof OwnerMessage) throw fault;
+    noteFault(what.toLowerCase(), fault);
+    throw unfinished;
+  } finally {
+    await dispatch(refresh());
+  }
+};
+
+/** The report goes too, as it lists calls. Records are removed, which a full store still allows. */
+export const clearActivity = () =>
+  erasing("Clearing activity", async () => {
+    const keys = ["report", "activity"];
+    requireWritable(await loadRecords(keys), keys);
+    await deleteReportFile();
+    for (const key of keys) await removeRecord(key);
+    // Last, because it may hold calls that a full store never took.
+    await clearJournal();
+    return true;
   });
 
 /** Overwrites those of the confirmed keys that still cannot be read. */
 export const discardUnreadable = (confirmed) =>
-  thenReload("Could not discard the data. Free some storage and try again.", async () => {
-    const { values, unreadable } = await readRecords(KEYS);
+  erasing("Discarding the data", async () => {
+    const { values, unreadable } = await loadRecords(KEYS);
     const keys = unreadable.filter((key) => confirmed.includes(key));
     // With its hours gone, a work line that stayed chosen would reject every call.
-    if (keys.includes("periods")) await removeRecord("workLine");
-    if (keys.includes("report")) deleteReportFile();
-    for (const key of keys) await writeRecord(key, values[key]);
+    if (keys.includes("periods") && !(await writeRecord("workLine", null))) return false;
+    if (keys.includes("report")) await deleteReportFile();
+    for (const key of keys) if (!(await writeRecord(key, values[key]))) return false;
+    return true;
   });
 
 export const resetApp = () =>
-  thenReload("The reset did not finish. Try again.", async () => {
-    await CallScreening.removeCopy();
-    await CallScreening.clearJournal();
-    for (const key of KEYS) await removeRecord(key);
-    deleteReportFile();
+  erasing("The reset", async () => {
+    // Either way every call rings from here on, and a full disk allows only the second.
+    if (!(await succeeds("writing the copy", writeCopy(RESETTING_COPY)))) await removeCopy();
+    const { filesGone, recordsGone } = await eraseEverything();
+    return filesGone && recordsGone;
   });

@@ -1,72 +1,55 @@
-import { shallowEqual } from "react-redux";
-import { readPhone } from "../../api/phone";
-import CallScreening from "../../api/screening";
-import { readRecords, writeRecord } from "../../api/storage";
-import { mergeJournal } from "../../rules/activity";
-import { isOverrideExpired } from "../../rules/override";
+import { now } from "../../api/clock";
+import { orElse } from "../../api/faults";
+import { readFacts, readTime } from "../../api/phone";
+import { readJournal } from "../../api/serviceFiles";
 import { KEYS } from "../../rules/records";
-import { commit, exclusive } from "../commit";
-import { publishOrWithdraw, publishTones } from "../publish";
-import { selectHealth } from "../selectors";
-import { phoneRead } from "../slice/phoneSlice";
-import { copyHeld, recordsRead, writeEnded } from "../slice/savedSlice";
+import { tidyUp, withFindings, writeFindings } from "../findings";
+import { loadRecords } from "../load";
+import { publishOrWithdraw } from "../publish";
+import { selectIsReady } from "../selectors";
+import { factsRead, timeRead } from "../slice/phoneSlice";
+import { recordsRead } from "../slice/savedSlice";
+import { exclusive } from "../turns";
+import { syncTones } from "./ringtones";
 
-async function dropExpiredOverride(dispatch, { saved, phone }) {
-  if (!isOverrideExpired(saved.values.override, phone.now)) return;
-  const dropped = ({ override }, { now }) => (isOverrideExpired(override, now) ? null : override);
-  // An expired override decides nothing, and Health reports a write that fails.
-  await commit(dispatch, "override", dropped).catch(() => {});
-}
+let readings = 0;
 
-/** Stores what the app has found out for itself. The copy holds none of it. */
-async function writeFindings(dispatch, state, stored) {
-  const { activity, appState } = state.saved.values;
-  const findings = { activity, appState, health: selectHealth(state) };
-  const writes = Object.entries(findings)
-    .filter(
-      ([key, value]) =>
-        !shallowEqual(value, stored.values[key]) && !stored.unreadable.includes(key),
-    )
-    .map(([key, value]) => writeRecord(key, value));
-  const failed = (await Promise.allSettled(writes)).some(({ status }) => status === "rejected");
-  dispatch(writeEnded({ failed }));
-}
-
-/** Reads storage, republishes the copy, and takes in the phone and the journal. */
-export async function reload(dispatch, getState) {
-  const stored = await readRecords(KEYS);
-  const held = await publishOrWithdraw(stored);
-  await publishTones(stored.values.ringtones);
-  const [phone, journal] = await Promise.all([
-    readPhone(),
-    // The service keeps its entries, so the next reload gets them.
-    CallScreening.readJournal().catch(() => ""),
+/** Takes no turn, so a phone that is slow to answer holds up no save. */
+function readPhone(dispatch) {
+  const reading = (readings += 1);
+  return Promise.all([
+    readTime().then((time) => dispatch(timeRead(time))),
+    readFacts().then((facts) => dispatch(factsRead({ ...facts, reading }))),
   ]);
-
-  const { activity, appState } = stored.values;
-  const values = {
-    ...stored.values,
-    activity: mergeJournal(activity, journal),
-    appState: {
-      ...appState,
-      timezone: phone.zone.id,
-      lastBootRecoveryAt: phone.recovery?.at ?? appState.lastBootRecoveryAt,
-    },
-  };
-  dispatch(recordsRead({ values, unreadable: stored.unreadable }));
-  dispatch(copyHeld(held));
-  dispatch(phoneRead(phone));
-
-  await writeFindings(dispatch, getState(), stored);
-  await dropExpiredOverride(dispatch, getState());
 }
+
+/** Reads storage, republishes the copy, and takes in a journal read when there had been `erasures`. */
+const reload = (journal, erasures) =>
+  exclusive(async (dispatch, getState) => {
+    const stored = await loadRecords(KEYS);
+    const held = await publishOrWithdraw(stored);
+    const { saved, phone } = getState();
+    const isCurrent = saved.erasures === erasures && !stored.wasReset;
+    const values = isCurrent ? withFindings(stored.values, journal, phone) : stored.values;
+    const journalUnreadable = journal === undefined;
+    dispatch(recordsRead({ ...stored, ...held, values, journalUnreadable, now: now() }));
+
+    if (!isCurrent || !selectIsReady(getState())) return;
+    // The screens are true by now, so a fault from here on is only noted.
+    await orElse("storing findings", writeFindings(dispatch, getState(), stored));
+    await tidyUp(dispatch, getState());
+  });
 
 /** On start, on resume, and when the phone reports a change. */
-export const refresh = () => exclusive(reload);
+export const refresh = () => async (dispatch, getState) => {
+  const { erasures } = getState().saved;
+  const [journal] = await Promise.all([readJournal(), readPhone(dispatch)]);
+  await dispatch(reload(journal, erasures));
+  await dispatch(syncTones());
+};
 
 /** As time passes with the app open. */
-export const tick = () =>
-  exclusive(async (dispatch, getState) => {
-    dispatch(phoneRead(await readPhone()));
-    await dropExpiredOverride(dispatch, getState());
-  });
+export const tick = () => async (dispatch, getState) => {
+  await readPhone(dispatch);
+  await dispatch(exclusive(() => tidyUp(dispatch, getState())));
+};

@@ -1,33 +1,43 @@
 import { newId } from "../../api/crypto";
 import { appVersion, describeDevice } from "../../api/device";
-import { deleteReportFile, shareReportFile } from "../../api/share";
+import { notedFaults, succeeds } from "../../api/faults";
+import { deleteReportFile, openShareSheet } from "../../api/share";
+import { mergeFaults } from "../../rules/faults";
+import { OwnerMessage } from "../../rules/ownerMessage";
 import { buildReport } from "../../rules/report";
-import { commit, exclusive, save } from "../commit";
+import { save } from "../commit";
 import { selectHealth } from "../selectors";
-import { reload } from "./lifecycle";
+import { refresh } from "./lifecycle";
 
-export const createReport = () =>
-  exclusive(async (dispatch, getState) => {
-    await reload(dispatch, getState);
-    const { saved, phone } = getState();
-    const body = buildReport({
-      device: { appVersion: appVersion(), ...describeDevice() },
-      checks: selectHealth(getState()),
-      workLine: saved.values.workLine,
-      activity: saved.values.activity,
-      phone,
-    });
-    const report = { id: newId(), createdAt: phone.now, body, sharedAt: null };
-    await commit(dispatch, "report", () => report);
+function reportOf(state, createdAt) {
+  const { workLine, activity, faults } = state.saved.values;
+  const body = buildReport({
+    device: { appVersion: appVersion(), ...describeDevice() },
+    checks: selectHealth(state),
+    workLine,
+    activity,
+    faults: mergeFaults(notedFaults(), faults),
+    phone: state.phone,
   });
+  return { id: newId(), createdAt, body, sharedAt: null };
+}
 
+/** Replaces any earlier report. */
+export const createReport = () => async (dispatch, getState) => {
+  await dispatch(refresh());
+  await dispatch(save("report", (values, now) => reportOf(getState(), now)));
+};
+
+/** `sharedAt` is when the share sheet was opened. Android does not tell whether anything was sent. */
 export const shareReport = () => async (dispatch, getState) => {
-  if (!(await shareReportFile(getState().saved.values.report.body))) return;
-  await dispatch(save("report", ({ report }, { now }) => report && { ...report, sharedAt: now }));
+  await openShareSheet(getState().saved.values.report.body);
+  const stamp = save("report", ({ report }, now) => report && { ...report, sharedAt: now });
+  if (await succeeds("noting a share", dispatch(stamp))) return;
+  throw new OwnerMessage("The share sheet was opened, but the app could not make a note of it.");
 };
 
 export const deleteReport = () =>
-  save("report", () => {
-    deleteReportFile();
+  save("report", async () => {
+    await deleteReportFile();
     return null;
   });

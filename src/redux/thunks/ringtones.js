@@ -1,21 +1,59 @@
 import { requestNotifications } from "../../api/permissions";
-import CallScreening from "../../api/screening";
+import { pickTone, readChannels, setChannel, startTrial, stopTrial } from "../../api/tones";
+import { LINES } from "../../rules/records";
+import { toneOf } from "../../rules/tones";
 import { save } from "../commit";
-import { refresh } from "./lifecycle";
+import { toneTrialChanged, tonesRead } from "../slice/phoneSlice";
 
-const saveTone = (tone) => async (dispatch) => {
-  const others = ({ ringtones }) => ringtones.filter(({ line }) => line !== tone.line);
-  await dispatch(save("ringtones", (values) => [...others(values), tone]));
-  await dispatch(refresh());
+/** Gives each line the channel of its stored tone and no other, and reads what stands in its way. */
+export const syncTones = () => async (dispatch, getState) => {
+  const { saved, phone } = getState();
+  // Coming back from the picker is a resume, which must not delete the channel being tried.
+  if (phone.toneOnTrial) return;
+  if (!saved.unreadable.includes("ringtones")) {
+    const uriOf = (line) => toneOf(saved.values.ringtones, line)?.toneUri ?? null;
+    await Promise.all(LINES.map((line) => setChannel(line, uriOf(line))));
+  }
+  dispatch(tonesRead(await readChannels()));
 };
 
-/** Resolves to whether a tone was picked. */
-export const chooseTone = (line, currentUri) => async (dispatch) => {
-  const picked = await CallScreening.pickRingtone(currentUri);
-  if (!picked) return false;
-  await requestNotifications();
-  await dispatch(saveTone({ line, toneUri: picked.uri, toneTitle: picked.title }));
-  return true;
+const saveTone = (line, toneUri, toneTitle) =>
+  save("ringtones", ({ ringtones }, chosenAt) => [
+    ...ringtones.filter((tone) => tone.line !== line),
+    { line, toneUri, toneTitle, chosenAt },
+  ]);
+
+async function tryTone(line, uri, askIfHeard) {
+  try {
+    const obstacle = await startTrial(line, uri);
+    return { obstacle, heard: !obstacle && Boolean(await askIfHeard()) };
+  } finally {
+    await stopTrial();
+  }
+}
+
+/**
+ * Lets the owner pick a tone, plays it as a call would, and saves it only if `askIfHeard` says yes.
+ * Resolves to `{ heard, obstacle }`, or to null when none was picked. An unheard tone's channel
+ * stays until the next sync, so that the owner can find it in Android's settings.
+ */
+export const chooseTone = (line, currentUri, askIfHeard) => async (dispatch) => {
+  let trial = null;
+  dispatch(toneTrialChanged(true));
+  try {
+    const picked = await pickTone(currentUri);
+    if (!picked) return null;
+    await requestNotifications();
+    trial = await tryTone(line, picked.uri, askIfHeard);
+    if (trial.heard) await dispatch(saveTone(line, picked.uri, picked.title));
+    return trial;
+  } finally {
+    dispatch(toneTrialChanged(false));
+    if (trial?.heard !== false) await dispatch(syncTones());
+  }
 };
 
-export const clearTone = (line) => saveTone({ line, toneUri: null, toneTitle: null });
+export const clearTone = (line) => async (dispatch) => {
+  await dispatch(saveTone(line, null, null));
+  await dispatch(syncTones());
+};

@@ -1,40 +1,65 @@
 import { newId } from "../../api/crypto";
-import { startOverride } from "../../rules/override";
+import { confirmedAt, overrideProblem } from "../../rules/override";
 import { OwnerMessage } from "../../rules/ownerMessage";
-import { copyDay, periodProblem, withPeriod, withoutPeriod } from "../../rules/periods";
-import { SECOND_SIM_NEEDED, canPickFrom } from "../../rules/sims";
-import { commit, exclusive, save } from "../commit";
+import { copyDay, draftProblem, periodsOn, withDraft, withoutPeriods } from "../../rules/periods";
+import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims";
+import { commit, save } from "../commit";
+import { selectOutlook } from "../selectors";
+import { exclusive } from "../turns";
 
-export const chooseWorkSim = (sim) =>
+function refuseIf(problem) {
+  if (problem) throw new OwnerMessage(problem);
+}
+
+/** The hours may have gone while a save waited its turn, so the screen's question is not enough. */
+function unlessEmpty(periods, noHoursAgreed) {
+  const unasked = periods.length === 0 && !noHoursAgreed;
+  refuseIf(unasked && "That would leave the work line with no hours, so nothing was changed.");
+  return periods;
+}
+
+export const chooseWorkSim = (sim, { noHoursAgreed } = {}) =>
   exclusive(async (dispatch, getState) => {
-    if (!canPickFrom(getState().phone.sims)) throw new OwnerMessage(SECOND_SIM_NEEDED);
+    const { sims } = getState().phone;
+    refuseIf(!canPickFrom(sims) && SECOND_SIM_NEEDED);
     // Stored even when empty, so that a schedule which later goes missing is not taken for none.
-    await commit(dispatch, "periods", ({ periods }) => periods);
-    await commit(dispatch, "workLine", (values, { now }) => ({ ...sim, chosenAt: now }));
+    await commit(dispatch, "periods", ({ periods }) => unlessEmpty(periods, noHoursAgreed));
+    await commit(dispatch, "workLine", (values, chosenAt) => ({
+      ...identityOf(sim, sims),
+      chosenAt,
+    }));
   });
 
-/** Resolves to the period's id. */
-export const savePeriod = (draft) => async (dispatch) => {
-  const id = draft.id ?? newId();
+/** `pendingSim` becomes the work line only once the hours are saved. */
+export const saveHours = (draft, pendingSim) => async (dispatch) => {
   await dispatch(
-    save("periods", ({ periods }, { now }) => {
-      const problem = periodProblem(periods, draft);
-      if (problem) throw new OwnerMessage(problem);
-      return withPeriod(periods, { ...draft, id }, now);
+    save("periods", ({ periods }, now) => {
+      refuseIf(draftProblem(periods, draft));
+      return withDraft(periods, draft, now);
     }),
   );
-  return id;
+  if (pendingSim) await dispatch(chooseWorkSim(pendingSim));
 };
 
-export const deletePeriod = (id) => save("periods", ({ periods }) => withoutPeriod(periods, id));
+export const deletePeriod = (id, { noHoursAgreed } = {}) =>
+  save("periods", ({ periods }) => unlessEmpty(withoutPeriods(periods, [id]), noHoursAgreed));
 
 export const copyDayTo = (source, targets) =>
-  save("periods", ({ periods }, { now }) => copyDay(periods, source, targets, now, newId));
+  save("periods", ({ periods }, now) => {
+    refuseIf(periodsOn(periods, source).length === 0 && "That day has no hours to copy.");
+    return copyDay(periods, source, targets, now, newId);
+  });
 
-export const confirmOverride = (choice) =>
-  save("override", ({ periods }, time) => ({
-    id: newId(),
-    ...startOverride(choice, { periods, ...time }),
-  }));
+/** Saves the override that the sheet showed. Resolves to the outlook that follows. */
+export const confirmOverride = (shown) => async (dispatch, getState) => {
+  await dispatch(
+    save("override", (values, now) => {
+      const override = confirmedAt(shown, now);
+      refuseIf(overrideProblem(override, { zone: getState().phone.zone, now }));
+      return { id: newId(), ...override };
+    }),
+  );
+  return selectOutlook(getState());
+};
 
 export const cancelOverride = () => save("override", () => null);

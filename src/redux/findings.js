@@ -1,0 +1,59 @@
+// What the app finds out for itself, and stores without the owner asking.
+import { notedFaults, orElse } from "../api/faults";
+import { writeRecord } from "../api/storage";
+import { mergeJournal } from "../rules/activity";
+import { mergeFaults } from "../rules/faults";
+import { isOverrideExpired } from "../rules/override";
+import { isSharedHash } from "../rules/sims";
+import { commit } from "./commit";
+import { selectHealth } from "./selectors";
+import { findingsWritten } from "./slice/savedSlice";
+
+export function withFindings(values, journal, { zone, recovery }) {
+  const { activity, appState, faults } = values;
+  return {
+    ...values,
+    activity: mergeJournal(activity, journal ?? ""),
+    faults: mergeFaults(notedFaults(), faults),
+    appState: {
+      ...appState,
+      timezone: zone?.id ?? appState.timezone,
+      lastBootRecoveryAt: recovery?.at ?? appState.lastBootRecoveryAt,
+    },
+  };
+}
+
+// A check that was only run again is no news.
+const news = (value) =>
+  JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
+
+/** Writes those that differ from `stored`. The copy holds none of them. */
+export async function writeFindings(dispatch, state, stored) {
+  const { activity, appState, faults } = state.saved.values;
+  const writes = Object.entries({ activity, appState, faults, health: selectHealth(state) })
+    .filter(([key]) => !stored.unreadable.includes(key))
+    .filter(
+      ([key, value]) => value !== stored.values[key] && news(value) !== news(stored.values[key]),
+    )
+    .map(([key, value]) => writeRecord(key, value));
+  dispatch(findingsWritten({ failed: (await Promise.all(writes)).includes(false) }));
+}
+
+/** Health reports a write that fails, and the next reload tries again. */
+const commitQuietly = (...args) => orElse("tidying up", commit(...args));
+
+/** Deletes an expired override, and a stored hash that turns out to name no one SIM. */
+export async function tidyUp(dispatch, { saved, phone }) {
+  if (isOverrideExpired(saved.values.override, phone.now)) {
+    await commitQuietly(dispatch, "override", ({ override }, now) =>
+      isOverrideExpired(override, now) ? null : override,
+    );
+  }
+  if (isSharedHash(saved.values.workLine?.iccIdHash, phone.sims ?? [])) {
+    await commitQuietly(
+      dispatch,
+      "workLine",
+      ({ workLine }) => workLine && { ...workLine, iccIdHash: null },
+    );
+  }
+}

@@ -1,0 +1,14 @@
+/** Returns what runs tasks one at a time, so that no save or reload sees another half done. */
+export function createTurns() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    // The caller gets the failure, and the next task runs regardless.
+    last = Promise.allSettled([result]);
+    return result;
+  };
+}
+
+/** Makes a thunk that waits its turn. Ask the phone nothing in it that could wait outside. */
+export const exclusive = (task) => (dispatch, getState, inTurn) =>
+  inTurn(() => task(dispatch, getState));
