@@ -1,12 +1,13 @@
-import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
-import { FONT_FILES } from "./src/assets/theme/fonts";
 import DialogProvider from "./src/components/DialogProvider";
+import TapGuardProvider from "./src/components/TapGuardProvider";
 import ToastHost from "./src/components/ToastHost";
+import { FontScaleContext } from "./src/hooks/app/useFontScale";
 import RootNavigator from "./src/navigators/RootNavigator";
 import { createAppStore } from "./src/redux/store";
 
@@ -14,16 +15,20 @@ SplashScreen.preventAutoHideAsync();
 
 export default function App() {
   const [store] = useState(createAppStore);
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <DialogProvider>
-          <RootNavigator canDraw={fontsLoaded || fontError !== null} />
-          <ToastHost />
-        </DialogProvider>
+        <FontScaleContext value={fontScale}>
+          <TapGuardProvider>
+            <DialogProvider>
+              <RootNavigator />
+              <ToastHost />
+            </DialogProvider>
+          </TapGuardProvider>
+        </FontScaleContext>
       </SafeAreaProvider>
     </Provider>
   );

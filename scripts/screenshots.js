@@ -1,17 +1,20 @@
-import { SIMS } from "../src/mock/fixtures";
 import { startBrowser } from "../tests/support/browser";
-import { crampedPhone, tour } from "../tests/support/tour";
+import { PHONES, tour } from "../tests/support/tour";
 import { inProject } from "./lib/project";
 
-const IN_DOCS = ["home-closed", "override", "schedule", "activity"];
+const IN_DOCS = ["home-closed", "override", "schedule", "activity", "editor-night", "health"];
 
-/** Pictures every screen into build/screenshots, and refreshes those that the README shows. */
+const scrollToTop = (phone) =>
+  phone.querySelectorAll("div").forEach((each) => (each.scrollTop = 0));
+
+/** Pictures every screen into build/screenshots, and refreshes those that the docs show. */
 export default async function takeScreenshots() {
   const browser = await startBrowser();
-  for (const [folder, phone] of Object.entries({ normal: {}, large: crampedPhone(SIMS) })) {
-    const owner = await browser.newOwner({ phone, deviceScaleFactor: 1.5 });
+  for (const [folder, options] of Object.entries(PHONES)) {
+    const owner = await browser.newOwner({ ...options, deviceScaleFactor: 1.5 });
     await tour(owner, async (name) => {
-      await owner.phone.getByRole("status").waitFor({ state: "hidden" });
+      await owner.phone.locator("[role=status]").waitFor({ state: "hidden" });
+      if (name.startsWith("home-")) await owner.phone.evaluate(scrollToTop);
       await owner.phone.screenshot({ path: inProject(`build/screenshots/${folder}/${name}.png`) });
       if (folder === "normal" && IN_DOCS.includes(name)) {
         await owner.phone.screenshot({ path: inProject(`docs/images/${name}.png`) });

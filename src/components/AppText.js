@@ -1,13 +1,29 @@
 import { StyleSheet, Text } from "react-native";
 import { COLORS } from "../assets/theme/colors";
 import { TYPE } from "../assets/theme/fonts";
+import { SPARE_WIDTH } from "../assets/theme/textSize";
+import useFontScale from "../hooks/app/useFontScale";
 
-export default function AppText({ type = "body", color = COLORS.text, centered, style, ...props }) {
+/** `snug` is for a label whose box takes its width from it, as in a button or badge. */
+export default function AppText({
+  type = "body",
+  color = COLORS.text,
+  centered,
+  snug,
+  style,
+  children,
+  ...props
+}) {
   return (
     <Text
+      // React Native 0.81 keeps a text's old size after the phone's font size changes.
+      key={useFontScale()}
       style={[styles.text, TYPE[type], { color }, centered && styles.centered, style]}
       {...props}
-    />
+    >
+      {children}
+      {snug && SPARE_WIDTH}
+    </Text>
   );
 }
 

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { TONES } from "../assets/theme/colors";
+import { TINTS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
 import AppText from "./AppText";
 
-export default function Badge({ label, tone = "grey", dot }) {
-  const { ink, ground } = TONES[tone];
+export default function Badge({ label, tint = "grey", dot }) {
+  const { ink, ground } = TINTS[tint];
   return (
     <View style={[styles.pill, { backgroundColor: ground }]}>
       {dot && <View style={[styles.dot, { backgroundColor: ink }]} />}
-      <AppText type="badge" color={ink} style={styles.label}>
+      <AppText type="badge" color={ink} snug style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ export default function Button({ label, kind = "primary", Icon, style, ...props 
   return (
     <Touchable style={[styles.button, look, style]} {...props}>
       {Icon && <Icon size={18} color={ink} style={styles.icon} />}
-      <AppText type="strong" color={ink} centered style={styles.label}>
+      <AppText type="strong" color={ink} centered snug style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,26 +1,28 @@
 import { StyleSheet } from "react-native";
+import { TickIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
 import AppText from "./AppText";
 import Row from "./Row";
 import Touchable from "./Touchable";
 
-/** One of a few short options, side by side. */
-export default function Choices({ label, options, value, onChange }) {
+/** A few short options side by side, of which those in `chosen` are on. With `several`, each is ticked. */
+export default function Choices({ label, options, chosen, several, onPress }) {
   return (
-    <Row role="radiogroup" aria-label={label} style={styles.group}>
+    <Row role={several ? "group" : "radiogroup"} aria-label={label} style={styles.group}>
       {options.map((option) => {
-        const active = option.value === value;
+        const active = chosen.includes(option.value);
         return (
           <Touchable
             key={option.value}
-            role="radio"
+            role={several ? "checkbox" : "radio"}
             aria-label={option.spoken}
             aria-checked={active}
-            onPress={() => onChange(option.value)}
+            onPress={() => onPress(option.value)}
             style={[styles.choice, active && styles.active]}
           >
-            <AppText type="label" color={active ? COLORS.card : COLORS.text} centered>
+            {several && active && <TickIcon size={12} color={COLORS.card} style={styles.tick} />}
+            <AppText type="label" color={active ? COLORS.card : COLORS.text} centered snug>
               {option.label}
             </AppText>
           </Touchable>
@@ -42,4 +44,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
   },
   active: { backgroundColor: COLORS.orangeDark, borderColor: COLORS.orangeDark },
+  // Out of the flow, so that no chip moves under a finger that is about to tap it.
+  tick: { position: "absolute", top: 4, right: 5 },
 });

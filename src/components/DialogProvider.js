@@ -3,17 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { DialogContext } from "../hooks/app/useDialog";
 import Dialog from "./Dialog";
 
+let asked = 0;
+
+/** Shows one question at a time. Another that comes meanwhile waits behind it. */
 export default function DialogProvider({ children }) {
-  const [open, setOpen] = useState(null);
+  const [[open], setQuestions] = useState([]);
 
   const ask = useCallback(
     (question) =>
       new Promise((resolve) => {
+        const id = (asked += 1);
         const onAnswer = (value) => {
-          setOpen(null);
+          setQuestions((all) => all.filter((each) => each.id !== id));
           resolve(value);
         };
-        setOpen({ ...question, onAnswer });
+        setQuestions((all) => [...all, { ...question, id, onAnswer }]);
       }),
     [],
   );
@@ -21,10 +25,10 @@ export default function DialogProvider({ children }) {
   return (
     <DialogContext value={ask}>
       {/* Not collapsable: re-parenting the native stack as a dialog opens would rebuild it. */}
-      <View aria-hidden={open !== null} collapsable={false} style={styles.app}>
+      <View aria-hidden={Boolean(open)} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {open && <Dialog {...open} />}
+      {open && <Dialog key={open.id} {...open} />}
     </DialogContext>
   );
 }

@@ -1,22 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
 import useFix from "../hooks/health/useFix";
 import Button from "./Button";
 import Notice from "./Notice";
 
-/**
- * `subject` tells a screen reader which of several such buttons this is. With nothing to fix
- * (`passes`), it is a quiet way to the same settings.
- */
-export default function FixButton({ request, settings, subject, passes }) {
-  const { refused, fix, error } = useFix({ request: passes ? null : request, settings });
-  const label = passes || refused ? "Open settings" : "Fix";
+/** `fix` is as in constants/health.js. `subject` tells a screen reader which such button this is. */
+export default function FixButton({ fix: { route, label, ...way }, subject, kind }) {
+  const navigation = useNavigation();
+  const { refused, fix, error } = useFix(way);
+  if (route) return <Button kind={kind} label={label} onPress={() => navigation.navigate(route)} />;
+
+  const action = refused ? "Open settings" : "Fix";
   return (
     <>
-      <Button
-        kind={passes ? "quiet" : "primary"}
-        label={label}
-        aria-label={`${label}: ${subject}`}
-        onPress={fix}
-      />
+      <Button kind={kind} label={action} aria-label={`${action}: ${subject}`} onPress={fix} />
       <Notice text={error} />
     </>
   );

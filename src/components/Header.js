@@ -5,16 +5,17 @@ import { BackIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { TOUCH_SIZE } from "../assets/theme/metrics";
 import AppText from "./AppText";
+import BusyMark from "./BusyMark";
 import Touchable from "./Touchable";
 
-export default function Header({ title, back }) {
+export default function Header({ title, onBack, busy }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + 4 }]}>
       <View style={styles.side}>
-        {back && (
-          <Touchable aria-label="Back" onPress={navigation.goBack} style={styles.icon}>
+        {onBack !== null && (
+          <Touchable aria-label="Back" onPress={onBack ?? navigation.goBack} style={styles.icon}>
             <BackIcon size={24} color={COLORS.text} />
           </Touchable>
         )}
@@ -22,7 +23,7 @@ export default function Header({ title, back }) {
       <AppText role="heading" type="title" color={COLORS.orangeDark} centered style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.side} />
+      <View style={styles.side}>{busy && <BusyMark />}</View>
     </View>
   );
 }
@@ -36,7 +37,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
   },
-  side: { width: TOUCH_SIZE, height: TOUCH_SIZE },
+  side: { width: TOUCH_SIZE, height: TOUCH_SIZE, justifyContent: "center" },
   icon: { alignItems: "center" },
   title: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { TONES } from "../assets/theme/colors";
+import { TINTS } from "../assets/theme/colors";
 
-export default function IconTile({ Icon, tone = "orange", size = 40 }) {
-  const { ink, ground } = TONES[tone];
+export default function IconTile({ Icon, tint = "orange", size = 40 }) {
+  const { ink, ground } = TINTS[tint];
   const shape = { width: size, height: size, borderRadius: size / 4, backgroundColor: ground };
   return (
     <View aria-hidden style={[styles.tile, shape]}>

@@ -5,14 +5,15 @@ import { RADIUS } from "../assets/theme/metrics";
 import Card from "./Card";
 import SectionLabel from "./SectionLabel";
 
-export default function MenuGroup({ label, children, ...props }) {
+/** `inset` is where the dividers start: by default, past a row's icon. */
+export default function MenuGroup({ label, inset = 64, style, children, ...props }) {
   return (
-    <View style={styles.group} {...props}>
+    <View style={[styles.group, style]} {...props}>
       {label && <SectionLabel>{label}</SectionLabel>}
       <Card style={styles.rows}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <View style={[styles.divider, { marginLeft: inset }]} />}
             {row}
           </Fragment>
         ))}
@@ -24,5 +25,5 @@ export default function MenuGroup({ label, children, ...props }) {
 const styles = StyleSheet.create({
   group: { gap: 8 },
   rows: { gap: 0, padding: 0, borderRadius: RADIUS.row },
-  divider: { height: 1, marginLeft: 64, backgroundColor: COLORS.divider },
+  divider: { height: 1, backgroundColor: COLORS.divider },
 });

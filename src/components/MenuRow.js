@@ -7,11 +7,11 @@ import Row from "./Row";
 import Touchable from "./Touchable";
 
 /** With `onPress` the row is a button with a chevron. `badges` stand beside the label. */
-export default function MenuRow({ Icon, tone, label, description, badges, onPress }) {
+export default function MenuRow({ Icon, tint, label, description, badges, onPress }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame accessible style={styles.row} {...(onPress && { onPress })}>
-      <IconTile Icon={Icon} tone={tone} />
+      <IconTile Icon={Icon} tint={tint} />
       <View style={styles.words}>
         <Row spread>
           <AppText type="label" style={styles.label}>

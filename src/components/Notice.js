@@ -1,17 +1,19 @@
 import { StyleSheet, View } from "react-native";
 import { WarningIcon } from "../assets/icons";
-import { TONES } from "../assets/theme/colors";
+import { TINTS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
+import useAnnouncement from "../hooks/app/useAnnouncement";
 import AppText from "./AppText";
 import Row from "./Row";
 
-/** An inline error, or with an amber tone a warning. Draws nothing without `text`. */
-export default function Notice({ title, text, tone = "red", children }) {
+/** An inline error, or with an amber tint a warning. Draws nothing without `text`. A screen reader says an error, or a warning that is `spoken`, as it appears. */
+export default function Notice({ title, text, tint = "red", spoken = tint === "red", children }) {
+  useAnnouncement(spoken && text);
   if (!text) return null;
-  const { ink, ground } = TONES[tone];
+  const { ink, ground } = TINTS[tint];
   return (
     <View style={[styles.notice, { backgroundColor: ground }]}>
-      <View role="alert" aria-live="polite" accessible style={styles.message}>
+      <View role="alert" accessible style={styles.message}>
         <WarningIcon size={18} color={ink} style={styles.icon} />
         <View style={styles.words}>
           {title && (

@@ -2,23 +2,36 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
+import { BusyContext } from "../hooks/app/useBusy";
+import useTapGuard from "../hooks/app/useTapGuard";
 import Header from "./Header";
 
-/** A header over scrolling content. A long list passes FlatList as `as`, with its props. */
-export default function Screen({ title, back = true, as: Body = ScrollView, ...props }) {
+/**
+ * A header over scrolling content and an optional `footer`. `onBack` replaces going back, and null
+ * hides the arrow. A long list passes FlatList as `as`, with its props, and spaces its own rows:
+ * a list that draws only some of them cannot account for a gap.
+ */
+export default function Screen({ title, onBack, busy = false, footer, as: List, ...props }) {
   const { bottom } = useSafeAreaInsets();
+  const Body = List ?? ScrollView;
+  const paddingBottom = PAGE_PADDING + (footer ? 0 : bottom);
+  useTapGuard();
   return (
     <View style={styles.page}>
-      <Header title={title} back={back} />
-      <Body
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + PAGE_PADDING }]}
-        {...props}
-      />
+      <Header title={title} onBack={onBack} busy={busy} />
+      <BusyContext value={busy}>
+        <Body
+          contentContainerStyle={[styles.content, !List && styles.spaced, { paddingBottom }]}
+          {...props}
+        />
+        {footer}
+      </BusyContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
-  content: { flexGrow: 1, gap: 12, padding: PAGE_PADDING },
+  content: { flexGrow: 1, padding: PAGE_PADDING },
+  spaced: { gap: 12 },
 });

@@ -4,13 +4,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CloseIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
+import { BusyContext } from "../hooks/app/useBusy";
+import useFirstFocus from "../hooks/app/useFirstFocus";
+import useTapGuard from "../hooks/app/useTapGuard";
 import AppText from "./AppText";
+import BusyMark from "./BusyMark";
 import Touchable from "./Touchable";
 
 /** The frame of a screen that the navigator presents as a transparent modal. */
-export default function Sheet({ title, children }) {
+export default function Sheet({ title, busy, footer, children }) {
   const navigation = useNavigation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const titleRef = useFirstFocus();
+  useTapGuard();
   return (
     <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
       <Pressable
@@ -22,18 +28,18 @@ export default function Sheet({ title, children }) {
       <View style={styles.sheet}>
         <View style={styles.handle} />
         <View style={styles.heading}>
-          <AppText role="heading" type="title" style={styles.title}>
+          <AppText ref={titleRef} role="heading" type="title" style={styles.title}>
             {title}
           </AppText>
+          {busy && <BusyMark />}
           <Touchable aria-label="Dismiss" onPress={navigation.goBack} style={styles.dismiss}>
             <CloseIcon size={22} color={COLORS.textSoft} />
           </Touchable>
         </View>
-        <ScrollView
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + PAGE_PADDING }]}
-        >
-          {children}
-        </ScrollView>
+        <BusyContext value={busy}>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          {footer}
+        </BusyContext>
       </View>
     </View>
   );
@@ -58,5 +64,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", paddingLeft: PAGE_PADDING },
   title: { flex: 1 },
   dismiss: { alignItems: "center" },
-  content: { gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
+  content: { gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 4, paddingBottom: 12 },
 });

@@ -1,31 +1,19 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { formatMinute } from "../rules/labels";
-import { MINUTE_STEP } from "../rules/periods";
-import { DAY_MINUTES, MINUTE } from "../rules/time";
-import Touchable from "./Touchable";
+import { nearestStep } from "../rules/periods";
+import { MINUTE } from "../rules/time";
+import SystemPicker from "./SystemPicker";
 
-export default function TimePicker({ label, value, isEnd, onChange, children }) {
-  function picked(event, date) {
-    if (event.type !== "set") return;
-    const minute = (Math.round(date.getTime() / MINUTE / MINUTE_STEP) * MINUTE_STEP) % DAY_MINUTES;
-    onChange(isEnd && minute === 0 ? DAY_MINUTES : minute);
-  }
-
-  const open = () =>
-    DateTimePickerAndroid.open({
-      mode: "time",
-      display: "spinner",
-      is24Hour: true,
-      minuteInterval: MINUTE_STEP,
-      // The picker deals in instants. In UTC no zone or daylight saving can move the minute.
-      timeZoneName: "UTC",
-      value: new Date(value * MINUTE),
-      onChange: picked,
-    });
-
+/**
+ * Follows the phone's 12 or 24 hours. The library's own minute steps reach into Android's private
+ * views unchecked, so any minute can be picked, and is then rounded.
+ */
+export default function TimePicker({ value, isEnd, onChange, ...props }) {
   return (
-    <Touchable aria-label={`${label}, ${formatMinute(value)}`} onPress={open}>
-      {children}
-    </Touchable>
+    <SystemPicker
+      options={{ mode: "time", value: new Date(value * MINUTE) }}
+      onPicked={(date) =>
+        onChange(nearestStep(date.getUTCHours() * 60 + date.getUTCMinutes(), isEnd))
+      }
+      {...props}
+    />
   );
 }

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { formatMinute } from "../rules/labels";
 import { MINUTE_STEP } from "../rules/periods";
 import { DAY_MINUTES } from "../rules/time";
+import SystemPicker from "./SystemPicker";
 
 const optionsFrom = (first) =>
   Array.from({ length: DAY_MINUTES / MINUTE_STEP }, (_, step) => first + step * MINUTE_STEP).map(
@@ -15,27 +15,13 @@ const optionsFrom = (first) =>
 const START_OPTIONS = optionsFrom(0);
 const END_OPTIONS = optionsFrom(MINUTE_STEP);
 
-const COVER = {
-  position: "absolute",
-  width: "100%",
-  height: "100%",
-  opacity: 0,
-  cursor: "pointer",
-};
-
-/** Android's picker draws nothing in a browser, so the browser's own list lies over the field. */
-export default function TimePicker({ label, value, isEnd, onChange, children }) {
+export default function TimePicker({ value, isEnd, onChange, ...props }) {
   return (
-    <View>
-      {children}
-      <select
-        aria-label={label}
-        value={value}
-        onChange={(event) => onChange(Number(event.target.value))}
-        style={COVER}
-      >
-        {isEnd ? END_OPTIONS : START_OPTIONS}
-      </select>
-    </View>
+    <SystemPicker
+      Control="select"
+      options={{ value, children: isEnd ? END_OPTIONS : START_OPTIONS }}
+      onPicked={(minute) => onChange(Number(minute))}
+      {...props}
+    />
   );
 }

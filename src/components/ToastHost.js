@@ -2,32 +2,26 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { COLORS } from "../assets/theme/colors";
-import { RADIUS } from "../assets/theme/metrics";
+import { RADIUS, TOUCH_SIZE } from "../assets/theme/metrics";
 import AppText from "./AppText";
 
 const CONFIG = {
   success: ({ text1, isVisible }) =>
     isVisible && (
-      <View role="status" aria-live="polite" style={styles.toast}>
-        <AppText type="label" color={COLORS.card} centered>
+      <View role="status" style={styles.toast}>
+        <AppText type="toast" color={COLORS.card} centered>
           {text1}
         </AppText>
       </View>
     ),
 };
 
+/** A toast lies over the header's title, the one place on every screen that has no button. */
 export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  // Taps pass through, so that a toast never stands between the owner and a button.
+  const { top } = useSafeAreaInsets();
   return (
     <View style={styles.layer}>
-      <Toast
-        config={CONFIG}
-        position="bottom"
-        bottomOffset={bottom + 24}
-        visibilityTime={2000}
-        swipeable={false}
-      />
+      <Toast config={CONFIG} topOffset={top + 4} visibilityTime={2000} swipeable={false} />
     </View>
   );
 }
@@ -35,9 +29,12 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFillObject, overflow: "hidden", pointerEvents: "none" },
   toast: {
-    marginHorizontal: 24,
-    paddingHorizontal: 18,
-    paddingVertical: 12,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    minHeight: TOUCH_SIZE,
+    marginHorizontal: TOUCH_SIZE + 6,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
     borderRadius: RADIUS.row,
     backgroundColor: COLORS.text,
     pointerEvents: "none",

@@ -1,13 +1,15 @@
 import { Pressable, StyleSheet } from "react-native";
 import { TOUCH_SIZE } from "../assets/theme/metrics";
+import useBusy from "../hooks/app/useBusy";
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export default function Touchable({ style, disabled, ...props }) {
+  const off = useBusy() || disabled;
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      disabled={off}
+      style={({ pressed }) => [styles.target, style, (pressed || off) && styles.dimmed]}
       {...props}
     />
   );

@@ -1,9 +1,9 @@
 import { FailSafeIcon, RejectedIcon, RingingIcon } from "../assets/icons";
 
 export const DECISIONS = {
-  allowed: { label: "Allowed", tone: "green", Icon: RingingIcon },
-  rejected: { label: "Rejected", tone: "red", Icon: RejectedIcon },
-  failSafeAllowed: { label: "Fail-safe", tone: "amber", Icon: FailSafeIcon },
+  allowed: { label: "Allowed", tint: "green", Icon: RingingIcon },
+  rejected: { label: "Rejected", tint: "red", Icon: RejectedIcon },
+  failSafeAllowed: { label: "Fail-safe", tint: "amber", Icon: FailSafeIcon },
 };
 
 export const REASONS = {
@@ -11,16 +11,35 @@ export const REASONS = {
   scheduleClosed: "Outside working hours",
   overrideOpen: "Opened by override",
   overrideClosed: "Closed by override",
-  notWorkLine: "Not the work line",
+  notWorkLine: "Always rings",
   unknownSim: "SIM not identified, so it rang",
   error: "Screening failed, so it rang",
+  emergency: "Could be emergency services, so it rang",
 };
 
 /** By `isWorkLine`. */
 export const CALL_LINES = { true: "Work line", false: "Private line", null: "Unknown line" };
 
 export const FILTERS = [
-  { value: "all", label: "All" },
-  { value: "rejected", label: "Rejected" },
-  { value: "failSafeAllowed", label: "Fail-safe" },
+  {
+    value: "all",
+    label: "All",
+    empty: {
+      title: "No work calls yet",
+      text: "Each call shows up here, with what happened and why.",
+    },
+  },
+  {
+    value: "rejected",
+    label: "Rejected",
+    empty: { title: "No rejected calls", text: "Choose All to see every call." },
+  },
+  {
+    value: "failSafeAllowed",
+    label: "Fail-safe",
+    empty: {
+      title: "No fail-safe calls",
+      text: "These are calls that rang because the app was in doubt.",
+    },
+  },
 ];

@@ -1,16 +1,21 @@
 export const HEALTH_STATES = {
-  pass: { word: "Pass", summary: "All good", tone: "green" },
-  warn: { word: "Warning", summary: "Worth a look", tone: "amber" },
-  fail: { word: "Fail", summary: "Needs fixing", tone: "red" },
+  pass: { word: "Pass", summary: "All good", tint: "green" },
+  warn: { word: "Warning", summary: "Worth a look", tint: "amber" },
+  fail: { word: "Fail", summary: "Needs fixing", tint: "red" },
 };
 
-/** What each check's button does: see hooks/health/useFix.js. */
+/**
+ * What each check's button does: goes to a `route` of ours, or see hooks/health/useFix.js. Saved
+ * data has no row, and its notice has its own buttons.
+ */
 export const FIXES = {
   phonePermission: { request: "phonePermission", settings: "app" },
   contactsPermission: { request: "contactsPermission", settings: "app" },
   role: { request: "roleHeld", settings: "defaultApps" },
-  workSim: { route: "SimPicker" },
+  workSim: { route: "SimPicker", label: "Choose SIM" },
+  recentCalls: { route: "Diagnostics", label: "Make a report" },
   battery: { settings: "battery" },
   bootRecovery: { settings: "defaultApps" },
   dialler: { settings: "defaultApps" },
+  tones: { route: "Ringtones", label: "See why" },
 };

@@ -1,30 +1,24 @@
-import { FailSafeIcon, RejectedIcon, RingingIcon } from "../assets/icons";
+import { FailSafeIcon, RejectedIcon, RingingIcon, UnknownIcon } from "../assets/icons";
 import { HERO } from "../assets/theme/colors";
 
+/** By `lineState`. The sentences that go with them are in rules/sentences.js. */
 export const LINE_STATES = {
-  open: { word: "Open", effect: "Work calls ring", Icon: RingingIcon, ...HERO.open },
-  closed: { word: "Closed", effect: "Work calls are rejected", Icon: RejectedIcon, ...HERO.closed },
-  failSafe: { word: "Open", effect: "Every call rings", Icon: FailSafeIcon, ...HERO.failSafe },
+  open: { word: "Open", Icon: RingingIcon, ...HERO.open },
+  closed: { word: "Closed", Icon: RejectedIcon, ...HERO.closed },
+  failSafe: { word: "Open", Icon: FailSafeIcon, ...HERO.failSafe },
+  unknown: { word: "Unknown", Icon: UnknownIcon, ...HERO.unknown },
 };
 
-export const SOURCES = { schedule: "Schedule", override: "Override", failSafe: "Fail-safe" };
-
-export const FAIL_SAFE_CAUSES = {
-  notPublished: "Your settings did not reach call screening",
-  unreadable: "Saved data could not be read",
-  noWorkLine: "No work SIM is chosen",
-  phonePermission: "The phone permission is off",
-  role: "Call screening is off",
-  simsUnreadable: "The phone did not list its SIMs",
-  simMissing: "Work SIM missing",
+export const SOURCES = {
+  schedule: "Schedule",
+  override: "Override",
+  failSafe: "Fail-safe",
+  unknown: "Not confirmed",
 };
 
-export const OVERRIDE_MODES = [
-  { value: "open", label: "Open" },
-  { value: "closed", label: "Close" },
-];
+export const MODE_LABELS = { open: "Open", closed: "Close" };
 
-export const OVERRIDE_ENDS = {
+export const END_LABELS = {
   nextChange: "Until the next scheduled change",
   oneHour: "For 1 hour",
   chosen: "Until a chosen time",

@@ -25,7 +25,7 @@ export const ONBOARDING_STEPS = [
       phonePermission:
         "Without the phone permission the app cannot tell which SIM rings, so every call rings.",
       contactsPermission:
-        "Without the contacts permission, saved contacts still ring when the work line is closed.",
+        "Without the contacts permission, saved contacts still ring outside your hours.",
     },
     settings: "app",
   },
@@ -33,13 +33,14 @@ export const ONBOARDING_STEPS = [
     Icon: RoleIcon,
     title: "Turn on call screening",
     points: [
-      "Android asks one app about each call. Your dialler stays your dialler, but its own spam screening may stop, on both SIMs.",
-      "On the work SIM, hidden callers and call backs from emergency services count as work calls: a closed line rejects them.",
+      "Choose Work Line as your caller ID and spam app. Your Phone app stays as it is, but its own spam blocking may stop, on both SIMs.",
+      "On the work SIM, hidden callers count as work calls.",
+      "For 24 hours after you call an emergency number, the app lets every call ring. Home says so when it does.",
     ],
     action: "Turn on screening",
     needs: {
       roleHeld:
-        "Without the call-screening role Android does not ask this app, so every call rings. Choose Work Line as the caller ID and spam app.",
+        "With call screening off, every call rings. Choose Work Line as the caller ID and spam app.",
     },
     settings: "defaultApps",
   },

@@ -1,22 +1,58 @@
 import { PrivateIcon, WorkIcon } from "../assets/icons";
+import { CAUSES } from "../rules/sentences";
+import { FIXES } from "./health";
 
 export const TONE_LINES = {
   private: { label: "Private", Icon: PrivateIcon },
   work: { label: "Work", Icon: WorkIcon },
 };
 
-const INSTEAD = "Calls use the system ringtone.";
+const IN_NOTIFICATIONS = { settings: "notifications" };
 
+/** By `toneProblem`. `title` stands in for the usual one where the tone may still play. */
 export const TONE_PROBLEMS = {
-  notificationsOff: {
-    text: `This tone cannot play while the app's notifications are off. ${INSTEAD}`,
-    inSettings: true,
+  ...Object.fromEntries(
+    Object.entries(CAUSES).map(([key, why]) => [key, { why: `${why}.`, fix: FIXES[key] }]),
+  ),
+  notificationsOff: { why: "The app's notifications are off.", fix: IN_NOTIFICATIONS },
+  channelMuted: { why: "The tone's notification category is silent.", fix: IN_NOTIFICATIONS },
+  notHeard: { why: "On the last call the phone did not play it.", fix: IN_NOTIFICATIONS },
+  cannotOpen: { why: "The tone's file cannot be opened." },
+  noChannel: { why: "The tone could not be set up. Choose it again." },
+  ringerOff: { why: "The phone is on silent or vibrate, or its volume is off." },
+  doNotDisturb: { why: "Do Not Disturb is on." },
+  bluetooth: { why: "Bluetooth audio is connected." },
+  otherCall: { why: "A call is in progress." },
+  locked: { why: "The phone has not been unlocked since it restarted." },
+  unchecked: { title: "This tone may not play", why: "Could not check it." },
+  contactsPermission: {
+    title: "This tone cannot play for saved contacts",
+    why: "The contacts permission is off.",
+    fix: FIXES.contactsPermission,
   },
-  channelMuted: {
-    text: `This tone cannot play while its notification category is silent. ${INSTEAD}`,
-    inSettings: true,
-  },
-  cannotOpen: { text: `This tone cannot be played. Choose another. ${INSTEAD}` },
-  noChannel: { text: `This tone could not be set up. Choose it again. ${INSTEAD}` },
-  noPreview: { text: "This tone cannot be played here. Make a test call to hear it." },
+};
+
+export const PREVIEW_PROBLEMS = {
+  notPlaying: "The preview did not play. If it will not, close the app and open it again.",
+  mediaMuted: "The preview follows the media volume, which is off. Turn it up and try again.",
+};
+
+export const HEARD_QUESTION = {
+  title: "Can you hear the tone?",
+  message: "It should be playing now, just as it would for a call.",
+  actions: [
+    { label: "Yes, save it", value: true, kind: "primary" },
+    { label: "No", value: false, kind: "outline" },
+  ],
+};
+
+export const UNHEARD_QUESTION = {
+  title: "The tone was not saved",
+  message:
+    "Some phones mute an app's notifications until you allow their sound. Many also have a tone for each SIM in their own sound settings.",
+  actions: [
+    { label: "Notification settings", value: "notifications", kind: "outline" },
+    { label: "Sound settings", value: "sound", kind: "outline" },
+    { label: "Not now", value: null, kind: "quiet" },
+  ],
 };

@@ -1,13 +1,14 @@
 import { SECOND_SIM_NEEDED } from "../rules/sims";
+import { FIXES } from "./health";
 
 export const PICKER_OBSTACLES = {
   phonePermission: {
     title: "The phone permission is off",
     text: "The app needs it to see your SIMs.",
-    fix: { request: "phonePermission", settings: "app" },
+    fix: FIXES.phonePermission,
   },
-  simsUnreadable: {
-    title: "The phone did not list its SIMs",
+  simsUnchecked: {
+    title: "Could not check your SIMs",
     text: "Check that both are turned on, then come back.",
     fix: { settings: "network" },
   },

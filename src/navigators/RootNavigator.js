@@ -4,12 +4,13 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { COLORS } from "../assets/theme/colors";
 import useLiveState from "../hooks/app/useLiveState";
+import useTypeface from "../hooks/app/useTypeface";
 import { useIsOnboarded } from "../hooks/onboarding/useOnboarding";
 import ActivityScreen from "../screens/activity/ActivityScreen";
 import DiagnosticsScreen from "../screens/diagnostics/DiagnosticsScreen";
 import HealthScreen from "../screens/health/HealthScreen";
 import HomeScreen from "../screens/home/HomeScreen";
-import NoTimeScreen from "../screens/home/NoTimeScreen";
+import NotLoadedScreen from "../screens/home/NotLoadedScreen";
 import OnboardingScreen from "../screens/onboarding/OnboardingScreen";
 import OverrideScreen from "../screens/override/OverrideScreen";
 import RingtonesScreen from "../screens/ringtones/RingtonesScreen";
@@ -42,17 +43,17 @@ const SCREENS = (
   </>
 );
 
-export default function RootNavigator({ canDraw }) {
-  const { ready, failed, retry } = useLiveState();
+export default function RootNavigator() {
+  const { ready, obstacle, retry } = useLiveState();
   const onboarded = useIsOnboarded();
-  const visible = canDraw && (ready || failed);
+  const visible = useTypeface() && (ready || obstacle !== null);
 
   useEffect(() => {
     if (visible) SplashScreen.hide();
   }, [visible]);
 
   if (!visible) return null;
-  if (failed) return <NoTimeScreen onRetry={retry} />;
+  if (obstacle) return <NotLoadedScreen obstacle={obstacle} onRetry={retry} />;
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator

@@ -4,10 +4,7 @@ const owner = withOwner();
 
 const stored = (key) => owner.page.evaluate((name) => JSON.parse(localStorage[name]), key);
 
-async function callAt(time, line) {
-  await owner.setClock(`2027-01-04T${time}`);
-  return owner.ring(line);
-}
+const callAt = (time, line) => owner.callAt(`2027-01-04T${time}`, line);
 
 test("acceptance 1: a fresh install shows onboarding, then Choose work SIM", async () => {
   await owner.sees("Give your work number working hours");
@@ -43,19 +40,23 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
 
   test("acceptance 3: a work call at 10:00 rings", async () => {
     expect(await callAt("10:00", "work")).toMatch(/^Rang.*allowed\/scheduleOpen/);
-    expect(await owner.activity()).toEqual(["Work line •••142Allowed10:00 · Within working hours"]);
+    expect(await owner.activity()).toEqual([
+      "Caller •••142Allowed10:00 · Work line · Within working hours",
+    ]);
   });
 
   test("acceptance 4: a work call at 18:00 is rejected", async () => {
     expect(await callAt("18:00", "work")).toMatch(/^Rejected.*rejected\/scheduleClosed/);
     expect(await owner.activity()).toEqual([
-      "Work line •••142Rejected18:00 · Outside working hours",
+      "Caller •••142Rejected18:00 · Work line · Outside working hours",
     ]);
   });
 
   test("acceptance 5: a private call at 18:00 rings", async () => {
     expect(await callAt("18:00", "private")).toMatch(/^Rang with the system ringtone.*notWorkLine/);
-    expect(await owner.activity()).toEqual(["Private line •••Allowed18:00 · Not the work line"]);
+    expect(await owner.activity()).toEqual([
+      "Number not keptAllowed18:00 · Private line · Always rings",
+    ]);
   });
 
   test("acceptance 7: open for 1 hour, then closed again", async () => {
@@ -112,7 +113,7 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
     await owner.tap("Share");
     await owner.answer("Send");
     expect((await stored("standInPhone")).sharedFile).toBe(shown);
-    await owner.sees("Last shared");
+    await owner.sees("You opened the share sheet");
     await owner.tap("Delete");
     await owner.sees("No report");
     expect((await stored("standInPhone")).sharedFile).toBeNull();
@@ -124,7 +125,7 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
     await owner.sees("Needs fixing");
     await owner.open("Health");
     await owner.reads("check-role", /Fail/);
-    await owner.tap("Fix: Call-screening role");
+    await owner.tap("Fix: Call screening");
     await owner.answer("Set as default");
     await owner.reads("check-role", /Pass/);
     expect(await callAt("18:00", "work")).toMatch(/^Rejected/);

@@ -1,6 +1,6 @@
-import { COLORS, HERO, TONES } from "../../src/assets/theme/colors";
-import { SIMS } from "../../src/mock/fixtures";
-import { crampedPhone, tour } from "../support/tour";
+import { COLORS, HERO, TINTS } from "../../src/assets/theme/colors";
+import { WORKING_WEEK, period } from "../support/examples";
+import { PHONES, tour } from "../support/tour";
 import { withOwner } from "../support/withOwner";
 
 /** Runs in the page. */
@@ -20,23 +20,79 @@ function findFaults(phone) {
       if (!name) faults.push("a control has no name");
     }
   }
+
+  const buttons = [...phone.querySelectorAll("button")].filter((each) => each.offsetWidth > 0);
+  const isOnTop = (button, [x, y]) => button.contains(document.elementFromPoint(x, y));
+  const edgesOf = (button) => {
+    const { left, right, top, bottom } = button.getBoundingClientRect();
+    return [top + 2, bottom - 2].map((y) => [(left + right) / 2, y]);
+  };
+  // The footer or dialog in front is the last in the page.
+  const front = [...phone.querySelectorAll("[data-testid=footer], [role=dialog]")].findLast(
+    (each) => each.offsetWidth > 0,
+  );
+  for (const button of buttons.filter((each) => front?.contains(each))) {
+    if (!edgesOf(button).every((edge) => isOnTop(button, edge)))
+      faults.push(`out of view: ${button.textContent}`);
+  }
   return faults;
 }
 
-describe.each([
-  ["ordinary text", {}],
-  ["200% text and 60-character names", crampedPhone(SIMS)],
-])("at 360 px with %s", (_, phone) => {
-  const owner = withOwner({ phone });
+/** Runs in the page: from now on, notes each toast and any button that can be tapped beneath it. */
+function watchToasts() {
+  window.toasts = { seen: new Set(), covered: new Set() };
+  setInterval(() => {
+    const toast = document.querySelector("[role=status]");
+    if (!toast) return;
+    window.toasts.seen.add(toast.textContent);
+    const { left, right, top, bottom } = toast.getBoundingClientRect();
+    const headerEnd = document.querySelector(".phone").getBoundingClientRect().top + 57 + 16;
+    if (bottom > headerEnd) window.toasts.covered.add(`${toast.textContent} reaches the content`);
+    for (const x of [left, right]) {
+      const button = document.elementFromPoint(x, (top + bottom) / 2)?.closest(".phone button");
+      if (button?.offsetWidth < 100) window.toasts.covered.add(button.ariaLabel);
+    }
+  }, 50);
+}
 
-  test("nothing is cut off, and every control is named and 48 px or more", async () => {
+describe.each(Object.entries(PHONES))("on the %s phone", (_, options) => {
+  const owner = withOwner(options);
+
+  test("nothing is cut off or covered, and every control is named and 48 px or more", async () => {
     const faults = [];
+    await owner.page.evaluate(watchToasts);
+    let toasts;
     await tour(owner, async (screen) => {
+      await owner.settled();
       faults.push(
         ...(await owner.phone.evaluate(findFaults)).map((fault) => `${screen}: ${fault}`),
       );
+      // The tour's last step reloads the page.
+      toasts =
+        (await owner.page.evaluate(
+          () => window.toasts && [window.toasts.seen.size, [...window.toasts.covered]],
+        )) ?? toasts;
     });
     expect(faults).toEqual([]);
+    expect(toasts[0]).toBeGreaterThan(3);
+    expect(toasts[1]).toEqual([]);
+  });
+});
+
+describe("Schedule", () => {
+  const owner = withOwner();
+
+  test("fits a five-day week of two periods a day, and its time zone, on 360×780", async () => {
+    const periods = WORKING_WEEK.flatMap(({ weekday }) => [
+      period(weekday, "09:00", "12:00"),
+      period(weekday, "13:00", "17:00"),
+    ]);
+    await owner.startSetUp({ periods });
+    await owner.open("Schedule");
+    const frame = await owner.phone.boundingBox();
+    const last = await owner.shown("time zone: Europe/Berlin").boundingBox();
+    expect([frame.width, frame.height]).toEqual([360, 780]);
+    expect(last.y + last.height).toBeLessThan(frame.y + frame.height);
   });
 });
 
@@ -54,7 +110,7 @@ test("every text colour has a contrast of 4.5 on its grounds", () => {
     ...[COLORS.text, COLORS.textSoft, COLORS.orangeDark].flatMap((ink) =>
       grounds.map((ground) => [ink, ground]),
     ),
-    ...Object.values(TONES).map(({ ink, ground }) => [ink, ground]),
+    ...Object.values(TINTS).map(({ ink, ground }) => [ink, ground]),
     ...Object.values(HERO).flatMap(({ ink, gradient }) => gradient.map((ground) => [ink, ground])),
     [COLORS.card, COLORS.danger],
   ];

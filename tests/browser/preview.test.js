@@ -1,21 +1,22 @@
+import { count, decisionNumbered } from "../support/examples";
 import { withOwner } from "../support/withOwner";
 
 const owner = withOwner();
 
 beforeEach(async () => {
-  await owner.setUp();
+  await owner.startSetUp();
   await owner.setClock("2027-01-04T18:00");
   await owner.reads("status", /Closed/);
 });
 
 test.each([
-  ["Throw", "error"],
-  ["Delay over 2 s", "error"],
-  ["No SIM", "unknownSim"],
-])("the fault %s lets the call ring", async (label, reason) => {
-  await owner.panel.getByLabel("Fault").selectOption({ label });
+  ["Throw", "error", /Unknown.*Could not check/],
+  ["Delay over 2 s", "error", /Unknown.*Could not check/],
+  ["No SIM", "unknownSim", /Fail-safe/],
+])("the fault %s lets the call ring", async (label, reason, status) => {
+  await owner.setFault(label);
   expect(await owner.ring("work")).toContain(`failSafeAllowed/${reason}`);
-  await owner.reads("status", /Fail-safe/);
+  await owner.reads("status", status);
 });
 
 test("a change of zone moves Home and the call together", async () => {
@@ -37,6 +38,7 @@ test("Settings changes the work SIM, clears activity and resets", async () => {
   await owner.open("Settings");
   await owner.open("Change work SIM");
   await owner.tap(/Slot 1/);
+  await owner.tap("Use Slot 1 for work");
   await owner.reads("status", /Personal.*Physical SIM/);
 
   await owner.open("Settings");
@@ -53,25 +55,54 @@ test("Settings changes the work SIM, clears activity and resets", async () => {
   expect(await owner.ring("work")).toMatch(/^Rang/);
 });
 
-test("Activity scrolls to the oldest of 500 calls", async () => {
-  await owner.ring("work");
+test("a tone that the phone mutes leaves the system's ringtone, and its row says so", async () => {
+  await owner.open("Ringtones");
+  await owner.chooseTone("Work", "Office bell");
+  await owner.flip("Mutes app tones");
+  expect(await owner.callAt("2027-01-05T10:00", "work")).toMatch(/^Rang with the system ringtone/);
+  await owner.reads("tone-work", /did not play it/);
+});
+
+test("erased storage comes back from the copy, and Health says so", async () => {
   await owner.page.evaluate(() => {
-    const phone = JSON.parse(localStorage.standInPhone);
-    const [entry] = phone.journal;
-    phone.journal = Array.from({ length: 500 }, (_, id) => ({
-      ...entry,
-      id: `${id}`,
-      callerMasked: `•••${100 + id}`,
-    }));
-    localStorage.standInPhone = JSON.stringify(phone);
+    for (const key of Object.keys(localStorage))
+      if (key !== "standInPhone") delete localStorage[key];
   });
   await owner.page.reload();
+  await owner.reads("status", /Closed.*Business/);
+  await owner.open("Health");
+  await owner.sees("were restored");
+  await owner.tap("Got it");
+  await owner.seesNo("were restored");
+});
+
+/** Runs in the page: the numbers of the callers in view. */
+function callersInView(phone) {
+  const frame = phone.getBoundingClientRect();
+  return [...phone.querySelectorAll("[data-testid=call]")]
+    .filter((row) => {
+      const { top, bottom } = row.getBoundingClientRect();
+      return bottom > frame.top && top < frame.bottom;
+    })
+    .map((row) => Number(/•••(\d+)/.exec(row.textContent)[1]));
+}
+
+test("scrolling Activity shows each of 500 calls", async () => {
+  const activity = count(500).map((id) => decisionNumbered(id, { callerMasked: `•••${100 + id}` }));
+  await owner.plant({ activity });
   await owner.open("Activity");
-  await owner.sees("•••599");
+  await owner.sees("•••100");
+  await owner.settled();
   await owner.phone.hover();
-  for (let turns = 0; turns < 500 && !(await owner.shown("•••100").count()); turns += 1) {
-    await owner.page.mouse.wheel(0, 2000);
-    await owner.page.waitForTimeout(50);
+
+  const seen = new Set();
+  for (let turns = 0; turns < 400 && !seen.has(599); turns += 1) {
+    for (const number of await owner.phone.evaluate(callersInView)) seen.add(number);
+    await owner.page.mouse.wheel(0, 300);
+    // A slow machine may not have drawn the rows yet. A skip leaves others in their place.
+    await owner.page.waitForTimeout(60);
+    while ((await owner.phone.evaluate(callersInView)).length < 8)
+      await owner.page.waitForTimeout(20);
   }
-  expect(await owner.shown("•••100").count()).toBe(1);
+  expect(seen.size).toBe(500);
 });

@@ -41,15 +41,32 @@ test("npm start serves an app that does the core job", async () => {
   await owner.press("+1 hour");
   expect(await owner.ring("work")).toMatch(/^Rejected/);
 
+  await owner.press("Dial 112");
+  await owner.reads(
+    "status",
+    /Fail-safe.*Open.*You called an emergency number.*Closes tomorrow at 19:00/,
+  );
+  expect(await owner.ring("work")).toMatch(/^Rang/);
+  expect(await owner.ring("private")).toMatch(/^Rang/);
+  await owner.tap("Close now");
+  await owner.tap("Confirm");
+  await owner.reads("status", /Override.*Closed/);
+  expect(await owner.ring("work")).toMatch(/^Rejected/);
+  expect(await owner.ring("private")).toMatch(/^Rang/);
+
   await owner.flip("Slot 2");
   expect(await owner.ring("work")).toMatch(/^Rang/);
   await owner.reads("status", "Work SIM missing");
 
-  expect((await owner.activity()).map((row) => row.split(" · ")[1])).toEqual([
+  expect((await owner.activity()).map((row) => row.split(" · ")[2])).toEqual([
     "SIM not identified, so it rang",
+    "Always rings",
+    "Closed by override",
+    "Always rings",
+    "Could be emergency services, so it rang",
     "Outside working hours",
     "Opened by override",
-    "Not the work line",
+    "Always rings",
     "Outside working hours",
     "Within working hours",
   ]);

@@ -15,13 +15,15 @@ async function openSchedule(values) {
 test("a period is edited with Android's picker, and can end at 24:00", async () => {
   await openSchedule();
   await tap("Monday 09:00–17:00");
-  await pickTime("Start", 0, 0);
+  await pickTime("Start", 0, 2);
   await pickTime("End", 0, 0);
   const options = DateTimePickerAndroid.open.mock.lastCall[0];
-  expect(options).toMatchObject({
-    minuteInterval: 5,
+  // No display, steps or 24-hour setting: it is the phone's own picker.
+  expect(options).toEqual({
+    mode: "time",
     timeZoneName: "UTC",
     value: new Date("1970-01-01T17:00Z"),
+    onChange: expect.any(Function),
   });
   act(() => options.onChange({ type: "dismissed" }, options.value));
 
@@ -50,7 +52,7 @@ test("only deleting the last period asks first", async () => {
   await tap("Keep these hours");
   expect(stored()).toEqual(["2 540-720"]);
   await tap("Delete");
-  await tap("Delete and keep it closed");
+  await tap("Delete them");
   await sees("No hours set — work line always closed");
   expect(stored()).toEqual([]);
 });

@@ -2,10 +2,52 @@ import { act, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { BackHandler, PermissionsAndroid, Platform } from "react-native";
 import { SIMS } from "../../src/mock/fixtures";
-import { moveApp, pass, renderApp, sees, tap } from "../support/renderApp";
+import { moveApp, openFromHome, pass, renderApp, sees, tap } from "../support/renderApp";
 import { failOn, storedValue } from "../support/world";
 
 const NO_LINE = { values: { workLine: null, periods: [] } };
+
+const backListeners = [];
+
+beforeEach(() =>
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((event, listener) => {
+    backListeners.push(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  }),
+);
+
+/** Resolves to false when nothing takes it, and Android would leave the app. */
+async function pressBack() {
+  const taken = await act(async () => backListeners.toReversed().some((listener) => listener()));
+  await pass(0);
+  return taken;
+}
+
+test("in onboarding, Back goes a step back, and leaves the app only from the first", async () => {
+  await renderApp({ fresh: true });
+  await tap("Continue");
+  await tap("Skip");
+  expect(await pressBack()).toBe(true);
+  await sees("Step 2 of 4");
+  await tap("Back");
+  await sees("Step 1 of 4");
+  expect(await pressBack()).toBe(false);
+});
+
+test("changing the work SIM asks first, naming both slots and the override that moves", async () => {
+  const override = { id: "a", mode: "closed", startsAt: 1, endsAt: null, endKind: "manual" };
+  await openFromHome("Settings", { values: { override } });
+  await tap(/^Change work SIM/);
+  await tap(/Personal/);
+  await sees(
+    /Personal \(Slot 1\), and Business \(Slot 2\).*override moves too.*“Close now” lasts until cancelled/,
+  );
+  await tap("Cancel");
+  expect(storedValue("workLine").subscriptionId).toBe(2);
+  await tap(/Personal/);
+  await tap("Use Slot 1 for work");
+  expect(storedValue("workLine").subscriptionId).toBe(1);
+});
 
 test("these tests run the phone's branch", () => {
   expect(Platform.OS).toBe("android");
@@ -35,8 +77,8 @@ test("onboarding asks for the three permissions and the role, and explains each 
   await moveApp("active");
   await tap("Continue");
 
-  await sees(/spam screening may stop/);
-  await sees(/hidden callers and call backs from emergency services/);
+  await sees(/spam blocking may stop/);
+  await sees(/hidden callers count as work calls/);
   failOn("requestScreeningRole");
   await tap("Turn on screening");
   await tap("Open settings");
@@ -57,10 +99,8 @@ describe("picking a SIM with no hours", () => {
   }
 
   test("saves nothing when the question is dismissed with the back button", async () => {
-    const listen = jest.spyOn(BackHandler, "addEventListener");
     await pick();
-    act(() => void listen.mock.lastCall[1]());
-    await pass(0);
+    await pressBack();
     expect(screen.queryByText("No working hours yet")).toBeNull();
     expect(storedValue("workLine")).toBeNull();
   });
@@ -82,7 +122,7 @@ describe("picking a SIM with no hours", () => {
     failOn();
     await tap("Save");
     expect(storedValue("workLine").subscriptionId).toBe(2);
-    expect(storedValue("periods")).toHaveLength(1);
+    expect(storedValue("periods")).toHaveLength(5);
   });
 
   test("keeps it closed when told to, and Home says so", async () => {

@@ -1,5 +1,6 @@
 export const COLORS = {
   orange: "#F16733",
+  orangeSoft: "#FFA17D",
   orangeDark: "#C2410C",
   orangeTint: "#FFDFBF",
   orangeWash: "#FFF4EC",
@@ -17,7 +18,7 @@ export const COLORS = {
 };
 
 /** Dark text on a pale ground, for badges, notices and icon tiles. */
-export const TONES = {
+export const TINTS = {
   green: { ink: "#15803D", ground: "#DCFCE7" },
   amber: { ink: "#92400E", ground: "#FEF3C7" },
   red: { ink: COLORS.danger, ground: "#FEE2E2" },
@@ -27,7 +28,9 @@ export const TONES = {
 };
 
 export const HERO = {
-  open: { ink: COLORS.card, gradient: ["#CB4510", "#9A3412"] },
+  // White falls short of 4.5:1 on this orange.
+  open: { ink: "#2A0E02", gradient: [COLORS.orange, COLORS.orangeSoft] },
   closed: { ink: COLORS.card, gradient: ["#475569", "#111827"] },
-  failSafe: { ink: "#713F12", gradient: [TONES.amber.ground, "#FDE68A"] },
+  failSafe: { ink: "#713F12", gradient: [TINTS.amber.ground, "#FDE68A"] },
+  unknown: { ink: COLORS.text, gradient: [COLORS.border, COLORS.handle] },
 };

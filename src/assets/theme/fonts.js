@@ -1,11 +1,6 @@
-// One import a weight: the package's index would ship all eighteen.
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { textSize } from "./textSize";
 
-export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
-
+// A family is named after its file: see the expo-font plugin in app.json.
 const type = (fontFamily, size, leading = 1.4) => ({
   fontFamily,
   fontSize: textSize(size),
@@ -19,6 +14,8 @@ export const TYPE = {
   strong: type("Inter_600SemiBold", 15),
   body: type("Inter_400Regular", 15),
   label: type("Inter_600SemiBold", 14),
+  // Two lines of it fit over the header at 200%.
+  toast: type("Inter_600SemiBold", 13, 1.15),
   small: type("Inter_400Regular", 13),
   caption: type("Inter_400Regular", 12),
   badge: type("Inter_700Bold", 12),

@@ -10,7 +10,6 @@ export default function useActivity() {
   const [filter, setFilter] = useState("all");
   return {
     entries: filterActivity(activity, filter),
-    hasAny: activity.length > 0,
     formatTime: (at) => formatInstant(zone, at, now),
     filter,
     setFilter,

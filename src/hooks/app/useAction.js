@@ -1,34 +1,75 @@
-import { useRef, useState } from "react";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
 import Toast from "react-native-toast-message";
-import { useDispatch } from "react-redux";
+import { useSelector, useStore } from "react-redux";
+import { noteFault } from "../../api/faults";
+import { announce } from "../../api/screenReader";
+import { selectHasStorageTrouble } from "../../redux/selectors";
 import { OwnerMessage } from "../../rules/ownerMessage";
+import useDialog from "./useDialog";
+
+// Sooner than an owner can reach for anything else, and later than a usual save, which would flicker.
+const BUSY_AFTER_MS = 150;
+
+const UNEXPECTED = "That did not work. Try again, and if it goes on, make a report under Health.";
 
 /**
- * `run(thunk, toast)` resolves to whether the thunk went through, and leaves a failure in `error`.
+ * `run(thunk, { toast, then })` resolves to `{ done, result }`. `toast` is text, or makes it from
+ * the result. `then(result)` is for moving on, so it is skipped once the owner has gone elsewhere.
  * A second tap while one is running does nothing.
+ *
+ * A failure stays in `error` until the next run, until the owner leaves, until the storage trouble
+ * behind it ends, or until `subject`, what the action is about, changes.
  */
-export default function useAction() {
-  const dispatch = useDispatch();
+export default function useAction(subject) {
+  const store = useStore();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const ask = useDialog();
+  const hasTrouble = useSelector(selectHasStorageTrouble);
   const running = useRef(false);
-  const [error, setError] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState(null);
 
-  async function run(thunk, toast) {
-    if (running.current) return false;
+  if (failure && (failure.subject !== subject || (failure.hadTrouble && !hasTrouble))) {
+    setFailure(null);
+  }
+  useEffect(() => navigation.addListener("blur", () => setFailure(null)), [navigation]);
+
+  function show(fault) {
+    if (!(fault instanceof OwnerMessage)) noteFault(`on ${route.name}`, fault);
+    const message = fault instanceof OwnerMessage ? fault.message : UNEXPECTED;
+    if (navigation.isFocused()) {
+      setFailure({ message, subject, hadTrouble: selectHasStorageTrouble(store.getState()) });
+    } else {
+      const actions = [{ label: "OK", value: null, kind: "primary" }];
+      ask({ title: "Your last change failed", message, actions });
+    }
+  }
+
+  async function run(thunk, { toast, then } = {}) {
+    if (running.current) return { done: false };
     running.current = true;
-    setError(null);
+    setFailure(null);
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     try {
-      await dispatch(thunk);
-      if (toast) Toast.show({ text1: toast });
-      return true;
+      const result = await store.dispatch(thunk);
+      const text = typeof toast === "function" ? toast(result) : toast;
+      if (text) {
+        Toast.show({ text1: text });
+        announce(text);
+      }
+      if (navigation.isFocused()) then?.(result);
+      return { done: true, result };
     } catch (fault) {
-      setError(
-        fault instanceof OwnerMessage ? fault.message : "The phone could not do that. Try again.",
-      );
-      return false;
+      show(fault);
+      return { done: false };
     } finally {
+      clearTimeout(timer);
+      setBusy(false);
       running.current = false;
     }
   }
 
-  return { run, error, clearError: () => setError(null) };
+  return { run, busy, error: failure?.message ?? null };
 }

@@ -1,56 +1,61 @@
 import { useCallback, useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { now } from "../../api/clock";
+import { succeeds } from "../../api/faults";
 import { watchForeground } from "../../api/foreground";
 import CallScreening from "../../api/screening";
-import { selectPhone, selectValue } from "../../redux/selectors";
+import { selectIsReady, selectPhone, selectValue } from "../../redux/selectors";
 import { refresh, tick } from "../../redux/thunks/lifecycle";
+import { edgesOffSchedule } from "../../rules/status";
 import { MINUTE } from "../../rules/time";
 
-/** The schedule flips on the minute, and an override at any moment. */
-function untilNextBoundary(override, at) {
-  const edges = [override?.startsAt, override?.endsAt].filter((edge) => edge > at);
+/** The schedule flips on the minute, and an override or a call back's day at any moment. */
+function untilNextBoundary(plan, at) {
+  const edges = edgesOffSchedule(plan).filter((edge) => edge > at);
   return Math.min(MINUTE - (at % MINUTE), ...edges.map((edge) => edge - at));
 }
 
-/** Keeps the store true to the phone while the app is in front. Behind, nothing runs. */
+/**
+ * Keeps the store true to the phone while the app is in front. Behind, nothing runs. `obstacle` is
+ * why there is nothing true to show: "time", "fault" or null.
+ */
 export default function useLiveState() {
   const dispatch = useDispatch();
-  const readAt = useSelector((state) => selectPhone(state)?.now);
+  const ready = useSelector(selectIsReady);
+  const readAt = useSelector((state) => selectPhone(state).now);
+  const dialledAt = useSelector((state) => selectPhone(state).dialledAt);
+  const zoneUnread = useSelector((state) => selectPhone(state).zoneUnread);
   const override = useSelector(selectValue("override"));
   const [inFront, setInFront] = useState(true);
   const [failed, setFailed] = useState(false);
 
-  const update = useCallback(
-    (thunk = refresh()) =>
-      dispatch(thunk).then(
-        () => setFailed(false),
-        () => setFailed(true),
-      ),
+  const reload = useCallback(
+    async () => setFailed(!(await succeeds("reloading", dispatch(refresh())))),
     [dispatch],
   );
 
   useEffect(() => {
-    update();
+    reload();
     return watchForeground((front) => {
       setInFront(front);
-      if (front) update();
+      if (front) reload();
     });
-  }, [update]);
+  }, [reload]);
 
   useEffect(() => {
     if (!inFront) return undefined;
-    const subscription = CallScreening.addListener("onChange", () => update());
+    const subscription = CallScreening.addListener("onChange", reload);
     return () => subscription.remove();
-  }, [inFront, update]);
+  }, [inFront, reload]);
 
   useEffect(() => {
-    if (!inFront || readAt === undefined) return undefined;
+    if (!inFront || !ready) return undefined;
     // Counted from the reading, so that a boundary passed since then is not skipped.
-    const wait = readAt + untilNextBoundary(override, readAt) - now();
-    const timer = setTimeout(() => update(tick()), Math.min(wait, MINUTE));
+    const wait = readAt + untilNextBoundary({ override, dialledAt }, readAt) - now();
+    const timer = setTimeout(() => dispatch(tick()), Math.min(wait, MINUTE));
     return () => clearTimeout(timer);
-  }, [inFront, readAt, override, update]);
+  }, [inFront, ready, readAt, override, dialledAt, dispatch]);
 
-  return { ready: readAt !== undefined, failed, retry: () => update() };
+  const noTime = !ready && zoneUnread ? "time" : null;
+  return { ready, obstacle: failed ? "fault" : noTime, retry: reload };
 }

@@ -1,14 +1,15 @@
 import { useSelector } from "react-redux";
-import { selectHealth, selectSaved } from "../../redux/selectors";
-import { discardUnreadable } from "../../redux/thunks/appData";
+import { selectHasStorageTrouble, selectHealth, selectSaved } from "../../redux/selectors";
+import { acknowledgeRestore, discardUnreadable } from "../../redux/thunks/appData";
 import { refresh } from "../../redux/thunks/lifecycle";
 import { blocksDecisions, recordNames } from "../../rules/records";
 import useAction from "./useAction";
 import useDialog, { dangerous } from "./useDialog";
 
 export default function useStorageProblem() {
-  const { unreadable, inSync } = useSelector(selectSaved);
+  const { values, unreadable, inSync, resetPending, journalUnreadable } = useSelector(selectSaved);
   const check = useSelector(selectHealth).find(({ key }) => key === "storage");
+  const canRetry = useSelector(selectHasStorageTrouble) || journalUnreadable;
   const ask = useDialog();
   const { run, error } = useAction();
 
@@ -21,13 +22,14 @@ export default function useStorageProblem() {
       message: `This permanently deletes the saved ${recordNames(unreadable)}.${repick}`,
       actions: dangerous("Discard"),
     });
-    if (confirmed) await run(discardUnreadable(unreadable), "Unreadable data discarded");
+    if (confirmed) await run(discardUnreadable(unreadable), { toast: "Data discarded" });
   }
 
   return {
     detail: check?.detail ?? null,
-    affectsCalls: blocksDecisions(unreadable) || !inSync,
-    retry: () => run(refresh()),
+    affectsCalls: blocksDecisions(unreadable) || !inSync || resetPending,
+    retry: canRetry ? () => run(refresh()) : null,
+    acknowledge: values.appState.restoredAt ? () => run(acknowledgeRestore()) : null,
     discard: unreadable.length > 0 ? discard : null,
     error,
   };

@@ -9,7 +9,9 @@ import useAction from "../app/useAction";
 export default function useFix({ request, settings }) {
   const [refused, setRefused] = useState(false);
   const { run, error } = useAction();
-  const asks = Boolean(request) && !refused;
-  const ask = async (dispatch) => setRefused(!(await dispatch(askFor([request]))));
-  return { refused, fix: () => run(asks ? ask : openSettings(settings)), error };
+  const fix = () =>
+    request && !refused
+      ? run(askFor([request]), { then: (granted) => setRefused(!granted) })
+      : run(openSettings(settings));
+  return { refused, fix, error };
 }

@@ -6,11 +6,15 @@ import useAction from "../app/useAction";
 
 export default function useHealth() {
   const checks = useSelector(selectHealth);
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction();
+  // Saved data has a notice of its own, which other screens show too.
+  const rows = checks.filter(({ key }) => key !== "storage");
   return {
-    checks: checks.filter(({ key }) => key !== "storage"),
+    problems: rows.filter(({ state }) => state !== "pass"),
+    passes: rows.filter(({ state }) => state === "pass"),
     summary: worstState(checks),
-    runAgain: () => run(refresh(), "Checks finished"),
+    runAgain: () => run(refresh(), { toast: "Checks finished" }),
+    busy,
     error,
   };
 }

@@ -5,39 +5,44 @@ import {
   selectOutlook,
   selectPhone,
   selectSaved,
+  selectWorkSim,
 } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
+import { countRecentlyRejected } from "../../rules/activity";
 import { worstState } from "../../rules/health";
-import { describeOverride, formatInstant } from "../../rules/labels";
-import { isOverrideActive } from "../../rules/override";
+import { flippingMode, isUnscreened } from "../../rules/outlook";
 import { blocksDecisions } from "../../rules/records";
-import { findWorkSim } from "../../rules/sims";
+import { describeChange, describeNoHours, describeOverride } from "../../rules/sentences";
 import useAction from "../app/useAction";
 
 export default function useHome() {
   const { values, unreadable } = useSelector(selectSaved);
-  const { zone, now, sims, contactsPermission } = useSelector(selectPhone);
+  const phone = useSelector(selectPhone);
   const outlook = useSelector(selectOutlook);
+  const sim = useSelector(selectWorkSim);
   const hasNoHours = useSelector(selectHasNoHours);
   const checks = useSelector(selectHealth);
-  const { run, error } = useAction();
 
-  const { workLine, override } = values;
+  const { workLine, override, activity } = values;
+  const { run, busy, error } = useAction(override?.id);
   const isSetUp = workLine !== null && !blocksDecisions(unreadable);
 
   return {
     needsWorkSim: outlook.cause === "noWorkLine" && !workLine,
-    // The SIM as it is now, for it may have moved or been renamed.
-    sim: workLine && (findWorkSim(workLine, sims ?? []) ?? workLine),
+    sim,
     outlook,
-    nextChange: outlook.nextChangeAt && formatInstant(zone, outlook.nextChangeAt, now),
-    needsFixing: isSetUp && outlook.cause !== null,
+    change: describeChange(outlook, override, phone),
+    needsFixing: isSetUp && (isUnscreened(outlook) || outlook.cause === "unchecked"),
+    recentCallsFail: checks.some(({ key, state }) => key === "recentCalls" && state === "fail"),
     canOverride: isSetUp,
-    override: isOverrideActive(override, now) ? describeOverride(override, zone, now) : null,
-    cancelOverride: () => run(cancelOverride(), "Override cancelled"),
-    noHours: isSetUp && hasNoHours,
-    contactsStillRing: !outlook.open && !contactsPermission,
+    flippingMode: flippingMode(outlook),
+    override: describeOverride(override, phone),
+    cancelOverride: () => run(cancelOverride(), { toast: "Override cancelled" }),
+    noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
+    contactsStillRing: outlook.open !== true && phone.contactsPermission === false,
+    rejectedLately: countRecentlyRejected(activity, phone.now),
     health: worstState(checks),
+    busy,
     error,
   };
 }

@@ -5,35 +5,32 @@ import { selectPhone, selectValue } from "../../redux/selectors";
 import { askFor, openSettings } from "../../redux/thunks/access";
 import { finishOnboarding } from "../../redux/thunks/appData";
 import useAction from "../app/useAction";
+import useBackButton from "../app/useBackButton";
 
 export const useIsOnboarded = () =>
   useSelector((state) => selectValue("appState")(state).onboardingDone);
 
 export default function useOnboarding(onDone) {
   const phone = useSelector(selectPhone);
-  const [index, setIndex] = useState(0);
-  const [asked, setAsked] = useState(false);
-  const { run, error } = useAction();
+  const [{ index, asked }, setPlace] = useState({ index: 0, asked: false });
+  const { run, busy, error } = useAction(index);
 
   const step = ONBOARDING_STEPS[index];
   const missing = Object.keys(step.needs).filter((name) => !phone[name]);
 
-  async function next() {
-    if (index === ONBOARDING_STEPS.length - 1) {
-      if (await run(finishOnboarding())) onDone();
-      return;
-    }
-    setAsked(false);
-    setIndex(index + 1);
-  }
+  const goTo = (place) => setPlace({ index: place, asked: false });
+  const back = index > 0 ? () => goTo(index - 1) : null;
+  useBackButton(back);
+
+  const next = () =>
+    index < ONBOARDING_STEPS.length - 1
+      ? goTo(index + 1)
+      : run(finishOnboarding(), { then: onDone });
 
   async function request() {
-    let granted = false;
-    await run(async (dispatch) => {
-      granted = await dispatch(askFor(missing));
-      setAsked(true);
-    });
+    const { done, result: granted } = await run(askFor(missing));
     if (granted) await next();
+    else if (done) setPlace((place) => ({ ...place, asked: place.index === index }));
   }
 
   return {
@@ -43,7 +40,9 @@ export default function useOnboarding(onDone) {
     refusals: asked ? missing.map((name) => step.needs[name]) : [],
     request,
     next,
+    back,
     openSettings: () => run(openSettings(step.settings)),
+    busy,
     error,
   };
 }

@@ -1,49 +1,60 @@
-import { useSelector } from "react-redux";
-import { selectPhone, selectValue } from "../../redux/selectors";
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { HEARD_QUESTION, TONE_PROBLEMS, UNHEARD_QUESTION } from "../../constants/ringtones";
+import { selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
 import { openSettings } from "../../redux/thunks/access";
-import { chooseTone, clearTone } from "../../redux/thunks/ringtones";
-import { LINES } from "../../rules/nativeCopy";
+import { chooseTone, clearTone, syncTones } from "../../redux/thunks/ringtones";
+import { LINES } from "../../rules/records";
+import { toneOf, toneProblem } from "../../rules/tones";
 import useAction from "../app/useAction";
 import useDialog from "../app/useDialog";
 import useTonePreview from "./useTonePreview";
 
 export default function useRingtones() {
-  const ringtones = useSelector(selectValue("ringtones"));
-  const { tones } = useSelector(selectPhone);
+  const dispatch = useDispatch();
+  const { values, unreadable } = useSelector(selectSaved);
+  const phone = useSelector(selectPhone);
+  const outlook = useSelector(selectOutlook);
   const preview = useTonePreview();
   const ask = useDialog();
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction();
 
-  const askForTestCall = (line) =>
-    ask({
-      title: "Make a test call",
-      message: `Phones differ in how they play this tone. Call your ${line} number from another phone now. If you hear nothing, tap Default.`,
-      actions: [{ label: "Got it", value: null, kind: "primary" }],
-    });
+  // The ringer, Do Not Disturb and Bluetooth change without a resume.
+  useEffect(() => void dispatch(syncTones()), [dispatch]);
 
-  function change(thunk, toast) {
+  async function choose(line, currentUri) {
     preview.stop();
-    return run(thunk, toast);
+    const { result: trial } = await run(
+      chooseTone(line, currentUri, () => ask(HEARD_QUESTION)),
+      {
+        toast: (result) => result?.heard && "Tone saved",
+      },
+    );
+    if (!trial || trial.heard) return;
+    const message = [TONE_PROBLEMS[trial.obstacle]?.why, UNHEARD_QUESTION.message];
+    const screen = await ask({ ...UNHEARD_QUESTION, message: message.filter(Boolean).join(" ") });
+    await run(screen ? openSettings(screen) : syncTones());
   }
 
   function describe(line) {
-    const { toneUri = null, toneTitle } = ringtones.find((tone) => tone.line === line) ?? {};
-    const channelProblem = tones[line] ? tones[line].problem : "noChannel";
-    const previewFailed = preview.failed?.line === line && preview.failed.uri === toneUri;
+    const { toneUri = null, toneTitle } = toneOf(values.ringtones, line) ?? {};
+    const unset = unreadable.includes("ringtones") ? "Could not be read" : "System ringtone";
+    const { failed } = preview;
     return {
       line,
-      title: toneUri ? toneTitle || "Chosen tone" : "System ringtone",
+      title: toneUri ? toneTitle || "Chosen tone" : unset,
       isDefault: toneUri === null,
-      problem: (toneUri && channelProblem) ?? (previewFailed ? "noPreview" : null),
+      problem: toneProblem(line, values, phone, outlook),
+      previewProblem: failed?.line === line && failed.uri === toneUri ? failed.why : null,
       isPlaying: preview.playing?.line === line,
       togglePreview: () => preview.toggle(line, toneUri),
-      choose: () =>
-        change(async (dispatch) => {
-          if (await dispatch(chooseTone(line, toneUri))) await askForTestCall(line);
-        }),
-      clear: () => change(clearTone(line), "System ringtone restored"),
+      choose: () => choose(line, toneUri),
+      clear() {
+        preview.stop();
+        return run(clearTone(line), { toast: "System ringtone restored" });
+      },
     };
   }
 
-  return { rows: LINES.map(describe), openSettings: () => run(openSettings("app")), error };
+  return { rows: LINES.map(describe), busy, error };
 }

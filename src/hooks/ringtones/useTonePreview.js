@@ -1,24 +1,42 @@
 import { useEffect, useState } from "react";
+import { orElse } from "../../api/faults";
+import { watchForeground } from "../../api/foreground";
+import { limited } from "../../api/limit";
 import { playTone } from "../../api/tonePlayer";
+import { isMediaAudible } from "../../api/tones";
 
 const PREVIEW_MS = 5000;
 
-/** Plays one line's tone at a time, for up to five seconds. */
+async function whySilent(started) {
+  if (!(await orElse("previewing a tone", limited(started)))) return "notPlaying";
+  return (await isMediaAudible()) === false ? "mediaMuted" : null;
+}
+
+/** Plays one line's tone at a time, for up to five seconds. `failed.why` is why nothing was heard. */
 export default function useTonePreview() {
   const [playing, setPlaying] = useState(null);
   const [failed, setFailed] = useState(null);
 
   useEffect(() => {
     if (!playing) return undefined;
+    let current = true;
     const timer = setTimeout(() => setPlaying(null), PREVIEW_MS);
+    // expo-av would only pause it, and go on when the owner came back.
+    const unwatch = watchForeground((front) => front || setPlaying(null));
     const started = playTone(playing.uri);
-    started.catch(() => {
-      setFailed(playing);
-      setPlaying((current) => (current === playing ? null : current));
+    whySilent(started).then((why) => {
+      if (!why || !current) return;
+      setFailed({ ...playing, why });
+      setPlaying(null);
     });
     return () => {
+      current = false;
       clearTimeout(timer);
-      started.then((stop) => stop()).catch(() => {});
+      unwatch();
+      orElse(
+        "previewing a tone",
+        started.then((stop) => stop()),
+      );
     };
   }, [playing]);
 

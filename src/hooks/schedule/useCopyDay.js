@@ -12,7 +12,7 @@ export default function useCopyDay(source, onDone) {
   const periods = useSelector(selectValue("periods"));
   const [targets, setTargets] = useState([]);
   const ask = useDialog();
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction(targets);
 
   function askToReplace(lost) {
     const days = WEEKDAYS.filter((day) => lost.some(({ weekday }) => weekday === day));
@@ -26,13 +26,13 @@ export default function useCopyDay(source, onDone) {
   async function copy() {
     const lost = lostByCopy(periods, source, targets);
     if (lost.length > 0 && !(await askToReplace(lost))) return;
-    if (await run(copyDayTo(source, targets), "Hours copied")) onDone();
+    await run(copyDayTo(source, targets), { toast: "Hours copied", then: onDone });
   }
 
   return {
     days: WEEKDAYS.filter((weekday) => weekday !== source).map((weekday) => ({
       weekday,
-      hours: periodsOn(periods, weekday).map(formatRange).join(", ") || "Closed",
+      hours: periodsOn(periods, weekday).map(formatRange).join(", ") || "No hours",
       chosen: targets.includes(weekday),
     })),
     toggle: (weekday) =>
@@ -43,6 +43,7 @@ export default function useCopyDay(source, onDone) {
       ),
     canCopy: targets.length > 0,
     copy,
+    busy,
     error,
   };
 }

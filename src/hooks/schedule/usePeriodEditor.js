@@ -1,48 +1,67 @@
 import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
+import { newId } from "../../api/crypto";
 import { selectValue } from "../../redux/selectors";
-import { chooseWorkSim, deletePeriod, savePeriod } from "../../redux/thunks/workLine";
-import { periodProblem, suggestTimes } from "../../rules/periods";
+import { deletePeriod, saveHours } from "../../redux/thunks/workLine";
+import { IDS_PER_DRAFT, draftProblem, withStart } from "../../rules/periods";
+import { warnOfNoHours } from "../../rules/sentences";
+import { suggestHours } from "../../rules/suggestion";
+import { WEEKDAYS } from "../../rules/time";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
+function firstDraft(periods, period, weekday) {
+  const ids = Array.from({ length: IDS_PER_DRAFT }, newId);
+  if (!period) return { ids, ...suggestHours(periods, weekday) };
+  const { id, startMinute, endMinute } = period;
+  return { ids: [id, ...ids], weekdays: [period.weekday], startMinute, endMinute };
+}
+
 /**
- * Edits `period`, or adds one to `weekday`. `pendingSim` becomes the work line only once the hours
- * are saved, so that leaving the editor never closes a line by surprise.
+ * Edits `period`, or adds hours starting from `weekday`. `pendingSim` becomes the work line only
+ * once the hours are saved, so that leaving the editor never closes a line by surprise.
  */
 export default function usePeriodEditor({ period, weekday, pendingSim }, onDone) {
-  const stored = useSelector(selectValue("periods"));
-  // As they were on opening: a period just saved must not be shown to overlap itself.
-  const [periods] = useState(stored);
-  const [draft, setDraft] = useState(period ?? { weekday, ...suggestTimes(periods, weekday) });
+  const store = useStore();
+  const periods = useSelector(selectValue("periods"));
+  const [draft, setDraft] = useState(() => firstDraft(periods, period, weekday));
   const ask = useDialog();
-  const { run, error, clearError } = useAction();
+  const { run, busy, error } = useAction(draft);
 
-  const problem = periodProblem(periods, draft);
+  const problem = draftProblem(periods, draft);
 
-  async function save() {
-    const saveAll = async (dispatch) => {
-      setDraft({ ...draft, id: await dispatch(savePeriod(draft)) });
-      if (pendingSim) await dispatch(chooseWorkSim(pendingSim));
-    };
-    if (await run(saveAll, pendingSim ? "Work SIM and hours saved" : "Hours saved")) onDone();
+  function askAboutLastHours() {
+    const { saved, phone } = store.getState();
+    return ask({
+      title: "Delete your last hours?",
+      message: warnOfNoHours("the work line", {}, saved, phone),
+      actions: dangerous("Delete them", "Keep these hours"),
+    });
   }
 
   async function remove() {
-    const confirmed =
-      periods.length > 1 ||
-      (await ask({
-        title: "Delete your last hours?",
-        message: "With no hours set, every call to the work line is rejected, day and night.",
-        actions: dangerous("Delete and keep it closed", "Keep these hours"),
-      }));
-    if (confirmed && (await run(deletePeriod(period.id), "Hours deleted"))) onDone();
+    const isLast = periods.every(({ id }) => id === period.id);
+    if (isLast && !(await askAboutLastHours())) return;
+    const deletion = deletePeriod(period.id, { noHoursAgreed: isLast });
+    await run(deletion, { toast: "Hours deleted", then: onDone });
   }
 
-  function edit(changes) {
-    clearError();
-    setDraft({ ...draft, ...changes });
+  /** New hours can be for several days. A period that exists moves to one. */
+  function pressDay(day) {
+    const toggled = WEEKDAYS.filter((each) => draft.weekdays.includes(each) !== (each === day));
+    setDraft({ ...draft, weekdays: period ? [day] : toggled });
   }
 
-  return { draft, edit, save, remove, error: problem ?? error };
+  const toast = pendingSim ? "Work SIM and hours saved" : "Hours saved";
+  return {
+    draft,
+    pressDay,
+    setStart: (startMinute) => setDraft(withStart(draft, startMinute)),
+    setEnd: (endMinute) => setDraft({ ...draft, endMinute }),
+    save: () => run(saveHours(draft, pendingSim), { toast, then: onDone }),
+    remove,
+    problem,
+    busy,
+    error: error === problem ? null : error,
+  };
 }

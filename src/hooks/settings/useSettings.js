@@ -1,22 +1,25 @@
 import { useSelector } from "react-redux";
 import { appVersion } from "../../api/device";
-import { selectValue } from "../../redux/selectors";
+import { selectSaved, selectWorkSim } from "../../redux/selectors";
 import { clearActivity, resetApp } from "../../redux/thunks/appData";
+import { simName } from "../../rules/labels";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
 export default function useSettings(onReset) {
-  const workLine = useSelector(selectValue("workLine"));
+  const sim = useSelector(selectWorkSim);
+  const { unreadable } = useSelector(selectSaved);
   const ask = useDialog();
-  const { run, error } = useAction();
+  const { run, busy, error } = useAction();
 
   async function clear() {
     const confirmed = await ask({
       title: "Clear activity?",
-      message: "This deletes the list of screened calls. The phone's own call log stays.",
+      message:
+        "This deletes the list of screened calls, and any diagnostic report, which lists them too. The phone's own call log stays.",
       actions: dangerous("Clear"),
     });
-    if (confirmed) await run(clearActivity(), "Activity cleared");
+    if (confirmed) await run(clearActivity(), { toast: "Activity cleared" });
   }
 
   async function reset() {
@@ -26,8 +29,9 @@ export default function useSettings(onReset) {
         "This deletes your work SIM choice, hours, override, ringtones, activity and report. Afterwards every call rings.",
       actions: dangerous("Reset"),
     });
-    if (confirmed && (await run(resetApp()))) onReset();
+    if (confirmed) await run(resetApp(), { then: onReset });
   }
 
-  return { workLine, version: appVersion(), clear, reset, error };
+  const noSim = unreadable.includes("workLine") ? "Could not be read. See Health" : "None chosen";
+  return { workSim: sim ? simName(sim) : noSim, version: appVersion(), clear, reset, busy, error };
 }

@@ -1,29 +1,42 @@
 import { useSelector } from "react-redux";
-import { selectHasNoHours, selectPhone, selectValue } from "../../redux/selectors";
+import { selectHasNoHours, selectPhone, selectSaved, selectWorkSim } from "../../redux/selectors";
 import { chooseWorkSim } from "../../redux/thunks/workLine";
-import { simName } from "../../rules/labels";
-import { canPickFrom, findWorkSim } from "../../rules/sims";
+import { simName, slotName } from "../../rules/labels";
+import { describeOverride, warnOfNoHours } from "../../rules/sentences";
+import { canPickFrom } from "../../rules/sims";
 import useAction from "../app/useAction";
-import useDialog from "../app/useDialog";
+import useDialog, { dangerous } from "../app/useDialog";
 
 function obstacle({ phonePermission, sims }) {
-  if (!phonePermission) return "phonePermission";
-  if (sims === null) return "simsUnreadable";
+  if (phonePermission === false) return "phonePermission";
+  if (sims === undefined) return "simsUnchecked";
   return canPickFrom(sims) ? null : "oneSim";
 }
 
 export default function useSimPicker({ onChosen, onAddHours }) {
+  const saved = useSelector(selectSaved);
   const phone = useSelector(selectPhone);
-  const workLine = useSelector(selectValue("workLine"));
+  const workSim = useSelector(selectWorkSim);
   const noHours = useSelector(selectHasNoHours);
-  const ask = useDialog();
-  const { run, error } = useAction();
   const sims = phone.sims ?? [];
+  const ask = useDialog();
+  const { run, busy, error } = useAction(sims.length);
+
+  function askToChange(sim) {
+    const named = (each) => `${simName(each)} (${slotName(each.slotIndex)})`;
+    const override = describeOverride(saved.values.override, phone);
+    const move = `Your hours will apply to ${named(sim)}, and ${named(workSim)} will always ring.`;
+    return ask({
+      title: "Change the work SIM?",
+      message: override ? `${move} Your override moves too. ${override}` : move,
+      actions: dangerous(`Use ${slotName(sim.slotIndex)} for work`),
+    });
+  }
 
   const askAboutHours = (sim) =>
     ask({
       title: "No working hours yet",
-      message: `With no hours set, every call to ${simName(sim)} is rejected, day and night.`,
+      message: warnOfNoHours(simName(sim), { workLine: sim }, saved, phone),
       actions: [
         { label: "Add hours", value: "addHours", kind: "primary" },
         { label: "Keep it closed", value: "save", kind: "quiet" },
@@ -31,16 +44,13 @@ export default function useSimPicker({ onChosen, onAddHours }) {
     });
 
   async function pick(sim) {
+    if (workSim && sim !== workSim && !(await askToChange(sim))) return;
     const next = noHours ? await askAboutHours(sim) : "save";
     if (next === "addHours") onAddHours(sim);
-    if (next === "save" && (await run(chooseWorkSim(sim), "Work SIM saved"))) onChosen();
+    if (next !== "save") return;
+    const choice = chooseWorkSim(sim, { noHoursAgreed: noHours });
+    await run(choice, { toast: "Work SIM saved", then: onChosen });
   }
 
-  return {
-    sims,
-    workSim: workLine && findWorkSim(workLine, sims),
-    obstacle: obstacle(phone),
-    pick,
-    error,
-  };
+  return { sims, workSim, obstacle: obstacle(phone), pick, busy, error };
 }

@@ -1,22 +1,29 @@
 import { memo } from "react";
+import { StyleSheet } from "react-native";
 import Badge from "../../components/Badge";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import { CALL_LINES, DECISIONS, REASONS } from "../../constants/activity";
+import { callerName } from "../../rules/labels";
 
 function ActivityRow({ entry, time }) {
-  const { label, tone, Icon } = DECISIONS[entry.decision];
+  const { label, tint, Icon } = DECISIONS[entry.decision];
   return (
-    <MenuGroup testID="call">
+    <MenuGroup testID="call" style={styles.row}>
       <MenuRow
         Icon={Icon}
-        tone={tone}
-        label={`${CALL_LINES[entry.isWorkLine]} ${entry.callerMasked}`}
-        description={`${time} · ${REASONS[entry.reason]}`}
-        badges={<Badge tone={tone} label={label} />}
+        tint={tint}
+        label={callerName(entry)}
+        description={`${time} · ${CALL_LINES[entry.isWorkLine]} · ${REASONS[entry.reason]}`}
+        badges={<Badge tint={tint} label={label} />}
       />
     </MenuGroup>
   );
 }
 
 export default memo(ActivityRow);
+
+const styles = StyleSheet.create({
+  // Padding, so that it is part of the height that the list measures.
+  row: { paddingBottom: 8 },
+});

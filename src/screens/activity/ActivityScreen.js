@@ -1,5 +1,7 @@
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { ActivityIcon } from "../../assets/icons";
+import { COLORS } from "../../assets/theme/colors";
+import AppText from "../../components/AppText";
 import Choices from "../../components/Choices";
 import EmptyState from "../../components/EmptyState";
 import Screen from "../../components/Screen";
@@ -7,14 +9,9 @@ import { FILTERS } from "../../constants/activity";
 import useActivity from "../../hooks/activity/useActivity";
 import ActivityRow from "./ActivityRow";
 
-const NO_CALLS = {
-  title: "No work calls yet",
-  text: "Each call shows up here, with what happened and why.",
-};
-const NO_MATCH = { title: "No such calls", text: "Choose All to see the others." };
-
 export default function ActivityScreen() {
-  const { entries, hasAny, formatTime, filter, setFilter } = useActivity();
+  const { entries, formatTime, filter, setFilter } = useActivity();
+  const { empty } = FILTERS.find(({ value }) => value === filter);
   return (
     <Screen
       title="Activity"
@@ -23,9 +20,18 @@ export default function ActivityScreen() {
       windowSize={5}
       renderItem={({ item }) => <ActivityRow entry={item} time={formatTime(item.at)} />}
       ListHeaderComponent={
-        <Choices label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+        <View style={styles.header}>
+          <Choices label="Show" options={FILTERS} chosen={[filter]} onPress={setFilter} />
+          <AppText type="small" color={COLORS.textSoft}>
+            Full numbers are in your Phone app&apos;s call log.
+          </AppText>
+        </View>
       }
-      ListEmptyComponent={<EmptyState Icon={ActivityIcon} {...(hasAny ? NO_MATCH : NO_CALLS)} />}
+      ListEmptyComponent={<EmptyState Icon={ActivityIcon} {...empty} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 12 },
+});

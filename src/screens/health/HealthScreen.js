@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { ReportIcon, ResetIcon } from "../../assets/icons";
 import Badge from "../../components/Badge";
 import Button from "../../components/Button";
@@ -10,20 +11,30 @@ import StorageNotice from "../../components/StorageNotice";
 import { HEALTH_STATES } from "../../constants/health";
 import useHealth from "../../hooks/health/useHealth";
 import CheckCard from "./CheckCard";
+import CheckWords from "./CheckWords";
 
 export default function HealthScreen({ navigation }) {
-  const { checks, summary, runAgain, error } = useHealth();
+  const { problems, passes, summary, runAgain, busy, error } = useHealth();
   return (
-    <Screen title="Health">
+    <Screen title="Health" busy={busy}>
       <Row spread>
-        <Badge dot tone={HEALTH_STATES[summary].tone} label={HEALTH_STATES[summary].summary} />
+        <Badge dot tint={HEALTH_STATES[summary].tint} label={HEALTH_STATES[summary].summary} />
         <Button kind="outline" Icon={ResetIcon} label="Run again" onPress={runAgain} />
       </Row>
       <Notice text={error} />
       <StorageNotice always />
-      {checks.map((check) => (
+      {problems.map((check) => (
         <CheckCard key={check.key} check={check} />
       ))}
+      {passes.length > 0 && (
+        <MenuGroup inset={12}>
+          {passes.map((check) => (
+            <View key={check.key} testID={`check-${check.key}`} accessible style={styles.pass}>
+              <CheckWords check={check} />
+            </View>
+          ))}
+        </MenuGroup>
+      )}
       <MenuGroup>
         <MenuRow
           Icon={ReportIcon}
@@ -35,3 +46,7 @@ export default function HealthScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pass: { paddingHorizontal: 12, paddingVertical: 6 },
+});

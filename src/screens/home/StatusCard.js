@@ -4,19 +4,14 @@ import { RADIUS } from "../../assets/theme/metrics";
 import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Row from "../../components/Row";
-import { FAIL_SAFE_CAUSES, LINE_STATES, SOURCES } from "../../constants/lineStatus";
-import { simDetails, simKind, simName } from "../../rules/labels";
-
-function whatNext({ open, cause }, nextChange) {
-  if (cause) return FAIL_SAFE_CAUSES[cause];
-  if (!nextChange) return "No change ahead";
-  return `${open ? "Closes" : "Opens"} ${/^\d/.test(nextChange) ? "at " : ""}${nextChange}`;
-}
+import { LINE_STATES, SOURCES } from "../../constants/lineStatus";
+import { hasBeenSeen, simDetails, simKind, simName } from "../../rules/labels";
+import { lineState } from "../../rules/outlook";
+import { CAUSES, describeEffect } from "../../rules/sentences";
 
 /** Will a work call ring now, why, and until when. */
-export default function StatusCard({ outlook, nextChange, sim }) {
-  const state = outlook.cause ? "failSafe" : outlook.open ? "open" : "closed";
-  const { word, effect, Icon, ink, gradient } = LINE_STATES[state];
+export default function StatusCard({ outlook, change, sim }) {
+  const { word, Icon, ink, gradient } = LINE_STATES[lineState(outlook)];
 
   return (
     <LinearGradient
@@ -31,7 +26,7 @@ export default function StatusCard({ outlook, nextChange, sim }) {
         <AppText type="section" color={ink}>
           Work line
         </AppText>
-        <Badge tone="white" label={SOURCES[outlook.source]} />
+        <Badge tint="white" label={SOURCES[outlook.source]} />
       </Row>
       <View>
         <View style={styles.verdict}>
@@ -40,11 +35,15 @@ export default function StatusCard({ outlook, nextChange, sim }) {
           </AppText>
           <Icon size={32} color={ink} />
         </View>
-        <AppText color={ink}>{effect}</AppText>
+        <AppText color={ink}>{describeEffect(outlook)}</AppText>
       </View>
-      <AppText type="title" color={ink}>
-        {whatNext(outlook, nextChange)}
-      </AppText>
+      <View>
+        {[CAUSES[outlook.cause], change].filter(Boolean).map((line) => (
+          <AppText key={line} type="title" color={ink}>
+            {line}
+          </AppText>
+        ))}
+      </View>
       {sim && (
         <View style={styles.sim}>
           <View style={[styles.rule, { backgroundColor: ink }]} />
@@ -52,10 +51,13 @@ export default function StatusCard({ outlook, nextChange, sim }) {
             <AppText type="label" color={ink} style={styles.name}>
               {simName(sim)}
             </AppText>
-            <Badge tone="white" label={simKind(sim)} />
+            {hasBeenSeen(sim) && <Badge tint="white" label={simKind(sim)} />}
           </Row>
           <AppText type="caption" color={ink}>
             {simDetails(sim)}
+          </AppText>
+          <AppText type="caption" color={ink}>
+            Your private SIM always rings.
           </AppText>
         </View>
       )}

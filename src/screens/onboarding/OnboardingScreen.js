@@ -3,6 +3,7 @@ import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
+import Footer from "../../components/Footer";
 import IconTile from "../../components/IconTile";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
@@ -15,12 +16,27 @@ const PICKER_OVER_HOME = {
 };
 
 export default function OnboardingScreen({ navigation }) {
-  const { step, index, satisfied, refusals, request, next, openSettings, error } = useOnboarding(
-    () => navigation.reset(PICKER_OVER_HOME),
+  const { step, index, satisfied, refusals, request, next, back, openSettings, busy, error } =
+    useOnboarding(() => navigation.reset(PICKER_OVER_HOME));
+
+  const refused = refusals.length > 0 && <Notice tint="amber" spoken text={refusals.join(" ")} />;
+
+  const footer = (
+    <Footer errors={[error]} note={refused}>
+      {satisfied ? (
+        <Button label="Continue" onPress={next} />
+      ) : (
+        <>
+          <Button label={step.action} onPress={request} />
+          {refused && <Button kind="outline" label="Open settings" onPress={openSettings} />}
+          <Button kind="quiet" label="Skip" onPress={next} />
+        </>
+      )}
+    </Footer>
   );
 
   return (
-    <Screen key={index} title="Work Line" back={false}>
+    <Screen key={index} title="Work Line" onBack={back} busy={busy} footer={footer}>
       <View style={styles.lead}>
         <IconTile Icon={step.Icon} size={72} />
         <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>
@@ -36,20 +52,6 @@ export default function OnboardingScreen({ navigation }) {
           </View>
         ))}
       </Card>
-      <Notice tone="amber" text={refusals.join(" ")}>
-        <Button kind="outline" label="Open settings" onPress={openSettings} />
-      </Notice>
-      <Notice text={error} />
-      <View style={styles.actions}>
-        {satisfied ? (
-          <Button label="Continue" onPress={next} />
-        ) : (
-          <>
-            <Button label={step.action} onPress={request} />
-            <Button kind="quiet" label="Skip" onPress={next} />
-          </>
-        )}
-      </View>
     </Screen>
   );
 }
@@ -59,5 +61,4 @@ const styles = StyleSheet.create({
   point: { flexDirection: "row", gap: 12 },
   bullet: { width: 8, height: 8, marginTop: 7, borderRadius: 4, backgroundColor: COLORS.orange },
   words: { flex: 1 },
-  actions: { flexGrow: 1, justifyContent: "flex-end", gap: 4 },
 });

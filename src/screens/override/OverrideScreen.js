@@ -1,50 +1,51 @@
 import { View } from "react-native";
-import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Choices from "../../components/Choices";
-import Notice from "../../components/Notice";
+import Footer from "../../components/Footer";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
-import TimeField from "../../components/TimeField";
-import { OVERRIDE_ENDS, OVERRIDE_MODES } from "../../constants/lineStatus";
+import { END_LABELS, MODE_LABELS } from "../../constants/lineStatus";
 import useOverrideSheet from "../../hooks/override/useOverrideSheet";
+import { END_KINDS, OVERRIDE_MODES } from "../../rules/override";
+import ChosenEndFields from "./ChosenEndFields";
+import OverridePreview from "./OverridePreview";
+
+const MODE_OPTIONS = OVERRIDE_MODES.map((value) => ({ value, label: MODE_LABELS[value] }));
 
 export default function OverrideScreen({ navigation, route }) {
-  const { choice, choose, summary, confirm, error } = useOverrideSheet(route.params.mode, () =>
-    navigation.popTo("Home"),
+  const sheet = useOverrideSheet(route.params.mode, () => navigation.popTo("Home"));
+  const { choice, choose, preview } = sheet;
+
+  const footer = (
+    <Footer
+      errors={[sheet.error, sheet.problem]}
+      note={preview && <OverridePreview key={Boolean(preview.warning)} {...preview} />}
+    >
+      <Button label="Confirm" onPress={sheet.confirm} />
+    </Footer>
   );
 
   return (
-    <Sheet title="Override the schedule">
+    <Sheet title="Override" busy={sheet.busy} footer={footer}>
       <Choices
         label="Work line"
-        options={OVERRIDE_MODES}
-        value={choice.mode}
-        onChange={(mode) => choose({ mode })}
+        options={MODE_OPTIONS}
+        chosen={[choice.mode]}
+        onPress={(mode) => choose({ mode })}
       />
       <View role="radiogroup" aria-label="End point">
-        {Object.entries(OVERRIDE_ENDS).map(([endKind, label]) => (
-          <OptionRow
-            key={endKind}
-            role="radio"
-            label={label}
-            active={endKind === choice.endKind}
-            onPress={() => choose({ endKind })}
-          />
+        {END_KINDS.map((endKind) => (
+          <View key={endKind}>
+            <OptionRow
+              role="radio"
+              label={END_LABELS[endKind]}
+              active={endKind === choice.endKind}
+              onPress={() => choose({ endKind })}
+            />
+            {endKind === "chosen" && choice.endKind === "chosen" && <ChosenEndFields {...sheet} />}
+          </View>
         ))}
       </View>
-      {choice.endKind === "chosen" && (
-        <TimeField
-          label="End time"
-          value={choice.untilMinute}
-          onChange={(untilMinute) => choose({ untilMinute })}
-        />
-      )}
-      <AppText type="strong" aria-live="polite" centered>
-        {summary}
-      </AppText>
-      <Notice text={error} />
-      <Button label="Confirm" onPress={confirm} />
     </Sheet>
   );
 }

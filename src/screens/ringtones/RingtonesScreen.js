@@ -1,21 +1,20 @@
 import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
-import Notice from "../../components/Notice";
+import Footer from "../../components/Footer";
 import Screen from "../../components/Screen";
 import useRingtones from "../../hooks/ringtones/useRingtones";
 import ToneCard from "./ToneCard";
 
 export default function RingtonesScreen() {
-  const { rows, openSettings, error } = useRingtones();
+  const { rows, busy, error } = useRingtones();
   return (
-    <Screen title="Ringtones">
+    <Screen title="Ringtones" busy={busy} footer={error && <Footer errors={[error]} />}>
       {rows.map((row) => (
-        <ToneCard key={row.line} row={row} onOpenSettings={openSettings} />
+        <ToneCard key={row.line} row={row} />
       ))}
-      <Notice text={error} />
       <AppText type="small" color={COLORS.textSoft}>
-        Tones play once a work SIM is chosen. Whenever one might not be heard, such as with Do Not
-        Disturb or Bluetooth audio, the phone rings in its usual way.
+        The volume keys do not silence these tones: tap Silence on the notification. Whenever a tone
+        does not play, the phone rings in its usual way.
       </AppText>
     </Screen>
   );

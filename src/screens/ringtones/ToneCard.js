@@ -1,32 +1,30 @@
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
+import FixButton from "../../components/FixButton";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import Notice from "../../components/Notice";
-import Row from "../../components/Row";
-import { TONE_LINES, TONE_PROBLEMS } from "../../constants/ringtones";
+import { PREVIEW_PROBLEMS, TONE_LINES, TONE_PROBLEMS } from "../../constants/ringtones";
 
-export default function ToneCard({ row, onOpenSettings }) {
+export default function ToneCard({ row }) {
   const { label, Icon } = TONE_LINES[row.line];
-  const problem = TONE_PROBLEMS[row.problem];
+  const { title = "This tone cannot play", why, fix } = TONE_PROBLEMS[row.problem] ?? {};
   const play = row.isPlaying ? "Stop" : "Preview";
 
   return (
     <MenuGroup testID={`tone-${row.line}`}>
       <MenuRow Icon={Icon} label={label} description={row.title} onPress={row.choose} />
       <View style={styles.below}>
-        <Notice tone="amber" text={problem?.text}>
-          {problem?.inSettings && (
-            <Button kind="outline" label="Open settings" onPress={onOpenSettings} />
-          )}
+        <Notice tint="amber" title={title} text={why}>
+          {fix && <FixButton kind="outline" fix={fix} subject={`${label} tone`} />}
         </Notice>
-        <Row>
+        <ButtonRow>
           <Button
             kind="outline"
             label={play}
             aria-label={`${play}: ${label}`}
             onPress={row.togglePreview}
-            style={styles.half}
           />
           <Button
             kind="outline"
@@ -34,9 +32,9 @@ export default function ToneCard({ row, onOpenSettings }) {
             aria-label={`Default: ${label}`}
             disabled={row.isDefault}
             onPress={row.clear}
-            style={styles.half}
           />
-        </Row>
+        </ButtonRow>
+        <Notice text={PREVIEW_PROBLEMS[row.previewProblem]} />
       </View>
     </MenuGroup>
   );
@@ -44,5 +42,4 @@ export default function ToneCard({ row, onOpenSettings }) {
 
 const styles = StyleSheet.create({
   below: { gap: 12, padding: 12 },
-  half: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button";
-import Notice from "../../components/Notice";
+import Footer from "../../components/Footer";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import useCopyDay from "../../hooks/schedule/useCopyDay";
@@ -8,12 +8,18 @@ import { dayName } from "../../rules/labels";
 
 export default function CopyDayScreen({ navigation, route }) {
   const source = route.params.weekday;
-  const { days, toggle, canCopy, copy, error } = useCopyDay(source, () =>
+  const { days, toggle, canCopy, copy, busy, error } = useCopyDay(source, () =>
     navigation.popTo("Schedule"),
   );
 
+  const footer = (
+    <Footer errors={[error]}>
+      <Button label="Copy" disabled={!canCopy} onPress={copy} />
+    </Footer>
+  );
+
   return (
-    <Sheet title={`Copy ${dayName(source)} to…`}>
+    <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} footer={footer}>
       <View style={styles.days}>
         {days.map(({ weekday, hours, chosen }) => (
           <OptionRow
@@ -26,8 +32,6 @@ export default function CopyDayScreen({ navigation, route }) {
           />
         ))}
       </View>
-      <Notice text={error} />
-      <Button label="Copy" disabled={!canCopy} onPress={copy} />
     </Sheet>
   );
 }

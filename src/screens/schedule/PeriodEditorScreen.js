@@ -2,14 +2,16 @@ import { StyleSheet } from "react-native";
 import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
+import ButtonRow from "../../components/ButtonRow";
 import Choices from "../../components/Choices";
-import Notice from "../../components/Notice";
+import Footer from "../../components/Footer";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import SectionLabel from "../../components/SectionLabel";
 import TimeField from "../../components/TimeField";
 import usePeriodEditor from "../../hooks/schedule/usePeriodEditor";
-import { dayName, simName } from "../../rules/labels";
+import { dayName, formatRange, simName } from "../../rules/labels";
+import { isOvernight, periodsOfDraft } from "../../rules/periods";
 import { WEEKDAYS } from "../../rules/time";
 
 const DAYS = WEEKDAYS.map((value) => ({
@@ -18,47 +20,54 @@ const DAYS = WEEKDAYS.map((value) => ({
   spoken: dayName(value),
 }));
 
-const SCHEDULE_OVER_HOME = { routes: [{ name: "Home" }, { name: "Schedule" }] };
+function explainNight(draft) {
+  const [evening, morning] = periodsOfDraft({ ...draft, weekdays: [1] }).map(formatRange);
+  return `A night is two periods: ${evening} on each chosen day, and ${morning} the next morning.`;
+}
 
 export default function PeriodEditorScreen({ navigation, route }) {
   const { period, pendingSim } = route.params;
-  const { draft, edit, save, remove, error } = usePeriodEditor(route.params, () =>
-    pendingSim ? navigation.reset(SCHEDULE_OVER_HOME) : navigation.popTo("Schedule"),
+  const editor = usePeriodEditor(route.params, () =>
+    navigation.popTo(pendingSim ? "Home" : "Schedule"),
+  );
+  const { draft } = editor;
+  const night = isOvernight(draft);
+  const days = period ? "Day" : "Days";
+
+  const footer = (
+    <Footer
+      errors={[editor.error, editor.problem]}
+      note={night && <AppText type="small">{explainNight(draft)}</AppText>}
+    >
+      <ButtonRow>
+        {period && <Button kind="outline" label="Delete" onPress={editor.remove} />}
+        <Button label={night ? "Save both periods" : "Save"} onPress={editor.save} />
+      </ButtonRow>
+    </Footer>
   );
 
   return (
-    <Screen title={period ? "Edit hours" : "Add hours"}>
+    <Screen title={period ? "Edit hours" : "Add hours"} busy={editor.busy} footer={footer}>
       {pendingSim && (
-        <AppText color={COLORS.textSoft}>
-          {`Saving makes ${simName(pendingSim)} your work line. You can copy these hours to other days next.`}
-        </AppText>
+        <AppText
+          color={COLORS.textSoft}
+        >{`Saving makes ${simName(pendingSim)} your work line.`}</AppText>
       )}
-      <SectionLabel>Day</SectionLabel>
+      <SectionLabel>{days}</SectionLabel>
       <Choices
-        label="Day"
+        label={days}
         options={DAYS}
-        value={draft.weekday}
-        onChange={(weekday) => edit({ weekday })}
+        chosen={draft.weekdays}
+        several={!period}
+        onPress={editor.pressDay}
       />
       <Row style={styles.times}>
-        <TimeField
-          label="Start"
-          value={draft.startMinute}
-          onChange={(startMinute) => edit({ startMinute })}
-        />
-        <TimeField
-          label="End"
-          isEnd
-          value={draft.endMinute}
-          onChange={(endMinute) => edit({ endMinute })}
-        />
+        <TimeField label="Start" value={draft.startMinute} onChange={editor.setStart} />
+        <TimeField label="End" isEnd value={draft.endMinute} onChange={editor.setEnd} />
       </Row>
       <AppText type="small" color={COLORS.textSoft}>
-        Work calls ring from the start until the end. An end at midnight shows as 24:00.
+        Times are rounded to 5 minutes. An end at midnight shows as 24:00.
       </AppText>
-      <Notice text={error} />
-      <Button label="Save" onPress={save} />
-      {period && <Button kind="outline" label="Delete" onPress={remove} />}
     </Screen>
   );
 }

@@ -1,32 +1,34 @@
+import { COLORS } from "../../assets/theme/colors";
+import AppText from "../../components/AppText";
+import MenuGroup from "../../components/MenuGroup";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import StorageNotice from "../../components/StorageNotice";
 import useSchedule from "../../hooks/schedule/useSchedule";
-import DayCard from "./DayCard";
+import DayRow from "./DayRow";
 
 export default function ScheduleScreen({ navigation }) {
-  const { days, today, isEmpty } = useSchedule();
+  const { days, today, zone, noHours } = useSchedule();
   return (
     <Screen title="Schedule">
       <StorageNotice />
-      {isEmpty && (
-        <Notice
-          tone="amber"
-          title="No hours set — work line always closed"
-          text="Tap + to add hours to a day."
-        />
-      )}
-      {days.map(({ weekday, periods }) => (
-        <DayCard
-          key={weekday}
-          weekday={weekday}
-          periods={periods}
-          isToday={weekday === today}
-          onAdd={() => navigation.navigate("PeriodEditor", { weekday })}
-          onEdit={(period) => navigation.navigate("PeriodEditor", { period })}
-          onCopy={() => navigation.navigate("CopyDay", { weekday })}
-        />
-      ))}
+      {noHours && <Notice tint="amber" title={noHours} text="Tap + to add hours." />}
+      <MenuGroup inset={12}>
+        {days.map(({ weekday, periods }) => (
+          <DayRow
+            key={weekday}
+            weekday={weekday}
+            periods={periods}
+            isToday={weekday === today}
+            onAdd={() => navigation.navigate("PeriodEditor", { weekday })}
+            onEdit={(period) => navigation.navigate("PeriodEditor", { period })}
+            onCopy={() => navigation.navigate("CopyDay", { weekday })}
+          />
+        ))}
+      </MenuGroup>
+      <AppText type="caption" color={COLORS.textSoft} centered>
+        {`Hours follow the phone's time zone: ${zone}`}
+      </AppText>
     </Screen>
   );
 }

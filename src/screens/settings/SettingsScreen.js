@@ -1,23 +1,22 @@
 import { AboutIcon, ClearIcon, ResetIcon, SimIcon } from "../../assets/icons";
+import Footer from "../../components/Footer";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
-import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import useSettings from "../../hooks/settings/useSettings";
-import { simName } from "../../rules/labels";
 
 export default function SettingsScreen({ navigation }) {
-  const { workLine, version, clear, reset, error } = useSettings(() =>
+  const { workSim, version, clear, reset, busy, error } = useSettings(() =>
     navigation.reset({ routes: [{ name: "Onboarding" }] }),
   );
 
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" busy={busy} footer={error && <Footer errors={[error]} />}>
       <MenuGroup label="Work line">
         <MenuRow
           Icon={SimIcon}
           label="Change work SIM"
-          description={workLine ? simName(workLine) : "None chosen"}
+          description={workSim}
           onPress={() => navigation.navigate("SimPicker")}
         />
       </MenuGroup>
@@ -30,17 +29,16 @@ export default function SettingsScreen({ navigation }) {
         />
         <MenuRow
           Icon={ResetIcon}
-          tone="red"
+          tint="red"
           label="Reset app"
           description="Delete everything and start again"
           onPress={reset}
         />
       </MenuGroup>
-      <Notice text={error} />
       <MenuGroup label="About">
         <MenuRow
           Icon={AboutIcon}
-          tone="grey"
+          tint="grey"
           label={`Work Line ${version}`}
           description="Rejects calls to your work SIM outside your hours. No account, ads or tracking: your data stays on this phone. Voicemail is your carrier's."
         />

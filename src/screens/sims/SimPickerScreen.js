@@ -4,6 +4,7 @@ import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Button from "../../components/Button";
 import FixButton from "../../components/FixButton";
+import Footer from "../../components/Footer";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import Notice from "../../components/Notice";
@@ -18,14 +19,20 @@ import { simDetails, simKind, simName } from "../../rules/labels";
 export default function SimPickerScreen({ navigation, route }) {
   const onboarding = route.params?.onboarding;
   const goHome = () => navigation.popTo("Home");
-  const { sims, workSim, obstacle, pick, error } = useSimPicker({
+  const { sims, workSim, obstacle, pick, busy, error } = useSimPicker({
     onChosen: goHome,
     onAddHours: (pendingSim) => navigation.navigate("PeriodEditor", { weekday: 1, pendingSim }),
   });
   const blocked = PICKER_OBSTACLES[obstacle];
 
+  const footer = (onboarding || error) && (
+    <Footer errors={[error]}>
+      {onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
+    </Footer>
+  );
+
   return (
-    <Screen title="Work SIM">
+    <Screen title="Work SIM" busy={busy} footer={footer}>
       {onboarding && <SectionLabel>Last step</SectionLabel>}
       <AppText type="headline">Which SIM is for work?</AppText>
       <AppText color={COLORS.textSoft}>
@@ -33,8 +40,8 @@ export default function SimPickerScreen({ navigation, route }) {
       </AppText>
       <StorageNotice />
       {blocked && (
-        <Notice tone="amber" title={blocked.title} text={blocked.text}>
-          <FixButton {...blocked.fix} subject={blocked.title} />
+        <Notice tint="amber" title={blocked.title} text={blocked.text}>
+          <FixButton fix={blocked.fix} subject={blocked.title} />
         </Notice>
       )}
       {sims.length > 0 && (
@@ -47,8 +54,8 @@ export default function SimPickerScreen({ navigation, route }) {
               description={simDetails(sim)}
               badges={
                 <Row>
-                  {sim === workSim && <Badge tone="green" label="Work" />}
-                  <Badge tone={sim.isEsim ? "orange" : "grey"} label={simKind(sim)} />
+                  {sim === workSim && <Badge tint="green" label="Work" />}
+                  <Badge tint={sim.isEsim ? "orange" : "grey"} label={simKind(sim)} />
                 </Row>
               }
               onPress={blocked ? undefined : () => pick(sim)}
@@ -56,8 +63,6 @@ export default function SimPickerScreen({ navigation, route }) {
           ))}
         </MenuGroup>
       )}
-      <Notice text={error} />
-      {onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
     </Screen>
   );
 }

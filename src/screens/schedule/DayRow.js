@@ -4,28 +4,27 @@ import { COLORS } from "../../assets/theme/colors";
 import { RADIUS } from "../../assets/theme/metrics";
 import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
-import Card from "../../components/Card";
 import Row from "../../components/Row";
 import Touchable from "../../components/Touchable";
 import { dayName, formatRange } from "../../rules/labels";
 
-export default function DayCard({ weekday, periods, isToday, onAdd, onEdit, onCopy }) {
+export default function DayRow({ weekday, periods, isToday, onAdd, onEdit, onCopy }) {
   const name = dayName(weekday);
   return (
-    <Card style={styles.card}>
+    <View style={styles.day}>
       <View style={styles.top}>
         <Row spread style={styles.fill}>
           <Row style={styles.name}>
             <AppText type="strong">{name}</AppText>
-            {isToday && <Badge tone="orange" label="Today" />}
+            {isToday && <Badge tint="orange" label="Today" />}
           </Row>
           {periods.length === 0 ? (
-            <AppText type="small" color={COLORS.textSoft}>
-              Closed
+            <AppText type="small" color={COLORS.textSoft} snug>
+              No hours
             </AppText>
           ) : (
             <Touchable aria-label={`Copy day to… (${name})`} onPress={onCopy}>
-              <AppText type="label" color={COLORS.orangeDark}>
+              <AppText type="label" color={COLORS.orangeDark} snug>
                 Copy day to…
               </AppText>
             </Touchable>
@@ -44,22 +43,24 @@ export default function DayCard({ weekday, periods, isToday, onAdd, onEdit, onCo
               onPress={() => onEdit(period)}
               style={styles.period}
             >
-              <AppText type="strong">{formatRange(period)}</AppText>
+              <AppText type="strong" snug>
+                {formatRange(period)}
+              </AppText>
             </Touchable>
           ))}
         </Row>
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 4, paddingRight: 4 },
+  day: { paddingLeft: 12 },
   top: { flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
   name: { flexShrink: 1 },
   add: { alignItems: "center" },
-  periods: { rowGap: 8, paddingRight: 12, paddingBottom: 12 },
+  periods: { rowGap: 8, paddingRight: 12, paddingBottom: 10 },
   period: {
     paddingHorizontal: 14,
     backgroundColor: COLORS.orangeWash,

@@ -1,0 +1,8 @@
+import { ActivityIndicator } from "react-native";
+import { COLORS } from "../assets/theme/colors";
+
+export default function BusyMark() {
+  return (
+    <ActivityIndicator accessible role="progressbar" aria-label="Busy" color={COLORS.orangeDark} />
+  );
+}

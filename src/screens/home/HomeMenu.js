@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { ActivityIcon, HealthIcon, ScheduleIcon, SettingsIcon, ToneIcon } from "../../assets/icons";
+import Badge from "../../components/Badge";
+import MenuGroup from "../../components/MenuGroup";
+import MenuRow from "../../components/MenuRow";
+import { HEALTH_STATES } from "../../constants/health";
+import { RECENT_DAYS } from "../../rules/activity";
+
+const countOfCalls = (count) => (count === 1 ? "1 work call" : `${count || "No"} work calls`);
+
+export default function HomeMenu({ health, rejectedLately }) {
+  const navigation = useNavigation();
+  const { tint, summary } = HEALTH_STATES[health];
+  const rejected = `${countOfCalls(rejectedLately)} rejected in ${RECENT_DAYS} days`;
+
+  const link = (route, Icon, description, badges) => (
+    <MenuRow
+      Icon={Icon}
+      label={route}
+      description={description}
+      badges={badges}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+
+  return (
+    <MenuGroup>
+      {link("Schedule", ScheduleIcon, "Your weekly working hours")}
+      {link("Activity", ActivityIcon, rejected)}
+      {link(
+        "Health",
+        HealthIcon,
+        "Permissions, SIM and screening",
+        <Badge dot tint={tint} label={summary} />,
+      )}
+      {link("Ringtones", ToneIcon, "A tone for each line")}
+      {link("Settings", SettingsIcon, "Work SIM, data and about")}
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from "react-native";
+import { CloseIcon } from "../../assets/icons";
+import { RADIUS } from "../../assets/theme/metrics";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import useTapGuard from "../../hooks/app/useTapGuard";
+
+export default function OverrideCard({ text, onCancel }) {
+  // The menu moves up into its place when it goes.
+  useTapGuard();
+  return (
+    <Card testID="override" style={styles.card}>
+      <AppText type="small">{text}</AppText>
+      <Button
+        kind="outline"
+        Icon={CloseIcon}
+        label="Cancel override"
+        onPress={onCancel}
+        style={styles.chip}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 12 },
+  chip: { alignSelf: "flex-start", borderRadius: RADIUS.pill, paddingHorizontal: 12 },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+import DateField from "../../components/DateField";
+import Row from "../../components/Row";
+import TimeField from "../../components/TimeField";
+import useTapGuard from "../../hooks/app/useTapGuard";
+
+export default function ChosenEndFields({ choice, choose, today, lastDate }) {
+  // The sheet grows to hold these, which moves its options under the finger.
+  useTapGuard();
+  return (
+    <Row style={styles.fields}>
+      <DateField
+        label="End date"
+        value={choice.untilDate}
+        today={today}
+        last={lastDate}
+        onChange={(untilDate) => choose({ untilDate })}
+      />
+      <TimeField
+        label="End time"
+        value={choice.untilMinute}
+        onChange={(untilMinute) => choose({ untilMinute })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { rowGap: 12, paddingVertical: 10 },
+});

@@ -1,0 +1,97 @@
+import { SIMS } from "../../src/mock/fixtures";
+import { WORK_LINE, decisionNumbered, period } from "../support/examples";
+import { withOwner } from "../support/withOwner";
+
+const owner = withOwner();
+
+/**
+ * Runs in the page, where the gap does not depend on the machine's speed. Taps `first`, and `gap` ms
+ * after the button `second` appears, taps the middle of it as a finger would: on whatever is on top.
+ */
+function tapTwice(first, { second, gap }) {
+  const find = () =>
+    [...document.querySelectorAll(".phone button")].findLast(
+      (each) =>
+        each !== first &&
+        each.offsetWidth > 0 &&
+        (each.ariaLabel ?? each.textContent).startsWith(second),
+    );
+  return new Promise((resolve) => {
+    const watcher = new MutationObserver(() => {
+      if (!find()) return;
+      watcher.disconnect();
+      setTimeout(() => {
+        const { x, y, width, height } = find().getBoundingClientRect();
+        resolve(document.elementFromPoint(x + width / 2, y + height / 2).click());
+      }, gap);
+    });
+    watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
+    first.click();
+  });
+}
+
+describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
+  async function doubleTap(first, second) {
+    await owner.control(first).last().waitFor();
+    await owner.settled();
+    await owner.control(first).last().evaluate(tapTwice, { second, gap });
+    await owner.settled();
+  }
+
+  const isShown = async (text) => expect(await owner.shown(text).count()).toBe(1);
+
+  test("on a question", async () => {
+    await owner.startSetUp({
+      activity: [decisionNumbered(1)],
+      periods: [period(1, "09:00", "17:00")],
+    });
+    await owner.open("Settings");
+    for (const [row, button, title] of [
+      [/^Reset app/, "Reset", "Reset the app?"],
+      [/^Reset app/, "Cancel", "Reset the app?"],
+      [/^Clear activity/, "Clear", "Clear activity?"],
+    ]) {
+      await doubleTap(row, button);
+      await isShown(title);
+      await owner.tap("Cancel");
+    }
+    await owner.tap("Back");
+    await owner.open("Schedule");
+    await owner.tap("Monday 09:00–17:00");
+    await doubleTap("Delete", "Delete them");
+    await isShown("Delete your last hours?");
+    expect([await owner.stored("periods"), await owner.stored("activity")].flat()).toHaveLength(2);
+  });
+
+  test("in the Period Editor, or on the way back from it", async () => {
+    await owner.startSetUp();
+    await owner.open("Schedule");
+    await doubleTap("Monday 09:00–17:00", "Delete");
+    await isShown("Edit hours");
+    await doubleTap("Save", "Add hours on Sunday");
+    await isShown("time zone");
+    await doubleTap("Add hours on Saturday", "Save");
+    await isShown("Add hours");
+    expect(await owner.stored("periods")).toHaveLength(5);
+  });
+
+  test("on the override sheet", async () => {
+    await owner.startSetUp();
+    await doubleTap("Close now", "Confirm");
+    await isShown("For 1 hour");
+    expect(await owner.stored("override")).toBeUndefined();
+  });
+
+  test("on the private SIM, from Health", async () => {
+    await owner.startSetUp({ workLine: { ...WORK_LINE, subscriptionId: 9 } });
+    await owner.open("Health");
+    await doubleTap("Choose SIM", SIMS[0].displayName);
+    expect(await owner.shown("Change the work SIM?").count()).toBe(0);
+    expect((await owner.stored("workLine")).subscriptionId).toBe(9);
+  });
+
+  test("on onboarding's Skip", async () => {
+    await doubleTap("Continue", "Skip");
+    await isShown("Step 2 of 4");
+  });
+});

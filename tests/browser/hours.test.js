@@ -1,0 +1,118 @@
+import { formatRange } from "../../src/rules/labels";
+import { period } from "../support/examples";
+import { withOwner } from "../support/withOwner";
+
+const owner = withOwner();
+
+const storedHours = async () =>
+  (await owner.stored("periods")).map((each) => `${each.weekday} ${formatRange(each)}`).sort();
+
+const field = (label) => owner.control(label, "combobox").locator("option:checked").textContent();
+
+test("the orange button throughout gives a working week, and ends on Home", async () => {
+  await owner.onboard();
+  await owner.tap(/Slot 2/);
+  await owner.tap("Add hours");
+  await owner.tap("Save");
+  await owner.reads("status", /Closed.*ring again at 09:00/);
+  expect(await owner.control("Back").count()).toBe(0);
+  expect(await owner.callAt("2027-01-07T10:00", "work")).toMatch(/^Rang/);
+  expect(await owner.callAt("2027-01-09T10:00", "work")).toMatch(/^Rejected/);
+});
+
+test("five nights take seven taps and two picks from Home", async () => {
+  await owner.startSetUp();
+  await owner.open("Schedule");
+  await owner.tap("Add hours on Monday");
+  for (const day of ["Tuesday", "Wednesday", "Thursday", "Friday"])
+    await owner.tap(day, "checkbox");
+  await owner.enterHours("22:00", "06:00", "Save both periods");
+  await owner.sees("00:00–06:00");
+  expect((await storedHours()).filter((each) => !each.includes("09:00"))).toEqual(
+    [1, 2, 3, 4, 5].flatMap((day) => [`${day} 22:00–24:00`, `${day + 1} 00:00–06:00`]),
+  );
+  expect(await owner.callAt("2027-01-09T05:00", "work")).toMatch(/^Rang/);
+});
+
+test("several days are saved all or none, and the error names the day until it is mended", async () => {
+  await owner.startSetUp({ periods: [period(1, "09:00", "12:00"), period(3, "14:00", "15:00")] });
+  await owner.open("Schedule");
+  await owner.tap("Add hours on Monday");
+  expect([await field("Start"), await field("End")]).toEqual(["13:00", "17:00"]);
+  for (const day of ["Tuesday", "Wednesday"]) await owner.tap(day, "checkbox");
+  await owner.tap("Save");
+  await owner.sees("Overlaps 14:00–15:00 on Wednesday");
+  expect(await storedHours()).toHaveLength(2);
+
+  await owner.tap("Wednesday", "checkbox");
+  await owner.seesNo("Overlaps");
+  await owner.tap("Save");
+  await owner.sees("time zone");
+  expect(await storedHours()).toEqual([
+    "1 09:00–12:00",
+    "1 13:00–17:00",
+    "2 13:00–17:00",
+    "3 14:00–15:00",
+  ]);
+});
+
+test("a start moved past the end takes the end along", async () => {
+  await owner.startSetUp({ periods: [period(1, "09:00", "12:00")] });
+  await owner.open("Schedule");
+  await owner.tap("Monday 09:00–12:00");
+  await owner.setTime("Start", "13:00");
+  expect(await field("End")).toBe("16:00");
+  expect(await owner.shown(/night is two/).count()).toBe(0);
+});
+
+test("a holiday ends by itself, and an hour's opening says that it would replace it", async () => {
+  await owner.startSetUp();
+  await owner.setClock("2027-01-08T16:00");
+  await owner.reads("status", /Closes at 17:00/);
+  await owner.tap("Close now");
+  await owner.tap("Until a chosen time", "radio");
+  await owner.phone.getByLabel("End date").fill("2027-01-25");
+  await owner.reads("preview", "Work calls ring again Mon 25 Jan at 09:00");
+  await owner.tap("Confirm");
+  await owner.reads("status", /Override.*Closed.*Work calls ring again Mon 25 Jan at 09:00/);
+  expect(await owner.callAt("2027-01-13T10:00", "work")).toMatch(/^Rejected/);
+
+  await owner.tap("Open now");
+  await owner.tap("For 1 hour", "radio");
+  await owner.sees("It replaces your “Close now”, which ends Mon 25 Jan at 00:00.");
+  await owner.tap("Dismiss");
+  expect(await owner.callAt("2027-01-25T09:00", "work")).toMatch(/^Rang/);
+});
+
+test("before a night shift Open now is the prominent button, and Close now says that it changes nothing", async () => {
+  await owner.startSetUp({ periods: [period(1, "22:00", "24:00")] });
+  await owner.setClock("2027-01-04T15:00");
+  const ground = (name) =>
+    owner.control(name).evaluate((button) => getComputedStyle(button).backgroundColor);
+  expect([await ground("Open now"), await ground("Close now")]).toEqual([
+    "rgb(194, 65, 12)",
+    "rgb(255, 255, 255)",
+  ]);
+  await owner.tap("Close now");
+  await owner.sees("This changes nothing");
+  await owner.tap("Until cancelled", "radio");
+  await owner.seesNo("This changes nothing");
+  await owner.tap("Confirm");
+  await owner.reads("override", "lasts until cancelled. On since 15:00.");
+});
+
+test("a slow save shows that it is busy, and leaves the owner where they went", async () => {
+  await owner.startSetUp();
+  await owner.open("Schedule");
+  await owner.tap("Add hours on Saturday");
+  await owner.setFault("Slow saves");
+  await owner.tap("Save");
+  await owner.control("Busy", "progressbar").waitFor();
+  expect(await owner.control("Start", "combobox").isDisabled()).toBe(true);
+  await owner.tap("Back");
+  await owner.tap("Back");
+  await owner.sees("Hours saved");
+  await owner.settled();
+  expect(await owner.shown("Your weekly working hours").count()).toBe(1);
+  expect(await storedHours()).toContain("6 09:00–17:00");
+});

@@ -1,0 +1,125 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, screen } from "@testing-library/react-native";
+import { HOUR, MINUTE } from "../../src/rules/time";
+import { berlin, monday, period } from "../support/examples";
+import { expectStatus, pass, pickDate, pickTime, renderApp, sees, tap } from "../support/renderApp";
+import { failOn, storedValue } from "../support/world";
+
+async function closeUntilChosen(options) {
+  await renderApp(options);
+  await tap("Close now");
+  await tap("Until a chosen time", "radio");
+}
+
+test("the usual override takes two taps, and can be cancelled", async () => {
+  await renderApp();
+  await tap("Open now");
+  await sees("Work calls ring until Mon 11 Jan 17:00");
+  await sees("This override ends Mon 11 Jan at 09:00.");
+  await tap("Confirm");
+  expectStatus(/Override.*Open.*Closes Mon 11 Jan at 17:00/);
+  await tap("Cancel override");
+  expectStatus(/Schedule.*Closed/);
+});
+
+test("an hour's override ends on the second, and is then deleted", async () => {
+  await renderApp();
+  await pass(20_000);
+  await tap("Open now");
+  await tap("For 1 hour", "radio");
+  await tap("Confirm");
+  await pass(HOUR - 1);
+  expectStatus(/Override.*Open/);
+  await pass(2);
+  expectStatus(/Schedule.*Closed/);
+  expect(storedValue("override")).toBeNull();
+});
+
+test("an hour's closing is never shown to end before it does", async () => {
+  await renderApp({ values: { periods: [period(1, "17:00", "22:00")] } });
+  await tap("Close now");
+  await tap("For 1 hour", "radio");
+  await pass(40_000);
+  await sees("Work calls ring again at 19:01");
+  await tap("Confirm");
+  expectStatus(/Work calls ring again at 19:01/);
+  expect(storedValue("override").endsAt).toBe(monday("19:00:40"));
+});
+
+test("a holiday ends at the start of its date, unless a time is picked", async () => {
+  await closeUntilChosen();
+  await pickDate("End date", "2027-01-25");
+  expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
+    mode: "date",
+    timeZoneName: "UTC",
+    minimumDate: new Date("2027-01-04"),
+    maximumDate: new Date("2028-01-04"),
+  });
+  await sees("Work calls ring again Mon 25 Jan at 09:00");
+  await pickTime("End time", 13, 0);
+  await tap("Confirm");
+  expect(storedValue("override").endsAt).toBe(berlin("2027-01-25T13:00"));
+});
+
+test.each([
+  ["2027-01-03", /has passed/],
+  ["2028-01-05", /up to a year ahead/],
+])("the date %s is refused", async (date, message) => {
+  await closeUntilChosen();
+  await pickDate("End date", date);
+  await tap("Confirm");
+  expect(screen.getAllByText(message)).toHaveLength(1);
+  expect(storedValue("override")).toBeNull();
+});
+
+test("a chosen time that has passed is labelled tomorrow, and a failed save keeps the sheet", async () => {
+  await closeUntilChosen();
+  await pickTime("End time", 18, 0);
+  await sees("This override ends tomorrow at 18:00.");
+  failOn("publishCopy");
+  await tap("Confirm");
+  await sees(/Could not save, so nothing was changed/);
+  expect(storedValue("override")).toBeNull();
+  await tap("For 1 hour", "radio");
+  expect(screen.queryByText(/Could not save/)).toBeNull();
+});
+
+test.each([
+  ["Until a chosen time", () => pickTime("End time", 18, 5)],
+  ["Until the next scheduled change", () => {}],
+])("an end that passes with the sheet open does not roll on: %s", async (end, pick) => {
+  await renderApp({ values: { periods: [period(1, "09:00", "18:05")] } });
+  await tap("Close now");
+  await tap(end, "radio");
+  await pick();
+  await pass(5 * MINUTE + 100);
+  await tap("Confirm");
+  await sees(/has passed/);
+  expect(storedValue("override")).toBeNull();
+});
+
+test("with the clock set before its start, an override is still shown and can be cancelled", async () => {
+  const phone = await renderApp();
+  await tap("Open now");
+  await tap("For 1 hour", "radio");
+  await tap("Confirm");
+  jest.setSystemTime(monday("17:30"));
+  act(() => phone.emit("onChange"));
+  await pass(0);
+  expectStatus(/Schedule.*Closed.*ring again at 18:00/);
+  await sees("Your “Open now” starts at 18:00 and ends at 19:00.");
+  await tap("Cancel override");
+  expect(storedValue("override")).toBeNull();
+});
+
+test("with screening off, neither the sheet, the toast nor Home says closed", async () => {
+  await renderApp({ state: { roleHeld: false }, values: { periods: [] } });
+  const claims = () => screen.queryAllByText(/closed|are rejected/i);
+  await tap("Close now");
+  await sees(/This changes nothing for now/);
+  expect(claims()).toEqual([]);
+  await tap("Confirm");
+  await sees("Cancel override");
+  expect(screen.getAllByText("Every call rings")).toHaveLength(2);
+  expect(claims()).toEqual([]);
+});

@@ -1,0 +1,129 @@
+import { screen } from "@testing-library/react-native";
+import { requestPermissionsAsync } from "expo-notifications/build/NotificationPermissions";
+import { SIMS, TONES } from "../../src/mock/fixtures";
+import { decisionNumbered } from "../support/examples";
+import { moveApp, openFromHome, pass, sees, tap } from "../support/renderApp";
+import { failOn, storedValue, world } from "../support/world";
+
+const [MARIMBA, BELL] = TONES;
+
+const open = ({ state, values, before } = {}) =>
+  openFromHome("Ringtones", {
+    values: { ringtones: [{ line: "work", toneUri: BELL.uri, toneTitle: "Bell" }], ...values },
+    state: { notifications: true, ...state },
+    before,
+  });
+
+const row = (line) => screen.getByTestId(`tone-${line}`);
+
+async function pick(phone, title) {
+  phone.ask.mockResolvedValueOnce(title);
+  await tap(/^Work/);
+}
+
+describe("choosing a tone", () => {
+  test("plays it through its channel, and saves it only on yes", async () => {
+    const phone = await open();
+    await pick(phone, "Cancel");
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+
+    await pick(phone, "Marimba");
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    // Android resumes the app as its picker closes.
+    await moveApp("active");
+    expect(phone.state).toMatchObject({
+      playing: "Marimba",
+      trialChannel: MARIMBA.uri,
+      copy: { workTone: BELL.uri },
+    });
+
+    await tap("Yes, save it");
+    expect(row("work")).toHaveTextContent(/Marimba/);
+    expect(phone.state).toMatchObject({
+      playing: null,
+      channels: { work: MARIMBA.uri },
+      copy: { workTone: MARIMBA.uri },
+    });
+
+    await tap("Default: Work");
+    expect(row("work")).toHaveTextContent(/System ringtone/);
+    expect(phone.state.channels.work).toBeNull();
+    expect(phone.state.copy.workTone).toBeUndefined();
+  });
+
+  test.each([
+    ["Notification settings", "Settings: Work Line notifications"],
+    ["Sound settings", "Settings: Sound"],
+  ])("on no keeps the earlier tone, and offers %s", async (button, title) => {
+    const phone = await open({ state: { toneMuted: true } });
+    await pick(phone, "Marimba");
+    await tap("No");
+    await tap(button);
+    expect(phone.ask).toHaveBeenLastCalledWith(title, expect.anything());
+    expect(storedValue("ringtones")).toMatchObject([{ toneUri: BELL.uri }]);
+    expect(phone.state.channels.work).toBe(BELL.uri);
+  });
+
+  test("says why it could not be tried, and leaves no channel behind", async () => {
+    const phone = await open({ state: { doNotDisturb: true } });
+    await pick(phone, "Marimba");
+    await sees(/^Do Not Disturb is on\. Some phones/);
+    await tap("Not now");
+    expect(phone.state).toMatchObject({ trialChannel: null, copy: { workTone: BELL.uri } });
+  });
+});
+
+test.each([
+  [/No work SIM is chosen/, { values: { workLine: null } }],
+  [/Work SIM missing/, { state: { sims: [SIMS[0]] } }],
+  [/Call screening is off/, { state: { roleHeld: false } }],
+  [/phone permission is off/, { state: { phonePermission: false } }],
+  [/cannot play for saved contacts/, { state: { contactsPermission: false } }],
+  [/notifications are off/, { state: { notifications: false } }],
+  [/Do Not Disturb/, { state: { doNotDisturb: true } }],
+  [/did not play it/, { values: { activity: [decisionNumbered(1, { tone: "notHeard" })] } }],
+  [/could not be set up/, { before: () => failOn("setRingtone") }],
+  [/Could not check/, { before: () => failOn("getRingtone") }],
+])("a tone's row says %s", async (reason, options) => {
+  await open(options);
+  expect(row("work")).toHaveTextContent(reason);
+  expect(row("private")).not.toHaveTextContent(/This tone/);
+});
+
+describe("a preview", () => {
+  test.each([
+    ["after five seconds", () => pass(1)],
+    ["on going back", () => tap("Back")],
+  ])("stops %s", async (_, end) => {
+    await open();
+    await tap("Preview: Work");
+    await pass(4999);
+    expect(world.sounds).toEqual([{ uri: BELL.uri }]);
+    await end();
+    expect(world.sounds).toEqual([]);
+  });
+
+  test("plays the system's ringtone, and stops on leaving the app", async () => {
+    await open();
+    await tap("Preview: Private");
+    expect(world.sounds).toEqual([{ uri: "content://settings/system/ringtone" }]);
+    await moveApp("background");
+    expect(world.sounds).toEqual([]);
+  });
+
+  test.each([
+    ["the player refuses the tone", /did not play/, { before: () => failOn("loadSound") }],
+    [
+      "it loads without the audio focus",
+      /did not play/,
+      { before: () => (world.hasAudioFocus = false) },
+    ],
+    ["the media volume is off", /media volume/, { state: { mediaMuted: true } }],
+  ])("says so when %s", async (_, message, options) => {
+    await open(options);
+    await tap("Preview: Private");
+    expect(row("private")).toHaveTextContent(message);
+    expect(row("work")).not.toHaveTextContent(message);
+    expect(world.sounds).toEqual([]);
+  });
+});

@@ -1,0 +1,62 @@
+import { screen } from "@testing-library/react-native";
+import { moveApp, openFromHome, pass, renderApp, sees, tap } from "../support/renderApp";
+import { failOn, storedValue, world } from "../support/world";
+
+async function saveSlowly() {
+  await openFromHome("Schedule");
+  await tap("Add hours on Tuesday");
+  world.takes["setItem periods"] = 3000;
+  await tap("Save");
+  await pass(200);
+}
+
+test("a slow save shows that it is busy, and takes no edit that it would drop", async () => {
+  await saveSlowly();
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Friday" })).toBeDisabled();
+  await pass(3000);
+  expect(screen.queryByRole("progressbar")).toBeNull();
+  await sees(/time zone/);
+});
+
+test("it leaves the owner on a screen opened since", async () => {
+  await saveSlowly();
+  await tap("Back");
+  await tap("Back");
+  await tap(/^Settings/);
+  await pass(3000);
+  expect(storedValue("periods")).toHaveLength(2);
+  await sees("Reset app");
+});
+
+test("its failure follows an owner who has left", async () => {
+  await saveSlowly();
+  failOn("publishCopy");
+  await tap("Back");
+  await pass(6000);
+  await sees("Your last change failed");
+});
+
+test("an error goes when its cause does", async () => {
+  const override = { id: "a", mode: "open", startsAt: 1, endsAt: null, endKind: "manual" };
+  await renderApp({ values: { override } });
+  world.fails = (name) => name.startsWith("setItem");
+  await tap("Cancel override");
+  await moveApp("active");
+  await sees(/Could not save/);
+  failOn();
+  await moveApp("active");
+  expect(screen.queryByText(/Could not save/)).toBeNull();
+});
+
+test("a fault of our own is not blamed on the phone's storage, and reaches the report", async () => {
+  await openFromHome("Schedule");
+  await tap("Copy day to… (Monday)");
+  await tap(/Tuesday/, "checkbox");
+  const crypto = jest.spyOn(jest.requireMock("expo-crypto"), "randomUUID").mockReturnValue(7);
+  await tap("Copy");
+  crypto.mockRestore();
+  await sees(/^That did not work/);
+  await moveApp("active");
+  expect(storedValue("faults")).toMatchObject([{ place: "on CopyDay", kind: "ValiError" }]);
+});
