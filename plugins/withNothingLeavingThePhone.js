@@ -45,7 +45,6 @@ const RELEASE_REMOVALS = {
     "com.google.firebase.components.ComponentDiscoveryService",
     "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
     "com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService",
-    "com.google.mlkit.common.internal.MlKitComponentDiscoveryService",
   ],
   receivers: [
     "com.google.firebase.iid.FirebaseInstanceIdReceiver",
@@ -53,18 +52,19 @@ const RELEASE_REMOVALS = {
     // It would start React Native at every boot, to restore notifications that we never schedule.
     "expo.modules.notifications.service.NotificationsService",
   ],
-  providers: [
-    "com.google.firebase.provider.FirebaseInitProvider",
-    "com.google.mlkit.common.internal.MlKitInitProvider",
-  ],
+  providers: ["com.google.firebase.provider.FirebaseInitProvider"],
 };
 
 const STORAGE_DOMAINS = ["root", "file", "database", "sharedpref"]
   .flatMap((domain) => [domain, `device_${domain}`])
   .concat("external");
 
-const removed = (names) =>
-  names.map((name) => ({ $: { "android:name": name, "tools:node": "remove" } }));
+const removed = (names, more) =>
+  names.map((name) => ({ $: { "android:name": name, "tools:node": "remove", ...more } }));
+
+// Release lint cannot see a library's own dependencies, and would fail the build over their classes.
+const removedComponents = (names) =>
+  removed(names, { "tools:ignore": "Instantiatable,MissingClass" });
 
 const releaseManifest = () => ({
   manifest: {
@@ -74,9 +74,9 @@ const releaseManifest = () => ({
     },
     "uses-permission": removed(RELEASE_REMOVALS.permissions),
     application: {
-      service: removed(RELEASE_REMOVALS.services),
-      receiver: removed(RELEASE_REMOVALS.receivers),
-      provider: removed(RELEASE_REMOVALS.providers),
+      service: removedComponents(RELEASE_REMOVALS.services),
+      receiver: removedComponents(RELEASE_REMOVALS.receivers),
+      provider: removedComponents(RELEASE_REMOVALS.providers),
     },
   },
 });

@@ -27,8 +27,8 @@ test("it holds the module, and neither the stand-in, web code nor push registrat
   expect(sources.filter((source) => unwanted.test(source))).toEqual([]);
 });
 
-test("three font weights ship as assets", () => {
+test("no font is left to load at run time", () => {
   const { assets } = JSON.parse(fs.readFileSync(exported("metadata.json")[0], "utf8")).fileMetadata
     .android;
-  expect(assets.filter(({ ext }) => ext === "ttf")).toHaveLength(3);
+  expect(assets.filter(({ ext }) => ext === "ttf")).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { MODULE_SOURCES, buildJvm } from "../../scripts/lib/jvmBuild";
 import { filesIn } from "../../scripts/lib/project";
 import { createStandInModule } from "../../src/mock/standInModule";
 import { autolinking, compileKotlin, scratchFolder } from "../support/androidBuild";
+import { ON_EXPOS_THREAD } from "../support/exposThread";
 
 const folder = scratchFolder();
 const textOf = (place) =>
@@ -53,10 +54,15 @@ test("the Kotlin file forwards calls, results and events", () => {
     "readCopy {version=1}",
     "removeCopy kotlin.Unit",
     "readCopy null",
+    "readEmergencyTime null",
     "setRingtone kotlin.Unit",
     "requestScreeningRole true",
   ]);
-  expect(printed("events")).toEqual(["[onChange] 0"]);
+  expect(printed("events")).toEqual(["[onChange, onChange] 0"]);
+});
+
+test("only the calls that touch nothing but our own files share Expo's one thread", () => {
+  expect(printed("queued")).toEqual(ON_EXPOS_THREAD);
 });
 
 test("the native side sets no alarm, job or foreground service", () => {

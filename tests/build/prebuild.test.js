@@ -3,6 +3,7 @@ import path from "node:path";
 import { AndroidConfig, XML } from "expo/config-plugins";
 import { guardMainApplication } from "../../plugins/withScreeningProcess";
 import { expo, inProject, run } from "../../scripts/lib/project";
+import { TYPE } from "../../src/assets/theme/fonts";
 import { autolinking, compileKotlin, scratchFolder } from "../support/androidBuild";
 
 const project = scratchFolder();
@@ -133,6 +134,26 @@ test("of the libraries' components the release build keeps two file providers, a
       "com.google.firebase.iid.FirebaseInstanceIdReceiver",
     ]),
   );
+});
+
+test("release lint is told to pass over each removed component", () => {
+  const ignored = new Set(components(release).map((node) => node.$["tools:ignore"]));
+  expect([...ignored]).toEqual(["Instantiatable,MissingClass"]);
+});
+
+test("there is no development client, URL scheme or mirroring", async () => {
+  const { modules } = await autolinking("resolve");
+  expect(modules.filter(({ packageName }) => packageName.startsWith("expo-dev"))).toEqual([]);
+  const [{ $, activity }] = app.application;
+  expect(activity.flatMap((each) => each["intent-filter"]).filter((filter) => filter.data)).toEqual(
+    [],
+  );
+  expect($["android:supportsRtl"]).toBe("false");
+});
+
+test("each font that the theme names is built in, and no other", () => {
+  const named = new Set(Object.values(TYPE).map(({ fontFamily }) => `${fontFamily}.ttf`));
+  expect(fs.readdirSync(generated("app/src/main/assets/fonts")).sort()).toEqual([...named].sort());
 });
 
 test("nothing is backed up or transferred to a new phone", async () => {
