@@ -17,6 +17,15 @@ const writeText = (key, text) =>
 export const writeRecord = async (key, value) =>
   succeeds(`writing ${key}`, writeText(key, serialiseRecord(key, value)));
 
+// A reload mostly finds the same text. Checking 500 calls again is its slowest step, and the same
+// value spares the screens a redraw.
+const lastParsed = new Map();
+
+function parseOnce(key, text) {
+  if (lastParsed.get(key)?.text !== text) lastParsed.set(key, { text, value: parseRecord(key, text) });
+  return lastParsed.get(key).value;
+}
+
 /** Unreadable is not empty: such a key is named in `unreadable`, and its value is only for show. */
 export async function readRecords(keys) {
   const texts = {};
@@ -25,7 +34,7 @@ export async function readRecords(keys) {
     keys.map(async (key) => {
       try {
         texts[key] = await readText(key);
-        values[key] = parseRecord(key, texts[key]);
+        values[key] = parseOnce(key, texts[key]);
       } catch (fault) {
         noteFault(`reading ${key}`, fault);
       }

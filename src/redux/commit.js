@@ -3,7 +3,7 @@ import { restoreText, writeRecord } from "../api/storage";
 import { OwnerMessage } from "../rules/ownerMessage";
 import { COPIED_KEYS, recordNames } from "../rules/records";
 import { loadRecords } from "./load";
-import { publish, publishOrWithdraw, withdraw } from "./publish";
+import { publish, publishOrWithdraw, republish, withdraw } from "./publish";
 import { recordsRead } from "./slice/savedSlice";
 import { exclusive } from "./turns";
 
@@ -37,13 +37,13 @@ async function write(before, key, change) {
   if (!(await writeRecord(key, value))) return rollBack(before, key);
 
   const after = { ...before, values: { ...before.values, [key]: value } };
-  const held = await (COPIED_KEYS.includes(key) ? publish(after) : publishOrWithdraw(after));
+  const held = await (COPIED_KEYS.includes(key) ? publish(after) : republish(after));
   return held ? { ...after, ...held, writeFailed: false } : rollBack(before, key);
 }
 
 const refuse = async (before, error) => ({
   ...before,
-  ...(await publishOrWithdraw(before)),
+  ...(await republish(before)),
   error,
 });
 

@@ -1,4 +1,4 @@
-import { count, decisionNumbered } from "../support/examples";
+import { count, decisionNumbered, failedCall } from "../support/examples";
 import { withOwner } from "../support/withOwner";
 
 const owner = withOwner();
@@ -76,19 +76,22 @@ test("erased storage comes back from the copy, and Health says so", async () => 
   await owner.seesNo("were restored");
 });
 
-/** Runs in the page: the numbers of the callers in view. */
+/** Runs in the page: the numbers of the callers in view, or null while rows are still to be drawn. */
 function callersInView(phone) {
   const frame = phone.getBoundingClientRect();
-  return [...phone.querySelectorAll("[data-testid=call]")]
-    .filter((row) => {
-      const { top, bottom } = row.getBoundingClientRect();
-      return bottom > frame.top && top < frame.bottom;
-    })
-    .map((row) => Number(/•••(\d+)/.exec(row.textContent)[1]));
+  const rows = [...phone.querySelectorAll("[data-testid=call]")].filter((row) => {
+    const { top, bottom } = row.getBoundingClientRect();
+    return bottom > frame.top && top < frame.bottom;
+  });
+  const isFull = rows.at(-1)?.getBoundingClientRect().bottom > frame.bottom - 30;
+  return isFull ? rows.map((row) => Number(/•••(\d+)/.exec(row.textContent)[1])) : null;
 }
 
 test("scrolling Activity shows each of 500 calls", async () => {
-  const activity = count(500).map((id) => decisionNumbered(id, { callerMasked: `•••${100 + id}` }));
+  // Rows of two heights, which is when the list has to estimate.
+  const activity = count(500).map((id) =>
+    (id > 150 && id % 7 < 3 ? failedCall : decisionNumbered)(id, { callerMasked: `•••${100 + id}` }),
+  );
   await owner.plant({ activity });
   await owner.open("Activity");
   await owner.sees("•••100");
@@ -96,13 +99,12 @@ test("scrolling Activity shows each of 500 calls", async () => {
   await owner.phone.hover();
 
   const seen = new Set();
+  const phone = await owner.phone.elementHandle();
   for (let turns = 0; turns < 400 && !seen.has(599); turns += 1) {
-    for (const number of await owner.phone.evaluate(callersInView)) seen.add(number);
-    await owner.page.mouse.wheel(0, 300);
-    // A slow machine may not have drawn the rows yet. A skip leaves others in their place.
-    await owner.page.waitForTimeout(60);
-    while ((await owner.phone.evaluate(callersInView)).length < 8)
-      await owner.page.waitForTimeout(20);
+    const inView = await owner.page.waitForFunction(callersInView, phone);
+    for (const number of await inView.jsonValue()) seen.add(number);
+    await owner.page.mouse.wheel(0, 600);
+    await owner.page.waitForTimeout(30);
   }
   expect(seen.size).toBe(500);
 });

@@ -5,7 +5,7 @@ import { readJournal } from "../../api/serviceFiles";
 import { KEYS } from "../../rules/records";
 import { tidyUp, withFindings, writeFindings } from "../findings";
 import { loadRecords } from "../load";
-import { publishOrWithdraw } from "../publish";
+import { republish } from "../publish";
 import { selectIsReady } from "../selectors";
 import { factsRead, timeRead } from "../slice/phoneSlice";
 import { recordsRead } from "../slice/savedSlice";
@@ -27,7 +27,7 @@ function readPhone(dispatch) {
 const reload = (journal, erasures) =>
   exclusive(async (dispatch, getState) => {
     const stored = await loadRecords(KEYS);
-    const held = await publishOrWithdraw(stored);
+    const held = await republish(stored);
     const { saved, phone } = getState();
     const isCurrent = saved.erasures === erasures && !stored.wasReset;
     const values = isCurrent ? withFindings(stored.values, journal, phone) : stored.values;
