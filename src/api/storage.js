@@ -22,7 +22,8 @@ export const writeRecord = async (key, value) =>
 const lastParsed = new Map();
 
 function parseOnce(key, text) {
-  if (lastParsed.get(key)?.text !== text) lastParsed.set(key, { text, value: parseRecord(key, text) });
+  if (lastParsed.get(key)?.text !== text)
+    lastParsed.set(key, { text, value: parseRecord(key, text) });
   return lastParsed.get(key).value;
 }
 

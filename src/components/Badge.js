@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { TINTS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
 import AppText from "./AppText";
 
-export default function Badge({ label, tint = "grey", dot }) {
+function Badge({ label, tint = "grey", dot }) {
   const { ink, ground } = TINTS[tint];
   return (
     <View style={[styles.pill, { backgroundColor: ground }]}>
@@ -14,6 +15,8 @@ export default function Badge({ label, tint = "grey", dot }) {
     </View>
   );
 }
+
+export default memo(Badge);
 
 const styles = StyleSheet.create({
   pill: {

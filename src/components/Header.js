@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackIcon } from "../assets/icons";
@@ -8,7 +9,7 @@ import AppText from "./AppText";
 import BusyMark from "./BusyMark";
 import Touchable from "./Touchable";
 
-export default function Header({ title, onBack, busy }) {
+function Header({ title, onBack, busy }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
@@ -27,6 +28,8 @@ export default function Header({ title, onBack, busy }) {
     </View>
   );
 }
+
+export default memo(Header);
 
 const styles = StyleSheet.create({
   header: {

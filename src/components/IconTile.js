@@ -1,7 +1,8 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { TINTS } from "../assets/theme/colors";
 
-export default function IconTile({ Icon, tint = "orange", size = 40 }) {
+function IconTile({ Icon, tint = "orange", size = 40 }) {
   const { ink, ground } = TINTS[tint];
   const shape = { width: size, height: size, borderRadius: size / 4, backgroundColor: ground };
   return (
@@ -10,6 +11,8 @@ export default function IconTile({ Icon, tint = "orange", size = 40 }) {
     </View>
   );
 }
+
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },

@@ -19,7 +19,9 @@ export async function withdraw() {
 
 /** For records just loaded. A copy that was read as right needs no write, and no wait for the disk. */
 export const republish = async (records) =>
-  isSameCopy(records.copy, copyFor(records)) ? { copy: records.copy, inSync: true } : publishOrWithdraw(records);
+  isSameCopy(records.copy, copyFor(records))
+    ? { copy: records.copy, inSync: true }
+    : publishOrWithdraw(records);
 
 /** A copy that cannot be replaced stays only if it reads back right. */
 export async function publishOrWithdraw(records) {

@@ -90,7 +90,9 @@ function callersInView(phone) {
 test("scrolling Activity shows each of 500 calls", async () => {
   // Rows of two heights, which is when the list has to estimate.
   const activity = count(500).map((id) =>
-    (id > 150 && id % 7 < 3 ? failedCall : decisionNumbered)(id, { callerMasked: `•••${100 + id}` }),
+    (id > 150 && id % 7 < 3 ? failedCall : decisionNumbered)(id, {
+      callerMasked: `•••${100 + id}`,
+    }),
   );
   await owner.plant({ activity });
   await owner.open("Activity");

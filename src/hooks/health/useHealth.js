@@ -1,14 +1,16 @@
 import { useSelector } from "react-redux";
 import { selectHealth } from "../../redux/selectors";
 import { refresh } from "../../redux/thunks/lifecycle";
-import { worstState } from "../../rules/health";
+import { checkName, worstState } from "../../rules/health";
 import useAction from "../app/useAction";
 
 export default function useHealth() {
   const checks = useSelector(selectHealth);
   const { run, busy, error } = useAction();
   // Saved data has a notice of its own, which other screens show too.
-  const rows = checks.filter(({ key }) => key !== "storage");
+  const rows = checks
+    .filter(({ key }) => key !== "storage")
+    .map((check) => ({ ...check, name: checkName(check.key) }));
   return {
     problems: rows.filter(({ state }) => state !== "pass"),
     passes: rows.filter(({ state }) => state === "pass"),

@@ -1,18 +1,18 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Row from "../../components/Row";
 import { HEALTH_STATES } from "../../constants/health";
-import { checkName } from "../../rules/health";
 
-export default function CheckWords({ check: { key, state, detail } }) {
+function CheckWords({ name, state, detail }) {
   const { word, tint } = HEALTH_STATES[state];
   return (
     <>
       <Row spread>
         <AppText type="label" style={styles.name}>
-          {checkName(key)}
+          {name}
         </AppText>
         <Badge tint={tint} label={word} />
       </Row>
@@ -22,6 +22,8 @@ export default function CheckWords({ check: { key, state, detail } }) {
     </>
   );
 }
+
+export default memo(CheckWords);
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },

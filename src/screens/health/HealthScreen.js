@@ -30,7 +30,7 @@ export default function HealthScreen({ navigation }) {
         <MenuGroup inset={12}>
           {passes.map((check) => (
             <View key={check.key} testID={`check-${check.key}`} accessible style={styles.pass}>
-              <CheckWords check={check} />
+              <CheckWords name={check.name} state={check.state} detail={check.detail} />
             </View>
           ))}
         </MenuGroup>

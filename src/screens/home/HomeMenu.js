@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { ActivityIcon, HealthIcon, ScheduleIcon, SettingsIcon, ToneIcon } from "../../assets/icons";
 import Badge from "../../components/Badge";
 import MenuGroup from "../../components/MenuGroup";
@@ -8,7 +9,7 @@ import { RECENT_DAYS } from "../../rules/activity";
 
 const countOfCalls = (count) => (count === 1 ? "1 work call" : `${count || "No"} work calls`);
 
-export default function HomeMenu({ health, rejectedLately }) {
+function HomeMenu({ health, rejectedLately }) {
   const navigation = useNavigation();
   const { tint, summary } = HEALTH_STATES[health];
   const rejected = `${countOfCalls(rejectedLately)} rejected in ${RECENT_DAYS} days`;
@@ -38,3 +39,6 @@ export default function HomeMenu({ health, rejectedLately }) {
     </MenuGroup>
   );
 }
+
+// Home stays mounted under every screen, and hears each step of a reload.
+export default memo(HomeMenu);
