@@ -40,7 +40,7 @@ test("changing the work SIM asks first, naming both slots and the override that 
   await tap(/^Change work SIM/);
   await tap(/Personal/);
   await sees(
-    /Personal \(Slot 1\), and Business \(Slot 2\).*override moves too.*“Close now” lasts until cancelled/,
+    /Slot 1 \(Personal\), and Slot 2 \(Business\).*override moves too.*“Close now” lasts until cancelled/,
   );
   await tap("Cancel");
   expect(storedValue("workLine").subscriptionId).toBe(2);

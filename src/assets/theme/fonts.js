@@ -8,7 +8,8 @@ const type = (fontFamily, size, leading = 1.4) => ({
 });
 
 export const TYPE = {
-  hero: type("Inter_700Bold", 36, 1.2),
+  // The largest at which "Unknown" stays whole at 200% on a narrow phone.
+  hero: type("Inter_700Bold", 30, 1.2),
   headline: type("Inter_700Bold", 22, 1.3),
   title: type("Inter_700Bold", 17),
   strong: type("Inter_600SemiBold", 15),

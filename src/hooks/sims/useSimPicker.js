@@ -23,7 +23,7 @@ export default function useSimPicker({ onChosen, onAddHours }) {
   const { run, busy, error } = useAction(sims.length);
 
   function askToChange(sim) {
-    const named = (each) => `${simName(each)} (${slotName(each.slotIndex)})`;
+    const named = (each) => `${slotName(each.slotIndex)} (${simName(each)})`;
     const override = describeOverride(saved.values.override, phone);
     const move = `Your hours will apply to ${named(sim)}, and ${named(workSim)} will always ring.`;
     return ask({

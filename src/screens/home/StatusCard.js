@@ -29,12 +29,12 @@ export default function StatusCard({ outlook, change, sim }) {
         <Badge tint="white" label={SOURCES[outlook.source]} />
       </Row>
       <View>
-        <View style={styles.verdict}>
+        <Row spread>
           <AppText type="hero" color={ink} style={styles.name}>
             {word}
           </AppText>
           <Icon size={32} color={ink} />
-        </View>
+        </Row>
         <AppText color={ink}>{describeEffect(outlook)}</AppText>
       </View>
       <View>
@@ -67,7 +67,6 @@ export default function StatusCard({ outlook, change, sim }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 18, borderRadius: RADIUS.card },
-  verdict: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   sim: { gap: 4 },
   rule: { height: 1, marginBottom: 8, opacity: 0.25 },
   name: { flexShrink: 1 },
