@@ -14,7 +14,7 @@ const phoneSlice = createSlice({
       if (payload.reading > state.reading) Object.assign(state, payload);
     },
     tonesRead(state, { payload }) {
-      if (JSON.stringify(payload) !== JSON.stringify(state.tones)) state.tones = payload;
+      state.tones = payload;
     },
     toneTrialChanged(state, { payload }) {
       state.toneOnTrial = payload;
