@@ -1,5 +1,5 @@
 /** For a question to the phone. */
-export const READ_LIMIT_MS = 2000;
+const READ_LIMIT_MS = 2000;
 
 /** For the disk, which may be slow after a start, and where giving up costs more. */
 export const DISK_LIMIT_MS = 5000;

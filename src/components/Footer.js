@@ -7,7 +7,8 @@ import Notice from "./Notice";
 /** Keeps the main buttons in view at any text size. The `errors` and `note` above them scroll. */
 export default function Footer({ errors = [], note, children }) {
   const { bottom } = useSafeAreaInsets();
-  const shown = errors.filter(Boolean);
+  // A refused save can say just what the form already does.
+  const shown = [...new Set(errors)].filter(Boolean);
   return (
     <View testID="footer" style={[styles.footer, { paddingBottom: bottom + 12 }]}>
       {(shown.length > 0 || note) && (

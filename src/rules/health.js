@@ -12,10 +12,14 @@ const fail = (detail) => ({ state: "fail", detail });
 const UNCHECKED = warn("Could not check.");
 const WORST_FIRST = ["fail", "warn", "pass"];
 
-function either(fact, ifTrue, ifFalse) {
-  if (fact === undefined) return UNCHECKED;
-  return fact ? ifTrue : ifFalse;
-}
+/** A check of one thing that the phone says is so or not. */
+const factCheck = (name, fact, ifTrue, ifFalse) => ({
+  name,
+  run(saved, phone) {
+    if (phone[fact] === undefined) return UNCHECKED;
+    return phone[fact] ? ifTrue : ifFalse;
+  },
+});
 
 // Details go into the diagnostic report, so they never name a SIM.
 function checkWorkSim({ values: { workLine }, unreadable }, { phonePermission, sims }) {
@@ -70,56 +74,41 @@ function checkStorage(saved, { zone }) {
 
 /** A check that gives null has no row. */
 const CHECKS = {
-  phonePermission: {
-    name: "Phone permission",
-    run: (saved, phone) =>
-      either(
-        phone.phonePermission,
-        pass("Allowed."),
-        fail("Not allowed. The app cannot tell which SIM rings, so every call rings."),
-      ),
-  },
-  contactsPermission: {
-    name: "Contacts permission",
-    run: (saved, phone) =>
-      either(
-        phone.contactsPermission,
-        pass("Allowed."),
-        fail("Not allowed. Saved contacts still ring outside your hours."),
-      ),
-  },
-  role: {
-    name: "Call screening",
-    run: (saved, phone) =>
-      either(
-        phone.roleHeld,
-        pass("On."),
-        fail("Off, so every call rings. Choose Work Line as your caller ID and spam app."),
-      ),
-  },
+  phonePermission: factCheck(
+    "Phone permission",
+    "phonePermission",
+    pass("Allowed."),
+    fail("Not allowed. The app cannot tell which SIM rings, so every call rings."),
+  ),
+  contactsPermission: factCheck(
+    "Contacts permission",
+    "contactsPermission",
+    pass("Allowed."),
+    fail("Not allowed. Saved contacts still ring outside your hours."),
+  ),
+  role: factCheck(
+    "Call screening",
+    "roleHeld",
+    pass("On."),
+    fail("Off, so every call rings. Choose Work Line as your caller ID and spam app."),
+  ),
   workSim: { name: "Work SIM", run: checkWorkSim },
   recentCalls: { name: "Recent calls", run: checkRecentCalls },
-  battery: {
-    name: "Battery optimisation",
-    run: (saved, phone) =>
-      either(
-        phone.batteryExempt,
-        pass("Not optimised."),
-        warn(
-          "Optional. Some phones start an optimised app late, and the call then rings. In Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
-        ),
-      ),
-  },
+  battery: factCheck(
+    "Battery optimisation",
+    "batteryExempt",
+    pass("Not optimised."),
+    warn(
+      "Optional. Some phones start an optimised app late, and the call then rings. In Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
+    ),
+  ),
   bootRecovery: { name: "Last restart", run: checkRecovery },
-  dialler: {
-    name: "Default dialler",
-    run: (saved, phone) =>
-      either(
-        phone.systemDialler,
-        pass("The phone's own."),
-        warn("Another dialler is the default. Screening should still work: make a test call."),
-      ),
-  },
+  dialler: factCheck(
+    "Default dialler",
+    "systemDialler",
+    pass("The phone's own."),
+    warn("Another dialler is the default. Screening should still work: make a test call."),
+  ),
   tones: { name: "Ringtones", run: checkTones },
   storage: { name: "Saved data", run: checkStorage },
 };

@@ -7,6 +7,10 @@ export const DAY_MINUTES = 1440;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** `days` with `day` added, or taken out if it is there, in the week's order. */
+export const toggleDay = (days, day) =>
+  WEEKDAYS.filter((each) => days.includes(each) !== (each === day));
+
 // 1 January 1970 was a Thursday.
 const EPOCH_WEEK_MINUTE = 3 * DAY_MINUTES;
 

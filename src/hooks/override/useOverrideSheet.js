@@ -51,6 +51,6 @@ export default function useOverrideSheet(mode, onDone) {
     problem,
     confirm,
     busy,
-    error: error === problem ? null : error,
+    error,
   };
 }

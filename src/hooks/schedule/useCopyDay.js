@@ -4,7 +4,7 @@ import { selectValue } from "../../redux/selectors";
 import { copyDayTo } from "../../redux/thunks/workLine";
 import { dayName, formatRange } from "../../rules/labels";
 import { lostByCopy, periodsOn } from "../../rules/periods";
-import { WEEKDAYS } from "../../rules/time";
+import { WEEKDAYS, toggleDay } from "../../rules/time";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
@@ -35,12 +35,7 @@ export default function useCopyDay(source, onDone) {
       hours: periodsOn(periods, weekday).map(formatRange).join(", ") || "No hours",
       chosen: targets.includes(weekday),
     })),
-    toggle: (weekday) =>
-      setTargets(
-        targets.includes(weekday)
-          ? targets.filter((day) => day !== weekday)
-          : [...targets, weekday],
-      ),
+    toggle: (weekday) => setTargets(toggleDay(targets, weekday)),
     canCopy: targets.length > 0,
     copy,
     busy,

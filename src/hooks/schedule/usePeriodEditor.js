@@ -6,7 +6,7 @@ import { deletePeriod, saveHours } from "../../redux/thunks/workLine";
 import { IDS_PER_DRAFT, draftProblem, withStart } from "../../rules/periods";
 import { warnOfNoHours } from "../../rules/sentences";
 import { suggestHours } from "../../rules/suggestion";
-import { WEEKDAYS } from "../../rules/time";
+import { toggleDay } from "../../rules/time";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
@@ -47,10 +47,8 @@ export default function usePeriodEditor({ period, weekday, pendingSim }, onDone)
   }
 
   /** New hours can be for several days. A period that exists moves to one. */
-  function pressDay(day) {
-    const toggled = WEEKDAYS.filter((each) => draft.weekdays.includes(each) !== (each === day));
-    setDraft({ ...draft, weekdays: period ? [day] : toggled });
-  }
+  const pressDay = (day) =>
+    setDraft({ ...draft, weekdays: period ? [day] : toggleDay(draft.weekdays, day) });
 
   const toast = pendingSim ? "Work SIM and hours saved" : "Hours saved";
   return {
@@ -62,6 +60,6 @@ export default function usePeriodEditor({ period, weekday, pendingSim }, onDone)
     remove,
     problem,
     busy,
-    error: error === problem ? null : error,
+    error,
   };
 }

@@ -23,17 +23,16 @@ export const acknowledgeRestore = () =>
  * copy then follow what storage holds.
  */
 const erasing = (what, steps) => async (dispatch) => {
-  const unfinished = new OwnerMessage(`${what} did not finish. Try again.`);
+  let finished = false;
   try {
-    if (!(await dispatch(exclusive(() => steps().finally(() => dispatch(erased()))))))
-      throw unfinished;
+    finished = await dispatch(exclusive(() => steps().finally(() => dispatch(erased()))));
   } catch (fault) {
     if (fault instanceof OwnerMessage) throw fault;
     noteFault(what.toLowerCase(), fault);
-    throw unfinished;
   } finally {
     await dispatch(refresh());
   }
+  if (!finished) throw new OwnerMessage(`${what} did not finish. Try again.`);
 };
 
 /** The report goes too, as it lists calls. Records are removed, which a full store still allows. */
