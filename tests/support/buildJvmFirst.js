@@ -1,0 +1,1 @@
+export { buildJvm as default } from "../../scripts/lib/jvmBuild";
