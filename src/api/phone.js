@@ -1,5 +1,6 @@
 // What the phone says of itself. A fact that it would not give in time is undefined.
 import { withIccIdHash } from "../rules/sims";
+import { diallingOf } from "../rules/status";
 import { DAY } from "../rules/time";
 import { now } from "./clock";
 import { sha256 } from "./crypto";
@@ -22,7 +23,10 @@ const FACTS = {
   roleHeld: () => CallScreening.hasScreeningRole(),
   batteryExempt: () => CallScreening.isBatteryExempt(),
   systemDialler: () => CallScreening.isDefaultDialer(),
-  dialledAt: async () => (await CallScreening.readEmergencyTime()) ?? null,
+  async dialling() {
+    const stamp = await CallScreening.readDialling();
+    return stamp ? diallingOf(stamp, now()) : null;
+  },
   async sims() {
     const sims = await CallScreening.listSubscriptions();
     return Promise.all(sims.map((sim) => withIccIdHash(sim, sha256)));

@@ -1,9 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { SHOWN_WHEN_UNREADABLE, parseRecord, serialiseRecord } from "../rules/records";
+import { SHOWN_WHEN_UNREADABLE, parseRecord, serialiseRecord, storageKey } from "../rules/records";
 import { noteFault, orElse, succeeds } from "./faults";
 import { DISK_LIMIT_MS, limited } from "./limit";
-
-const storageKey = (key) => `workLine:${key}`;
 
 const readText = (key) => limited(AsyncStorage.getItem(storageKey(key)), DISK_LIMIT_MS);
 

@@ -4,19 +4,14 @@ import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
 import Notice from "./Notice";
 
-/** Keeps the main buttons in view at any text size. The `errors` and `note` above them scroll. */
-export default function Footer({ errors = [], note, children }) {
+/** Keeps the main buttons in view at any text size. A form shows its errors by its fields instead. */
+export default function Footer({ error, children }) {
   const { bottom } = useSafeAreaInsets();
-  // A refused save can say just what the form already does.
-  const shown = [...new Set(errors)].filter(Boolean);
   return (
     <View testID="footer" style={[styles.footer, { paddingBottom: bottom + 12 }]}>
-      {(shown.length > 0 || note) && (
-        <ScrollView persistentScrollbar style={styles.scroll} contentContainerStyle={styles.notes}>
-          {shown.map((text) => (
-            <Notice key={text} text={text} />
-          ))}
-          {note}
+      {error && (
+        <ScrollView persistentScrollbar style={styles.scroll}>
+          <Notice text={error} />
         </ScrollView>
       )}
       {children}
@@ -33,6 +28,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: COLORS.border,
   },
-  scroll: { maxHeight: 240 },
-  notes: { gap: 8 },
+  scroll: { maxHeight: 200 },
 });

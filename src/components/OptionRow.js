@@ -10,6 +10,8 @@ export default function OptionRow({ role, label, description, active, onPress })
   return (
     <Touchable
       role={role}
+      aria-label={label}
+      accessibilityHint={description}
       aria-checked={active}
       onPress={onPress}
       style={[styles.row, active && styles.active]}

@@ -3,24 +3,36 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
 import { BusyContext } from "../hooks/app/useBusy";
+import useReveal from "../hooks/app/useReveal";
 import useTapGuard from "../hooks/app/useTapGuard";
 import Header from "./Header";
 
 /**
  * A header over scrolling content and an optional `footer`. `onBack` replaces going back, and null
  * hides the arrow. A long list passes FlatList as `as`, with its props, and spaces its own rows:
- * a list that draws only some of them cannot account for a gap.
+ * a list that draws only some of them cannot account for a gap. `reveal` is a message at the end of
+ * the content, which is scrolled to when it appears.
  */
-export default function Screen({ title, onBack, busy = false, footer, as: List, ...props }) {
+export default function Screen({
+  title,
+  onBack,
+  busy = false,
+  reveal,
+  footer,
+  as: List,
+  ...props
+}) {
   const { bottom } = useSafeAreaInsets();
   const Body = List ?? ScrollView;
   const paddingBottom = PAGE_PADDING + (footer ? 0 : bottom);
+  const scroll = useReveal(reveal);
   useTapGuard();
   return (
     <View style={styles.page}>
       <Header title={title} onBack={onBack} busy={busy} />
       <BusyContext value={busy}>
         <Body
+          ref={scroll}
           contentContainerStyle={[styles.content, !List && styles.spaced, { paddingBottom }]}
           {...props}
         />

@@ -6,17 +6,19 @@ import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
 import { BusyContext } from "../hooks/app/useBusy";
 import useFirstFocus from "../hooks/app/useFirstFocus";
+import useReveal from "../hooks/app/useReveal";
 import useTapGuard from "../hooks/app/useTapGuard";
 import AppText from "./AppText";
 import BusyMark from "./BusyMark";
 import Touchable from "./Touchable";
 
-/** The frame of a screen that the navigator presents as a transparent modal. */
-export default function Sheet({ title, busy, footer, children }) {
+/** The frame of a screen that the navigator presents as a transparent modal. `reveal` is as in Screen. */
+export default function Sheet({ title, busy, reveal, footer, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const titleRef = useFirstFocus();
-  useTapGuard();
+  const scroll = useReveal(reveal);
+  const guard = useTapGuard();
   return (
     <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
       <Pressable
@@ -25,7 +27,8 @@ export default function Sheet({ title, busy, footer, children }) {
         style={StyleSheet.absoluteFill}
         onPress={navigation.goBack}
       />
-      <View style={styles.sheet}>
+      {/* The sheet grows upwards, which moves its options under the finger. */}
+      <View onLayout={guard} style={styles.sheet}>
         <View style={styles.handle} />
         <View style={styles.heading}>
           <AppText ref={titleRef} role="heading" type="title" style={styles.title}>
@@ -37,7 +40,9 @@ export default function Sheet({ title, busy, footer, children }) {
           </Touchable>
         </View>
         <BusyContext value={busy}>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView ref={scroll} persistentScrollbar contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
           {footer}
         </BusyContext>
       </View>

@@ -10,7 +10,7 @@ export const failSafe = (reason) => ({
 });
 
 /**
- * The verdict on an incoming call. `plan` is the decoded native copy with `dialledAt`. Whatever
+ * The verdict on an incoming call. `plan` is the decoded native copy with `dialling`. Whatever
  * `call` is asked may throw: the caller turns that into `failSafe("error")`.
  */
 export async function decide(plan, call, zone, now) {

@@ -47,7 +47,8 @@ export const freshPhone = () => ({
   copy: null,
   journal: [],
   recovery: null,
-  dialledAt: null,
+  // `clockAt` is its time on the clock as corrected since, and null after a restart.
+  dialling: null,
   channels: {},
   trialChannel: null,
   sharedFile: null,

@@ -3,7 +3,7 @@ import { notedFaults, orElse } from "../api/faults";
 import { writeRecord } from "../api/storage";
 import { mergeJournal } from "../rules/activity";
 import { mergeFaults } from "../rules/faults";
-import { isOverrideExpired } from "../rules/override";
+import { isOverrideExpired, withoutExpired } from "../rules/override";
 import { isSharedHash } from "../rules/sims";
 import { commit } from "./commit";
 import { selectHealth } from "./selectors";
@@ -42,11 +42,11 @@ export async function writeFindings(dispatch, state, stored) {
 /** Health reports a write that fails, and the next reload tries again. */
 const commitQuietly = (...args) => orElse("tidying up", commit(...args));
 
-/** Deletes an expired override, and a stored hash that turns out to name no one SIM. */
+/** Deletes expired overrides, and a stored hash that turns out to name no one SIM. */
 export async function tidyUp(dispatch, { saved, phone }) {
-  if (isOverrideExpired(saved.values.override, phone.now)) {
-    await commitQuietly(dispatch, "override", ({ override }, now) =>
-      isOverrideExpired(override, now) ? null : override,
+  if (saved.values.overrides.some((override) => isOverrideExpired(override, phone.now))) {
+    await commitQuietly(dispatch, "overrides", ({ overrides }, now) =>
+      withoutExpired(overrides, now),
     );
   }
   if (isSharedHash(saved.values.workLine?.iccIdHash, phone.sims ?? [])) {

@@ -10,7 +10,7 @@ import { findWorkSim } from "../rules/sims";
 import { eraseEverything } from "./erase";
 
 // The work line goes last: while it is absent, the next load takes up a restore that was cut short.
-const RESTORED_KEYS = ["periods", "override", "ringtones", "appState", "workLine"];
+const RESTORED_KEYS = ["periods", "overrides", "ringtones", "appState", "workLine"];
 
 async function finishReset(copy) {
   const { recordsGone } = await eraseEverything();

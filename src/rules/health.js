@@ -67,7 +67,7 @@ function checkStorage(saved, { zone }) {
     writeFailed && "The phone refused a write. Its storage may be full.",
     journalUnreadable && "The latest calls could not be read, so Activity may lack some.",
     restoredAt &&
-      `The phone lost the app's saved data. Your work SIM, hours, override and tones were restored ${formatTimestamp(zone, restoredAt)}.`,
+      `The phone lost the app's saved data. Your work SIM, hours, overrides and tones were restored ${formatTimestamp(zone, restoredAt)}.`,
   ].filter(Boolean);
   return problems.length > 0 ? warn(problems.join(" ")) : null;
 }

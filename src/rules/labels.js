@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
 import utc from "dayjs/plugin/utc";
-import { DAY, repetitionAt, wallClock } from "./time";
+import { DAY, MINUTE, repetitionAt, wallClock } from "./time";
 
 dayjs.extend(utc);
 dayjs.extend(relativeTime);
@@ -43,6 +43,9 @@ export const formatInstant = (zone, at, now) => formatMoment(zone, at, now, "");
 
 /** The same to follow a verb: "at 17:00", "tomorrow at 09:00". */
 export const formatWhen = (zone, at, now) => formatMoment(zone, at, now, "at");
+
+/** Labels have no seconds. Rounding towards closed, no call is rejected at a time shown as open. */
+export const roundEnd = (at, wasOpen) => (wasOpen ? Math.floor : Math.ceil)(at / MINUTE) * MINUTE;
 
 export const formatAge = (at, now) => dayjs(at).from(now);
 

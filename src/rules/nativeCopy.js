@@ -12,18 +12,26 @@ export const UNREADABLE_COPY = { version: VERSION, readable: "false" };
 /** Holds no work line, and tells the next start that a reset was cut short. */
 export const RESETTING_COPY = { version: VERSION, readable: "true", resetting: "true" };
 
-const NOTHING_SET = { workLine: null, periods: [], override: null, ringtones: [] };
+const NOTHING_SET = { workLine: null, periods: [], overrides: [], ringtones: [] };
 
-export function encodeCopy({ workLine, periods, override, ringtones }) {
+/** The newest override's fields start with "override", the next one's with "override2", and so on. */
+const overridePrefix = (index) => `override${index === 0 ? "" : index + 1}`;
+
+export function encodeCopy({ workLine, periods, overrides, ringtones }) {
   const fields = {
     version: VERSION,
     readable: true,
     subscriptionId: workLine?.subscriptionId,
     iccIdHash: workLine?.iccIdHash,
-    overrideMode: override?.mode,
-    overrideStartsAt: override?.startsAt,
-    overrideEndsAt: override?.endsAt,
   };
+  overrides.forEach(({ mode, startsAt, endsAt, endKind, knownDialling }, index) => {
+    const prefix = overridePrefix(index);
+    fields[`${prefix}Mode`] = mode;
+    fields[`${prefix}StartsAt`] = startsAt;
+    fields[`${prefix}EndsAt`] = endsAt;
+    fields[`${prefix}EndKind`] = endKind;
+    fields[`${prefix}KnownDialling`] = knownDialling;
+  });
   for (const weekday of WEEKDAYS) {
     fields[`day${weekday}`] = periodsOn(periods, weekday)
       .map((period) => `${period.startMinute}-${period.endMinute}`)
@@ -41,6 +49,21 @@ const decodeDay = (text, weekday) =>
     return { weekday, startMinute, endMinute };
   });
 
+function decodeOverrides(fields, index = 0) {
+  const field = (name) => fields[overridePrefix(index) + name];
+  if (!field("Mode")) return [];
+  const endsAt = field("EndsAt") ? Number(field("EndsAt")) : null;
+  const override = {
+    mode: field("Mode"),
+    startsAt: Number(field("StartsAt")),
+    endsAt,
+    // Before 1.2 the copy did not hold the kind.
+    endKind: field("EndKind") ?? (endsAt === null ? "manual" : "chosen"),
+    knownDialling: field("KnownDialling"),
+  };
+  return [override, ...decodeOverrides(fields, index + 1)];
+}
+
 /** What `fields` hold of the stored values, whether or not the service may act on them. */
 export function valuesInCopy(fields) {
   if (fields?.version !== VERSION) return NOTHING_SET;
@@ -49,13 +72,7 @@ export function valuesInCopy(fields) {
       ? { subscriptionId: Number(fields.subscriptionId), iccIdHash: fields.iccIdHash ?? null }
       : null,
     periods: WEEKDAYS.flatMap((weekday) => decodeDay(fields[`day${weekday}`], weekday)),
-    override: fields.overrideMode
-      ? {
-          mode: fields.overrideMode,
-          startsAt: Number(fields.overrideStartsAt),
-          endsAt: fields.overrideEndsAt ? Number(fields.overrideEndsAt) : null,
-        }
-      : null,
+    overrides: decodeOverrides(fields),
     ringtones: LINES.map((line) => ({ line, toneUri: fields[`${line}Tone`] ?? null })),
   };
 }
@@ -81,16 +98,12 @@ export function copyFor({ values, unreadable, copy }) {
 
 /** Whole records from a copy that holds a work line. `sim` is that SIM, if it is in the phone. */
 export function recordsFromCopy(copy, { sim, now, newId }) {
-  const { workLine, periods, override, ringtones } = valuesInCopy(copy);
+  const { workLine, periods, overrides, ringtones } = valuesInCopy(copy);
   const unseen = { slotIndex: -1, isEsim: false, carrierName: "", displayName: "" };
   return {
     workLine: { ...unseen, numberSuffix: null, ...sim, ...workLine, chosenAt: now },
     periods: periods.map((period) => ({ ...period, id: newId(), createdAt: now, updatedAt: now })),
-    override: override && {
-      ...override,
-      id: newId(),
-      endKind: override.endsAt === null ? "manual" : "chosen",
-    },
+    overrides: overrides.map((override) => ({ ...override, id: newId() })),
     ringtones: ringtones.map((tone) => ({ ...tone, toneTitle: null })),
   };
 }

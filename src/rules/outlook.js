@@ -1,4 +1,5 @@
 import { copyFor, decodeCopy } from "./nativeCopy";
+import { overrideInForce } from "./override";
 import { judgeRecentCalls } from "./recentCalls";
 import { findWorkSim } from "./sims";
 import { lineStatus, nextChange } from "./status";
@@ -14,21 +15,21 @@ function failSafeCause(plan, inSync, phone) {
 }
 
 /** Why a call that should be rejected might ring all the same. */
-function doubt(activity, { phonePermission, roleHeld, sims, dialledAt }) {
+function doubt(activity, { phonePermission, roleHeld, sims, dialling }) {
   if (judgeRecentCalls(activity).failing) return "recentCalls";
-  return [phonePermission, roleHeld, sims, dialledAt].includes(undefined) ? "unchecked" : null;
+  return [phonePermission, roleHeld, sims, dialling].includes(undefined) ? "unchecked" : null;
 }
 
 const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt: null });
 
 /**
  * What an ordinary work call meets now: `open` is true when it rings, false when it is rejected and
- * null when the app cannot tell. It is worked out from the copy that the service holds and not from
+ * null when the app cannot tell. `override` is the one that decides it, if any. It is worked out from the copy that the service holds and not from
  * storage, so it stays true when the two could not be brought in step.
  */
 export function workCallOutlook({ copy, inSync, values }, phone) {
   if (copy === undefined) return unknown("unchecked");
-  const plan = { ...decodeCopy(copy), dialledAt: phone.dialledAt };
+  const plan = { ...decodeCopy(copy), dialling: phone.dialling };
   const failSafe = failSafeCause(plan, inSync, phone);
   if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
 
@@ -39,8 +40,9 @@ export function workCallOutlook({ copy, inSync, values }, phone) {
   if (source === "emergency") return { open, source: "failSafe", cause: source, nextChangeAt };
 
   const cause = doubt(values.activity, phone);
-  if (!cause) return { open, source, cause, nextChangeAt };
-  return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
+  if (cause) return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
+  const override = overrideInForce(plan.overrides, phone.now);
+  return { open, source, cause, nextChangeAt, ...(override && { override }) };
 }
 
 /** The outlook once `changes` to the stored values are saved. */

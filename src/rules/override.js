@@ -1,6 +1,17 @@
+// Stored overrides are a list, newest first. Each outlasts all that are newer.
 import { dateAt, yearAhead } from "./labels";
 import { nextScheduleFlip } from "./schedule";
-import { HOUR, MINUTE, nextClockTime, nextWallTime, wallClock } from "./time";
+import { MINUTE_STEP } from "./periods";
+import { joinShifts, startingOn } from "./shifts";
+import {
+  DAY_MINUTES,
+  HOUR,
+  MINUTE,
+  minuteOfDayAt,
+  nextClockTime,
+  nextWallTime,
+  wallClock,
+} from "./time";
 
 function chosenEnd({ zone, now }, { untilMinute, untilDate }) {
   if (!untilDate) return nextClockTime(zone, now, untilMinute);
@@ -27,18 +38,53 @@ export function startOverride(choice, context) {
 }
 
 /** An override that was drawn up earlier, as confirmed now. An hour is counted afresh; any other end stays. */
-export const confirmedAt = (override, now) =>
-  override.endKind === "oneHour"
-    ? startOverride(override, { now })
-    : { ...override, startsAt: now };
+export const confirmedAt = (override, now) => ({
+  ...override,
+  startsAt: now,
+  ...(override.endKind === "oneHour" && { endsAt: ENDS.oneHour({ now }) }),
+});
 
-export function isOverrideActive(override, now) {
-  if (!override) return false;
-  return override.endsAt === null || (override.startsAt <= now && now < override.endsAt);
+/** Records the emergency call that the owner had made by now, which the override then outranks. */
+export const knowing = (override, dialling) =>
+  dialling ? { ...override, knownDialling: dialling.id } : override;
+
+export const isOverrideActive = ({ startsAt, endsAt }, now) =>
+  endsAt === null || (startsAt <= now && now < endsAt);
+
+export const isOverrideExpired = ({ endsAt }, now) => endsAt !== null && endsAt <= now;
+
+export const withoutExpired = (overrides, now) =>
+  overrides.filter((override) => !isOverrideExpired(override, now));
+
+export const overrideInForce = (overrides, now) =>
+  overrides.find((override) => isOverrideActive(override, now)) ?? null;
+
+/** Whether `next` only pauses `old`. Otherwise it ends it. */
+export function pauses(next, old) {
+  const mayPause =
+    next.endKind === "oneHour" || (next.endKind === "chosen" && next.mode !== old.mode);
+  return mayPause && (old.endsAt ?? Infinity) > next.endsAt;
 }
 
-export function isOverrideExpired(override, now) {
-  return override !== null && override.endsAt !== null && override.endsAt <= now;
+export const withOverride = (overrides, next) => [
+  next,
+  ...overrides.filter((old) => pauses(next, old)),
+];
+
+export const withoutOverride = (overrides, id) => overrides.filter((each) => each.id !== id);
+
+/** The end that the sheet opens with. Two taps must never erase a holiday. */
+export const defaultEndKind = (overrides) =>
+  overrides.some(({ endKind }) => endKind === "chosen") ? "oneHour" : "nextChange";
+
+/** The time of a chosen end until the owner picks one. On a later day it leaves no call unanswered. */
+export function defaultEndMinute({ mode, untilDate }, { periods, zone, now }) {
+  if (!untilDate || untilDate <= dateAt(zone, now)) {
+    return ((Math.floor(minuteOfDayAt(zone, now) / 60) + 2) * 60) % DAY_MINUTES;
+  }
+  if (mode === "closed") return 0;
+  const [first] = startingOn(joinShifts(periods), new Date(untilDate).getUTCDay() || 7);
+  return first?.startMinute ?? DAY_MINUTES - MINUTE_STEP;
 }
 
 /** Why `override` cannot be saved now, or null when it can. */

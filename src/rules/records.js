@@ -3,8 +3,6 @@ import * as v from "valibot";
 import { END_KINDS, OVERRIDE_MODES } from "./override";
 import { DAY_MINUTES } from "./time";
 
-const FORMAT_VERSION = 1;
-
 export const LINES = ["private", "work"];
 
 const integer = v.pipe(v.number(), v.safeInteger());
@@ -42,6 +40,7 @@ const override = v.pipe(
     startsAt: instant,
     endsAt: v.nullable(instant),
     endKind: v.picklist(END_KINDS),
+    knownDialling: v.optional(text),
   }),
   v.check(({ startsAt, endsAt, endKind }) =>
     endKind === "manual" ? endsAt === null : endsAt !== null && startsAt < endsAt,
@@ -101,9 +100,14 @@ const report = v.object({
   sharedAt: v.nullable(instant),
 });
 
-const record = (name, data, empty) => ({
+const versioned = (version, data) => v.object({ version: v.literal(version), data });
+
+/** Each of the `earlier` versions converts itself as it is read. */
+const record = (name, data, empty, { storedAs, version = 1, earlier = [] } = {}) => ({
   name,
-  schema: v.object({ version: v.literal(FORMAT_VERSION), data }),
+  storedAs,
+  version,
+  schema: v.variant("version", [versioned(version, data), ...earlier]),
   empty,
 });
 
@@ -112,7 +116,19 @@ const record = (name, data, empty) => ({
 const RECORDS = {
   workLine: record("work SIM", v.nullable(workLine), null),
   periods: record("schedule", v.array(period), []),
-  override: record("override", v.nullable(override), null),
+  overrides: record("overrides", v.array(override), [], {
+    storedAs: "override",
+    version: 2,
+    earlier: [
+      versioned(
+        1,
+        v.pipe(
+          v.nullable(override),
+          v.transform((only) => (only ? [only] : [])),
+        ),
+      ),
+    ],
+  }),
   ringtones: record("ringtones", v.array(ringtone), []),
   activity: record("activity", v.array(callDecision), []),
   health: record("health results", v.array(healthCheck), []),
@@ -135,13 +151,15 @@ export const SHOWN_WHEN_UNREADABLE = {
 };
 
 /** Without any one of these, no call may be rejected. */
-export const DECIDING_KEYS = ["workLine", "periods", "override"];
+export const DECIDING_KEYS = ["workLine", "periods", "overrides"];
 
 /** The native copy holds these. */
 export const COPIED_KEYS = [...DECIDING_KEYS, "ringtones"];
 
 export const blocksDecisions = (unreadable) =>
   unreadable.some((key) => DECIDING_KEYS.includes(key));
+
+export const storageKey = (key) => `workLine:${RECORDS[key].storedAs ?? key}`;
 
 export const recordNames = (keys) => keys.map((key) => RECORDS[key].name).join(", ");
 
@@ -154,5 +172,6 @@ export function parseRecord(key, stored) {
 
 /** Throws rather than write something that `parseRecord` would refuse. */
 export function serialiseRecord(key, data) {
-  return JSON.stringify(v.parse(RECORDS[key].schema, { version: FORMAT_VERSION, data }));
+  const { schema, version } = RECORDS[key];
+  return JSON.stringify(v.parse(schema, { version, data }));
 }

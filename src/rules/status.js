@@ -1,37 +1,44 @@
-import { isOverrideActive } from "./override";
+// A plan is `{ periods, overrides, dialling }`. The last is the owner's latest emergency call, if any:
+// its `id`, and the `times` at which it may have been made, since clocks move.
+import { overrideInForce } from "./override";
 import { isScheduledOpen, nextScheduleFlip } from "./schedule";
 import { DAY } from "./time";
 
 const CALL_BACK_MS = DAY;
 
-/** What the override, or else the schedule, says. */
-export function plannedStatus({ periods, override }, zone, at) {
-  return isOverrideActive(override, at)
+/** What the override in force, or else the schedule, says. */
+export function plannedStatus({ periods, overrides }, zone, at) {
+  const override = overrideInForce(overrides, at);
+  return override
     ? { open: override.mode === "open", source: "override" }
     : { open: isScheduledOpen(periods, zone, at), source: "schedule" };
 }
 
-/**
- * `dialledAt` is the owner's last emergency call, if any. It counts either way from now, since clocks
- * move. An override confirmed since is the owner closing the line again.
- */
-export function awaitsCallBack({ override, dialledAt = null }, at) {
-  if (dialledAt === null || Math.abs(at - dialledAt) >= CALL_BACK_MS) return false;
-  return !(isOverrideActive(override, at) && override.startsAt > dialledAt);
-}
+/** From the module's stamp, which has an `age` by the time since boot until the phone restarts. */
+export const diallingOf = ({ id, at, age = null }, now) => ({
+  id,
+  times: age === null ? [at] : [at, now - age],
+});
+
+export const isRecentDialling = (dialling, at) =>
+  Boolean(dialling?.times.some((time) => Math.abs(at - time) < CALL_BACK_MS));
+
+/** An override that knew of the dialling is the owner closing the line again. */
+export const awaitsCallBack = ({ overrides, dialling }, at) =>
+  isRecentDialling(dialling, at) && overrideInForce(overrides, at)?.knownDialling !== dialling.id;
 
 export const lineStatus = (plan, zone, at) =>
   awaitsCallBack(plan, at) ? { open: true, source: "emergency" } : plannedStatus(plan, zone, at);
 
 /** Where the status can change but for the schedule. A start lies ahead when the clock went back. */
-export const edgesOffSchedule = ({ override, dialledAt = null }) => [
-  ...(override ? [override.startsAt, override.endsAt] : []),
-  ...(dialledAt === null ? [] : [dialledAt - CALL_BACK_MS + 1, dialledAt + CALL_BACK_MS]),
+export const edgesOffSchedule = ({ overrides, dialling }) => [
+  ...overrides.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]),
+  ...(dialling?.times ?? []).flatMap((time) => [time - CALL_BACK_MS + 1, time + CALL_BACK_MS]),
 ];
 
 /** The next instant at which the status could differ. */
 function nextBoundary(plan, zone, after) {
-  const flip = isOverrideActive(plan.override, after)
+  const flip = overrideInForce(plan.overrides, after)
     ? null
     : nextScheduleFlip(plan.periods, zone, after);
   const edges = [flip, ...edgesOffSchedule(plan)].filter((edge) => edge !== null && edge > after);

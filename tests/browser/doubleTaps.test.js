@@ -10,7 +10,7 @@ const owner = withOwner();
  */
 function tapTwice(first, { second, gap }) {
   const find = () =>
-    [...document.querySelectorAll(".phone button")].findLast(
+    [...document.querySelectorAll(".phone :is(button, [role=radio])")].findLast(
       (each) =>
         each !== first &&
         each.offsetWidth > 0 &&
@@ -31,10 +31,10 @@ function tapTwice(first, { second, gap }) {
 }
 
 describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
-  async function doubleTap(first, second) {
-    await owner.control(first).last().waitFor();
+  async function doubleTap(first, second, role) {
+    await owner.control(first, role).last().waitFor();
     await owner.settled();
-    await owner.control(first).last().evaluate(tapTwice, { second, gap });
+    await owner.control(first, role).last().evaluate(tapTwice, { second, gap });
     await owner.settled();
   }
 
@@ -79,7 +79,14 @@ describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
     await owner.startSetUp();
     await doubleTap("Close now", "Confirm");
     await isShown("For 1 hour");
-    expect(await owner.stored("override")).toBeUndefined();
+    expect(await owner.stored("overrides")).toBeUndefined();
+  });
+
+  test("on an option that moves as the sheet grows", async () => {
+    await owner.startSetUp();
+    await owner.tap("Close now");
+    await doubleTap("Until a chosen time", "For 1 hour", "radio");
+    await isShown("End date");
   });
 
   test("on the private SIM, from Health", async () => {

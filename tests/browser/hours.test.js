@@ -14,7 +14,7 @@ test("the orange button throughout gives a working week, and ends on Home", asyn
   await owner.tap(/Slot 2/);
   await owner.tap("Add hours");
   await owner.tap("Save");
-  await owner.reads("status", /Closed.*ring again at 09:00/);
+  await owner.reads("status", /Closed.*Opens at 09:00/);
   expect(await owner.control("Back").count()).toBe(0);
   expect(await owner.callAt("2027-01-07T10:00", "work")).toMatch(/^Rang/);
   expect(await owner.callAt("2027-01-09T10:00", "work")).toMatch(/^Rejected/);
@@ -65,23 +65,30 @@ test("a start moved past the end takes the end along", async () => {
   expect(await owner.shown(/night is two/).count()).toBe(0);
 });
 
-test("a holiday ends by itself, and an hour's opening says that it would replace it", async () => {
+test("a holiday ends by itself, and an hour's opening only pauses it", async () => {
   await owner.startSetUp();
   await owner.setClock("2027-01-08T16:00");
   await owner.reads("status", /Closes at 17:00/);
   await owner.tap("Close now");
   await owner.tap("Until a chosen time", "radio");
   await owner.phone.getByLabel("End date").fill("2027-01-25");
-  await owner.reads("preview", "Work calls ring again Mon 25 Jan at 09:00");
+  await owner.reads("preview", "Work calls are rejected until Mon 25 Jan 09:00");
   await owner.tap("Confirm");
-  await owner.reads("status", /Override.*Closed.*Work calls ring again Mon 25 Jan at 09:00/);
+  await owner.reads("status", /Override.*Closed.*Opens Mon 25 Jan at 09:00/);
   expect(await owner.callAt("2027-01-13T10:00", "work")).toMatch(/^Rejected/);
 
   await owner.tap("Open now");
-  await owner.tap("For 1 hour", "radio");
-  await owner.sees("It replaces your “Close now”, which ends Mon 25 Jan at 00:00.");
-  await owner.tap("Dismiss");
-  expect(await owner.callAt("2027-01-25T09:00", "work")).toMatch(/^Rang/);
+  await owner.sees("It pauses your “Close now”");
+  await owner.tap("Confirm");
+  await owner.reads("status", /Override.*Open.*Closes at 11:00/);
+  for (const [local, outcome] of [
+    ["2027-01-13T10:30", /^Rang/],
+    ["2027-01-14T10:00", /^Rejected/],
+    ["2027-01-25T09:00", /^Rang/],
+  ]) {
+    expect(await owner.callAt(local, "work")).toMatch(outcome);
+    expect(await owner.ring("private")).toMatch(/^Rang/);
+  }
 });
 
 test("before a night shift Open now is the prominent button, and Close now says that it changes nothing", async () => {
@@ -94,9 +101,9 @@ test("before a night shift Open now is the prominent button, and Close now says 
     "rgb(255, 255, 255)",
   ]);
   await owner.tap("Close now");
-  await owner.sees("This changes nothing");
+  await owner.sees("Already closed");
   await owner.tap("Until cancelled", "radio");
-  await owner.seesNo("This changes nothing");
+  await owner.seesNo("Already closed");
   await owner.tap("Confirm");
   await owner.reads("override", "lasts until cancelled. On since 15:00.");
 });

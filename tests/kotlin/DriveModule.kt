@@ -24,7 +24,7 @@ fun main(args: Array<String>) {
   call("readCopy")
   call("removeCopy")
   call("readCopy")
-  call("readEmergencyTime")
+  call("readDialling")
   call("setRingtone", "work", null)
   call("requestScreeningRole")
   val activity = module.appContext.throwingActivity

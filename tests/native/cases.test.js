@@ -4,8 +4,16 @@ import path from "node:path";
 import * as fc from "fast-check";
 import { ROOT } from "../../scripts/lib/project";
 import { HOUR } from "../../src/rules/time";
+import { ORDINARY_CALL } from "../support/examples";
 import { projectCases } from "../support/caseFile";
-import { anyTiming, modelAwaitsCallBack, modelIsOpen, seeded } from "../support/model";
+import {
+  anyHistory,
+  anyTiming,
+  modelAwaitsCallBack,
+  modelIsOpen,
+  modelNextChange,
+  seeded,
+} from "../support/model";
 import { playCase } from "../support/playCase";
 import { withJvm } from "../support/withJvm";
 
@@ -65,7 +73,7 @@ describe("on any phone", () => {
       const known = screenable && ringing.length === 1 && phone.sims.some(({ card }) => card === 2);
       const line = known && (ringing[0] === 2 ? "work" : "private");
       const closed = line === "work" && !modelIsOpen(each)(now);
-      const emergency = phone.handle === "tel:911" || modelAwaitsCallBack(each, dialledAt);
+      const emergency = phone.handle === "tel:911" || modelAwaitsCallBack(each);
       const alone = phone.sims.every(({ callState }) => callState !== "offhook");
       const heard = !closed && phone.tones.includes(line) && !phone.toneMuted && alone;
       // "allow" is the answer with no flag set.
@@ -77,6 +85,20 @@ describe("on any phone", () => {
     await fc.assert(fc.asyncProperty(anyTiming, anyPhone, holds), seeded(1500));
     expect(Math.min(...Object.values(seen))).toBeGreaterThan(10);
   });
+});
+
+test("after any history, both engines agree with a minute-by-minute model", async () => {
+  const seen = new Set();
+  async function agrees(timing) {
+    const { js, native } = await playCase(jvm, { ...ORDINARY_CALL, ...timing });
+    expect(js).toMatchObject(native);
+    const rings = modelIsOpen(timing)(Date.parse(timing.at)) || modelAwaitsCallBack(timing);
+    expect(native.response).toBe(rings ? "allow" : "reject");
+    expect(js.nextChangeAt && Date.parse(js.nextChangeAt)).toBe(modelNextChange(timing));
+    seen.add(native.reason);
+  }
+  await fc.assert(fc.asyncProperty(anyHistory, agrees), seeded(200));
+  expect(seen.size).toBe(5);
 });
 
 describe("the command", () => {

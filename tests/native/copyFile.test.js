@@ -86,7 +86,10 @@ test("a copy too large to be read back is not written", async () => {
 describe("with another process rewriting the copy", () => {
   // Each is open now for a different reason, so a mix of the two is closed or damaged.
   const first = copyWith({ periods: [period(1, "18:00", "19:00")], ringtones: [] });
-  const second = copyWith({ periods: [], override: { mode: "open", startsAt: 0, endsAt: null } });
+  const second = copyWith({
+    periods: [],
+    overrides: [{ mode: "open", startsAt: 0, endsAt: null }],
+  });
 
   async function startWriter(copies) {
     const writer = await startJvmPhone({ storage: jvm.storage });

@@ -10,7 +10,10 @@ import { PRIVATE_TONE, WORK_TONE, copyWith, period, valuesWith } from "../suppor
 
 const CHANGES = {
   periods: [period(1, "13:00", "17:00"), period(1, "09:00", "12:00")],
-  override: { mode: "open", startsAt: 5, endsAt: 9 },
+  overrides: [
+    { mode: "open", startsAt: 5, endsAt: 9, endKind: "oneHour", knownDialling: "a" },
+    { mode: "closed", startsAt: 2, endsAt: null, endKind: "manual" },
+  ],
   ringtones: [WORK_TONE, { ...PRIVATE_TONE, toneUri: null }],
 };
 const COPY = copyWith(CHANGES);
@@ -25,6 +28,11 @@ test("the copy holds these fields and no name or number", () => {
     overrideMode: "open",
     overrideStartsAt: "5",
     overrideEndsAt: "9",
+    overrideEndKind: "oneHour",
+    overrideKnownDialling: "a",
+    override2Mode: "closed",
+    override2StartsAt: "2",
+    override2EndKind: "manual",
     workTone: WORK_TONE.toneUri,
   });
 });
@@ -49,7 +57,7 @@ describe("a record that cannot be read", () => {
   const without = (key, copy) =>
     copyFor({ values: valuesWith({ ...CHANGES, [key]: EMPTY[key] }), unreadable: [key], copy });
 
-  test.each(["workLine", "periods", "override"])(
+  test.each(["workLine", "periods", "overrides"])(
     "%s stays in the copy, which lets every call ring",
     (key) => {
       expect(without(key, COPY)).toEqual({ ...COPY, readable: "false" });

@@ -5,6 +5,7 @@ import {
   berlin,
   copyWith,
   count,
+  dialledAt,
   failedCall,
   monday,
   phoneWith,
@@ -56,7 +57,7 @@ test.each([
 test.each([
   ["unchecked", { copy: undefined }, {}],
   ["unchecked", {}, { zoneUnread: true, now: monday("10:00") }],
-  ...["phonePermission", "roleHeld", "sims", "dialledAt"].map((fact) => [
+  ...["phonePermission", "roleHeld", "sims", "dialling"].map((fact) => [
     "unchecked",
     {},
     { [fact]: undefined },
@@ -80,10 +81,10 @@ test("in open hours a doubt leaves the line open, and promises no closing", () =
 });
 
 describe("after an emergency call", () => {
-  const dialledAt = monday("17:55");
+  const dialling = dialledAt(monday("17:55"));
 
   test("the line is open for a day", () => {
-    expect(outlook({}, { dialledAt })).toEqual({
+    expect(outlook({}, { dialling })).toEqual({
       open: true,
       source: "failSafe",
       cause: "emergency",
@@ -92,13 +93,21 @@ describe("after an emergency call", () => {
   });
 
   test("a day that ends in open hours lasts until they do", () => {
-    const phone = { dialledAt: berlin("2027-01-03T10:00"), now: berlin("2027-01-03T12:00") };
+    const phone = {
+      dialling: dialledAt(berlin("2027-01-03T10:00")),
+      now: berlin("2027-01-03T12:00"),
+    };
     expect(outlook({}, phone).nextChangeAt).toBe(monday("17:00"));
   });
 
   test("a later override closes it, and it opens again when that ends", () => {
-    const override = { mode: "closed", startsAt: monday("17:58"), endsAt: monday("18:58") };
-    expect(outlook({ copy: copyWith({ override }) }, { dialledAt })).toMatchObject({
+    const override = {
+      mode: "closed",
+      startsAt: monday("17:58"),
+      endsAt: monday("18:58"),
+      knownDialling: dialling.id,
+    };
+    expect(outlook({ copy: copyWith({ overrides: [override] }) }, { dialling })).toMatchObject({
       open: false,
       nextChangeAt: override.endsAt,
     });
@@ -108,7 +117,7 @@ describe("after an emergency call", () => {
 test.each([
   [{}, "open"],
   [{ now: monday("10:00") }, "closed"],
-  [{ dialledAt: monday("17:55") }, "closed"],
+  [{ dialling: dialledAt(monday("17:55")) }, "closed"],
   [{ roleHeld: false }, null],
 ])("with %j the override that flips the line is %s", (phone, mode) => {
   expect(flippingMode(outlook({}, phone))).toBe(mode);

@@ -5,8 +5,9 @@ import {
   blocksDecisions,
   parseRecord,
   serialiseRecord,
+  storageKey,
 } from "../../src/rules/records";
-import { MONDAY_HOURS, WORK_LINE } from "../support/examples";
+import { MONDAY_HOURS, WORK_LINE, keyOf } from "../support/examples";
 
 const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));
 const released = sample("storage-1.1.json");
@@ -16,18 +17,19 @@ const stored = (data, version = 1) => JSON.stringify({ version, data });
 const OVERRIDE = { id: "a", mode: "open", startsAt: 5, endsAt: 9, endKind: "chosen" };
 
 test("the stored keys are those of the released format", () => {
-  expect(KEYS.map((key) => `workLine:${key}`)).toEqual(Object.keys(released));
+  expect(KEYS.map(storageKey)).toEqual(Object.keys(released));
 });
 
 test.each(Object.entries(sample("storage-1.json")))(
   "%s of the first release reads whole",
   (key, record) => {
-    expect(parseRecord(key.split(":")[1], JSON.stringify(record))).toEqual(record.data);
+    const whole = key === "workLine:override" ? [record.data] : record.data;
+    expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);
   },
 );
 
 test.each(KEYS)("%s reads back as written, and as empty when absent", (key) => {
-  const { data } = released[`workLine:${key}`];
+  const data = parseRecord(key, JSON.stringify(released[storageKey(key)]));
   expect(parseRecord(key, serialiseRecord(key, data))).toEqual(data);
   expect(parseRecord(key, serialiseRecord(key, EMPTY[key]))).toEqual(parseRecord(key, null));
 });
@@ -36,7 +38,7 @@ test("a fresh install has no work line, hours or override, and onboarding ahead"
   expect(EMPTY).toMatchObject({
     workLine: null,
     periods: [],
-    override: null,
+    overrides: [],
     appState: { onboardingDone: false },
   });
 });
@@ -55,17 +57,20 @@ test.each([
   ["workLine", stored({ ...WORK_LINE, subscriptionId: 1.5 })],
   ["workLine", stored({ ...WORK_LINE, iccIdHash: "" })],
   ["workLine", stored({ ...WORK_LINE, iccIdHash: "a".repeat(65) })],
-  ["override", stored({ ...OVERRIDE, mode: "shut" })],
-  ["override", stored({ ...OVERRIDE, endsAt: null })],
-  ["override", stored({ ...OVERRIDE, endsAt: 5 })],
-  ["override", stored({ ...OVERRIDE, endKind: "manual" })],
+  ["overrides", stored([OVERRIDE])],
+  ["overrides", stored(OVERRIDE, 2)],
+  ["overrides", stored({ ...OVERRIDE, mode: "shut" })],
+  ["overrides", stored({ ...OVERRIDE, endsAt: null })],
+  ["overrides", stored({ ...OVERRIDE, endsAt: 5 })],
+  ["overrides", stored({ ...OVERRIDE, endKind: "manual" })],
 ])("%s is unreadable as %s", (key, text) => {
   expect(() => parseRecord(key, text)).toThrow();
 });
 
 test("an override until cancelled has no end", () => {
   const manual = { ...OVERRIDE, endKind: "manual", endsAt: null };
-  expect(parseRecord("override", stored(manual))).toEqual(manual);
+  expect(parseRecord("overrides", stored(manual))).toEqual([manual]);
+  expect(parseRecord("overrides", stored(null))).toEqual([]);
 });
 
 test("a value of the wrong shape is never written", () => {
@@ -73,5 +78,9 @@ test("a value of the wrong shape is never written", () => {
 });
 
 test("only the work line, schedule and override are needed to decide", () => {
-  expect(KEYS.filter((key) => blocksDecisions([key]))).toEqual(["workLine", "periods", "override"]);
+  expect(KEYS.filter((key) => blocksDecisions([key]))).toEqual([
+    "workLine",
+    "periods",
+    "overrides",
+  ]);
 });

@@ -10,7 +10,7 @@ import { storeText, storedText, world } from "../support/world";
 test("Home changes by itself when the schedule does", async () => {
   await renderApp({ values: { periods: [period(1, "18:05", "20:00")] } });
   await pass(5 * MINUTE - 1);
-  expectStatus(/Schedule.*Closed.*ring again at 18:05.*Business.*eSIM.*private SIM always rings/);
+  expectStatus(/Schedule.*Closed.*Opens at 18:05.*Business.*eSIM.*private SIM always rings/);
   await pass(2);
   expectStatus(/Schedule.*Open.*Closes at 20:00/);
 });
@@ -70,7 +70,7 @@ test("Home sees at once that the work SIM was pulled", async () => {
 
 test("a call back's day ends on the second", async () => {
   const phone = await renderApp();
-  phone.change({ dialledAt: Date.now() - DAY + 90_000 });
+  phone.change({ dialling: { id: "a", at: Date.now() - DAY + 90_000, clockAt: null } });
   await moveApp("active");
   await pass(89_999);
   expectStatus(/Fail-safe.*Open.*You called an emergency number.*Closes at 18:01/);

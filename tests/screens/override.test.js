@@ -1,9 +1,12 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { HOUR, MINUTE } from "../../src/rules/time";
-import { berlin, monday, period } from "../support/examples";
+import { berlin, monday, override, period } from "../support/examples";
 import { expectStatus, pass, pickDate, pickTime, renderApp, sees, tap } from "../support/renderApp";
 import { failOn, storedValue } from "../support/world";
+
+const endRow = (name) => screen.getByRole("radio", { name });
 
 async function closeUntilChosen(options) {
   await renderApp(options);
@@ -14,8 +17,9 @@ async function closeUntilChosen(options) {
 test("the usual override takes two taps, and can be cancelled", async () => {
   await renderApp();
   await tap("Open now");
-  await sees("Work calls ring until Mon 11 Jan 17:00");
-  await sees("This override ends Mon 11 Jan at 09:00.");
+  await sees("Work calls ring until Mon 11 Jan 17:00.");
+  expect(endRow("Until the next scheduled change")).toHaveTextContent(/Mon 11 Jan 09:00/);
+  expect(endRow("For 1 hour")).toHaveTextContent(/19:00/);
   await tap("Confirm");
   expectStatus(/Override.*Open.*Closes Mon 11 Jan at 17:00/);
   await tap("Cancel override");
@@ -32,7 +36,7 @@ test("an hour's override ends on the second, and is then deleted", async () => {
   expectStatus(/Override.*Open/);
   await pass(2);
   expectStatus(/Schedule.*Closed/);
-  expect(storedValue("override")).toBeNull();
+  expect(storedValue("overrides")).toEqual([]);
 });
 
 test("an hour's closing is never shown to end before it does", async () => {
@@ -40,10 +44,10 @@ test("an hour's closing is never shown to end before it does", async () => {
   await tap("Close now");
   await tap("For 1 hour", "radio");
   await pass(40_000);
-  await sees("Work calls ring again at 19:01");
+  await sees("Work calls are rejected until 19:01.");
   await tap("Confirm");
-  expectStatus(/Work calls ring again at 19:01/);
-  expect(storedValue("override").endsAt).toBe(monday("19:00:40"));
+  expectStatus(/Opens at 19:01/);
+  expect(storedValue("overrides")[0].endsAt).toBe(monday("19:00:40"));
 });
 
 test("a holiday ends at the start of its date, unless a time is picked", async () => {
@@ -55,10 +59,10 @@ test("a holiday ends at the start of its date, unless a time is picked", async (
     minimumDate: new Date("2027-01-04"),
     maximumDate: new Date("2028-01-04"),
   });
-  await sees("Work calls ring again Mon 25 Jan at 09:00");
+  await sees("Work calls are rejected until Mon 25 Jan 09:00.");
   await pickTime("End time", 13, 0);
   await tap("Confirm");
-  expect(storedValue("override").endsAt).toBe(berlin("2027-01-25T13:00"));
+  expect(storedValue("overrides")[0].endsAt).toBe(berlin("2027-01-25T13:00"));
 });
 
 test.each([
@@ -69,17 +73,17 @@ test.each([
   await pickDate("End date", date);
   await tap("Confirm");
   expect(screen.getAllByText(message)).toHaveLength(1);
-  expect(storedValue("override")).toBeNull();
+  expect(storedValue("overrides")).toEqual([]);
 });
 
 test("a chosen time that has passed is labelled tomorrow, and a failed save keeps the sheet", async () => {
   await closeUntilChosen();
   await pickTime("End time", 18, 0);
-  await sees("This override ends tomorrow at 18:00.");
+  expect(endRow("Until a chosen time")).toHaveTextContent(/tomorrow 18:00/);
   failOn("publishCopy");
   await tap("Confirm");
   await sees(/Could not save, so nothing was changed/);
-  expect(storedValue("override")).toBeNull();
+  expect(storedValue("overrides")).toEqual([]);
   await tap("For 1 hour", "radio");
   expect(screen.queryByText(/Could not save/)).toBeNull();
 });
@@ -95,7 +99,7 @@ test.each([
   await pass(5 * MINUTE + 100);
   await tap("Confirm");
   await sees(/has passed/);
-  expect(storedValue("override")).toBeNull();
+  expect(storedValue("overrides")).toEqual([]);
 });
 
 test("with the clock set before its start, an override is still shown and can be cancelled", async () => {
@@ -106,20 +110,48 @@ test("with the clock set before its start, an override is still shown and can be
   jest.setSystemTime(monday("17:30"));
   act(() => phone.emit("onChange"));
   await pass(0);
-  expectStatus(/Schedule.*Closed.*ring again at 18:00/);
-  await sees("Your “Open now” starts at 18:00 and ends at 19:00.");
+  expectStatus(/Schedule.*Closed.*Opens at 18:00/);
+  await sees(/^Your “Open now” starts at 18:00 and ends at 19:00/);
   await tap("Cancel override");
-  expect(storedValue("override")).toBeNull();
+  expect(storedValue("overrides")).toEqual([]);
 });
 
 test("with screening off, neither the sheet, the toast nor Home says closed", async () => {
   await renderApp({ state: { roleHeld: false }, values: { periods: [] } });
   const claims = () => screen.queryAllByText(/closed|are rejected/i);
   await tap("Close now");
-  await sees(/This changes nothing for now/);
+  await sees("Every call rings for now. Call screening is off.");
   expect(claims()).toEqual([]);
   await tap("Confirm");
   await sees("Cancel override");
   expect(screen.getAllByText("Every call rings")).toHaveLength(2);
   expect(claims()).toEqual([]);
+});
+
+test("two taps during a holiday only pause it, and each override has its own Cancel", async () => {
+  const holiday = override("closed", berlin("2027-01-25T00:00"));
+  await renderApp({ values: { overrides: [holiday] } });
+  await tap("Open now");
+  expect(endRow("For 1 hour")).toBeChecked();
+  await sees(/^It pauses your “Close now”/);
+  await tap("Confirm");
+  expect(screen.getAllByTestId("override")).toHaveLength(2);
+  await tap("Cancel override: “Close now” until Mon 25 Jan 00:00");
+  expect(storedValue("overrides")).toMatchObject([{ mode: "open", endKind: "oneHour" }]);
+});
+
+test("open until Monday lasts until Monday's opening", async () => {
+  await renderApp();
+  await tap("Open now");
+  await tap("Until a chosen time", "radio");
+  await pickDate("End date", "2027-01-11");
+  await tap("Confirm");
+  expect(storedValue("overrides")[0].endsAt).toBe(berlin("2027-01-11T09:00"));
+});
+
+test("the sheet never says that the override just confirmed ends itself", async () => {
+  await renderApp();
+  await tap("Open now");
+  await tap("Confirm");
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.join()).not.toContain("It ends");
 });

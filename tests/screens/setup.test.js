@@ -36,12 +36,10 @@ test("in onboarding, Back goes a step back, and leaves the app only from the fir
 
 test("changing the work SIM asks first, naming both slots and the override that moves", async () => {
   const override = { id: "a", mode: "closed", startsAt: 1, endsAt: null, endKind: "manual" };
-  await openFromHome("Settings", { values: { override } });
+  await openFromHome("Settings", { values: { overrides: [override] } });
   await tap(/^Change work SIM/);
   await tap(/Personal/);
-  await sees(
-    /Slot 1 \(Personal\), and Slot 2 \(Business\).*override moves too.*“Close now” lasts until cancelled/,
-  );
+  await sees(/Slot 1 \(Personal\), and Slot 2 \(Business\).*“Close now” until cancelled moves too/);
   await tap("Cancel");
   expect(storedValue("workLine").subscriptionId).toBe(2);
   await tap(/Personal/);

@@ -39,7 +39,7 @@ test("its failure follows an owner who has left", async () => {
 
 test("an error goes when its cause does", async () => {
   const override = { id: "a", mode: "open", startsAt: 1, endsAt: null, endKind: "manual" };
-  await renderApp({ values: { override } });
+  await renderApp({ values: { overrides: [override] } });
   world.fails = (name) => name.startsWith("setItem");
   await tap("Cancel override");
   await moveApp("active");

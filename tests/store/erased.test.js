@@ -27,7 +27,7 @@ async function expectRestored() {
   expect(await app.jvm.call("readCopy")).toEqual(copy);
   expect(storedValue("workLine")).toMatchObject({ subscriptionId: 2 });
   expect(storedValue("periods")).toMatchObject([{ weekday: 1, startMinute: 540, endMinute: 1020 }]);
-  expect(storedValue("override")).toMatchObject({
+  expect(storedValue("overrides")[0]).toMatchObject({
     mode: "closed",
     endsAt: Number(copy.overrideEndsAt),
   });
@@ -125,7 +125,7 @@ describe("a reset does not come back", () => {
     expect(app.values()).toMatchObject({
       workLine: null,
       periods: [],
-      override: null,
+      overrides: [],
       appState: { onboardingDone: false },
     });
     expect(await app.jvm.send("channels")).toEqual([]);

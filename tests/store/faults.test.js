@@ -110,7 +110,7 @@ test.each([
     "readRecovery",
     "readJournal",
   ].map((name) => [name, false]),
-  ...["listSubscriptions", "hasScreeningRole", "readEmergencyTime", "getTimeZone"].map((name) => [
+  ...["listSubscriptions", "hasScreeningRole", "readDialling", "getTimeZone"].map((name) => [
     name,
     null,
   ]),

@@ -20,7 +20,7 @@ const saveEvening = () => saveHours(hours([1], "17:00", "20:00"));
 // Each of the first three opens a line that is closed.
 const SAVES = {
   periods: saveEvening,
-  override: () => confirmOverride({ mode: "open", endKind: "manual", endsAt: null }),
+  overrides: () => confirmOverride({ mode: "open", endKind: "manual", endsAt: null }),
   workLine: () => chooseWorkSim({ ...WORK_LINE, subscriptionId: 1 }),
   ringtones: () => clearTone("work"),
   report: createReport,
@@ -75,7 +75,7 @@ describe("the previous value stays, with a message,", () => {
     expectNothingChanged(key, `setItem ${key}`),
   );
 
-  test.each(["periods", "override", "workLine", "ringtones"])(
+  test.each(["periods", "overrides", "workLine", "ringtones"])(
     "when %s cannot reach the copy",
     (key) => expectNothingChanged(key, "publishCopy"),
   );
@@ -139,7 +139,7 @@ describe("killed between each two steps", () => {
     }
   }
 
-  test.each(["periods", "override", "workLine"])(
+  test.each(["periods", "overrides", "workLine"])(
     "of saving %s, the app comes back with the old or the new",
     (key) =>
       afterEachStep(SAVES[key], async () => {

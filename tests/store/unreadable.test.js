@@ -6,7 +6,7 @@ import { DECIDING_KEYS, KEYS } from "../../src/rules/records";
 import first from "../released/storage-1.json";
 import latest from "../released/storage-1.1.json";
 import { appOnJvm } from "../support/appOnJvm";
-import { WORK_LINE, hours } from "../support/examples";
+import { WORK_LINE, hours, keyOf } from "../support/examples";
 import { failOn, storeText, storedText, storedValue, world } from "../support/world";
 
 const app = appOnJvm();
@@ -14,7 +14,7 @@ const app = appOnJvm();
 const SAVES = {
   workLine: () => chooseWorkSim(WORK_LINE),
   periods: () => saveHours(hours([2], "09:00", "17:00")),
-  override: cancelOverride,
+  overrides: cancelOverride,
   ringtones: () => clearTone("work"),
   activity: clearActivity,
   report: createReport,
@@ -25,7 +25,7 @@ const DAMAGE = {
   "fails to read": (key) => failOn(`getItem ${key}`),
   "is not JSON": (key) => storeText(key, '{"version":1,"da'),
   "is JSON of the wrong shape": (key) => storeText(key, '{"version":1,"data":[{"a":1}]}'),
-  "is of a later version": (key) => storeText(key, '{"version":2,"data":null}'),
+  "is of a later version": (key) => storeText(key, '{"version":9,"data":null}'),
 };
 
 test.each([
@@ -36,8 +36,9 @@ test.each([
     world.storage.items.set(key, JSON.stringify(record));
   await app.start();
   const data = Object.fromEntries(
-    Object.entries(released).map(([key, record]) => [key.split(":")[1], record.data]),
+    Object.entries(released).map(([key, record]) => [keyOf(key), record.data]),
   );
+  data.overrides = [data.overrides].flat();
   expect(app.state().saved).toMatchObject({ values: data, unreadable: [], inSync: true });
   expect(await app.outcome()).toBe("silence overrideOpen");
 });
@@ -73,7 +74,7 @@ describe("with a closed work line", () => {
   });
 
   test("a save reads again first, and so finds damage that is new", async () => {
-    storeText("override", "{");
+    storeText("overrides", "{");
     await app.run(SAVES.periods());
     expect(app.home().cause).toBe("unreadable");
     expect(await app.ring()).toBe("allow");
@@ -108,9 +109,9 @@ describe("with a closed work line", () => {
   });
 
   test("discarding an override brings the schedule back, and touches nothing unconfirmed", async () => {
-    storeText("override", "{");
+    storeText("overrides", "{");
     storeText("report", "{");
-    await app.run(discardUnreadable(["override", "periods"]));
+    await app.run(discardUnreadable(["overrides", "periods"]));
     expect(await app.outcome()).toBe("reject scheduleClosed");
     expect(storedValue("periods")).toHaveLength(1);
     expect(storedText("report")).toBe("{");

@@ -15,8 +15,9 @@ jest.mock("../../modules/call-screening", () => {
 
 jest.mock("@react-native-async-storage/async-storage", () => {
   const { step, world } = require("./world");
+  const { keyOf } = require("./examples");
   const forward = (name) => (key, text) =>
-    step(`${name} ${key.split(":")[1]}`, () => world.storage[name](key, text));
+    step(`${name} ${keyOf(key)}`, () => world.storage[name](key, text));
   return Object.fromEntries(
     ["getItem", "setItem", "removeItem"].map((name) => [name, forward(name)]),
   );

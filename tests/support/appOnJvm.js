@@ -3,7 +3,7 @@ import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
 import { chooseWorkSim, confirmOverride, saveHours } from "../../src/redux/thunks/workLine";
-import { startOverride } from "../../src/rules/override";
+import { knowing, startOverride } from "../../src/rules/override";
 import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
 import { resetWorld, restartProcess, world } from "./world";
@@ -78,12 +78,9 @@ export function appOnJvm() {
 
     /** Confirms an override as the sheet would. */
     override(choice) {
-      const context = {
-        periods: app.values().periods,
-        zone: app.state().phone.zone,
-        now: facts.now,
-      };
-      return app.run(confirmOverride(startOverride(choice, context)));
+      const { zone, dialling } = app.state().phone;
+      const context = { periods: app.values().periods, zone, now: facts.now };
+      return app.run(confirmOverride(knowing(startOverride(choice, context), dialling)));
     },
 
     /** The service's answer to a call, and the reason that Activity then gives. */

@@ -1,6 +1,6 @@
 import { launchChromium } from "../../scripts/lib/chromium";
 import { servePreview } from "../../scripts/lib/preview";
-import { serialiseRecord } from "../../src/rules/records";
+import { serialiseRecord, storageKey } from "../../src/rules/records";
 import { ONBOARDED, READY_PHONE, WORKING_WEEK, WORK_LINE } from "./examples";
 
 const MONDAY_MORNING = "2027-01-04T08:00";
@@ -97,13 +97,12 @@ function ownerOf(page) {
     },
 
     stored: async (key) =>
-      (await page.evaluate((name) => JSON.parse(localStorage[`workLine:${name}`] ?? "{}"), key))
-        .data,
+      (await page.evaluate((name) => JSON.parse(localStorage[name] ?? "{}"), storageKey(key))).data,
 
     /** Stores records and lays `state` over the stand-in's, then starts the app again. */
     async plant(records, state) {
       const texts = Object.entries(records).map(([key, value]) => [
-        `workLine:${key}`,
+        storageKey(key),
         serialiseRecord(key, value),
       ]);
       await page.evaluate(

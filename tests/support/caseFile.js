@@ -24,6 +24,21 @@ function isZone(id) {
   }
 }
 
+const choice = (more) =>
+  v.pipe(
+    v.object({
+      mode: v.picklist(OVERRIDE_MODES),
+      endKind: v.picklist(END_KINDS),
+      untilMinute: v.nullish(between(0, 1439)),
+      untilDate: v.nullish(v.pipe(v.string(), v.isoDate())),
+      ...more,
+    }),
+    v.check(
+      ({ endKind, untilMinute }) => endKind !== "chosen" || Number.isInteger(untilMinute),
+      "Expected untilMinute with a chosen end",
+    ),
+  );
+
 const screeningCase = v.looseObject({
   name: v.string(),
   timeZone: v.pipe(v.string(), v.check(isZone, "Expected an IANA zone")),
@@ -38,18 +53,20 @@ const screeningCase = v.looseObject({
       v.check((period) => period.startMinute < period.endMinute, "Expected an end after the start"),
     ),
   ),
-  override: v.nullable(
-    v.pipe(
-      v.object({
-        mode: v.picklist(OVERRIDE_MODES),
-        startsAt: instant,
-        endKind: v.picklist(END_KINDS),
-        untilMinute: v.nullish(between(0, 1439)),
-        untilDate: v.nullish(v.pipe(v.string(), v.isoDate())),
-      }),
-      v.check(
-        ({ endKind, untilMinute }) => endKind !== "chosen" || Number.isInteger(untilMinute),
-        "Expected untilMinute with a chosen end",
+  override: v.nullish(choice({ startsAt: instant })),
+  history: v.nullish(
+    v.array(
+      v.pipe(
+        v.object({
+          at: instant,
+          confirm: v.optional(choice()),
+          cancel: v.optional(v.literal(true)),
+          dial: v.nullish(v.string()),
+        }),
+        v.check(
+          (step) => Object.keys(step).length === 2,
+          "Expected one of confirm, cancel or dial",
+        ),
       ),
     ),
   ),

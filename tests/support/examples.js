@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { encodeCopy } from "../../src/rules/nativeCopy";
 import { IDS_PER_DRAFT } from "../../src/rules/periods";
-import { EMPTY } from "../../src/rules/records";
+import { EMPTY, KEYS, storageKey } from "../../src/rules/records";
 
 /** A time in Berlin in winter. 4 January 2027 is a Monday. */
 export const berlin = (local) => Date.parse(`${local}+01:00`);
@@ -82,6 +82,29 @@ export const simsIn = (...callStates) =>
 export const WORK_CALL = simsIn("idle", "ringing");
 export const PRIVATE_CALL = simsIn("ringing", "idle");
 
+/** The part of a case that says who calls which phone. */
+export const ORDINARY_CALL = {
+  workLine: { subscriptionId: 2 },
+  sims: WORK_CALL,
+  phonePermission: true,
+  direction: "incoming",
+  handle: null,
+  fault: null,
+};
+
+/** A stored override. Without an end it lasts until cancelled. */
+export const override = (mode, endsAt = null, more) => ({
+  id: `${mode} ${endsAt}`,
+  mode,
+  startsAt: monday("18:00"),
+  endsAt,
+  endKind: endsAt === null ? "manual" : "chosen",
+  ...more,
+});
+
+/** An emergency call, as api/phone.js reports it. */
+export const dialledAt = (at) => ({ id: "dialled", times: [at] });
+
 export const decisionNumbered = (id, changes) => ({
   id: String(id),
   at: monday("18:00"),
@@ -107,7 +130,7 @@ export const phoneWith = (changes) => ({
   batteryExempt: true,
   systemDialler: true,
   recovery: null,
-  dialledAt: null,
+  dialling: null,
   tones: {},
   sims: [
     { ...WORK_LINE, subscriptionId: 1, slotIndex: 0, isEsim: false, carrierName: "O2" },
@@ -136,5 +159,8 @@ export const failedCall = (id, changes) =>
     slots: [],
     ...changes,
   });
+
+/** The record that AsyncStorage keeps under `name`. */
+export const keyOf = (name) => KEYS.find((key) => storageKey(key) === name);
 
 export const count = (length) => Array.from({ length }, (_, index) => index);

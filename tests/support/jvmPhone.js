@@ -41,9 +41,10 @@ function connect(child) {
 export async function startJvmPhone({ storage: shared, fileBlocks } = {}) {
   const storage = shared ?? fs.mkdtempSync(path.join(os.tmpdir(), "work-line-"));
   const java = ["java", "-XX:-UsePerfData", "-cp", await buildJvm(), "harness.Harness"];
-  const [program, ...args] = fileBlocks
-    ? ["sh", "-c", `ulimit -f ${fileBlocks} && exec "$@"`, "sh", ...java]
-    : java;
+  const [program, ...args] =
+    fileBlocks !== undefined
+      ? ["sh", "-c", `ulimit -f ${fileBlocks} && exec "$@"`, "sh", ...java]
+      : java;
   const child = spawn(program, args, { stdio: ["pipe", "pipe", "inherit"] });
   const send = connect(child);
 

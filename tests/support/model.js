@@ -1,6 +1,7 @@
 // The spec, walked a minute at a time on Intl's clock. It shares no logic with the rules.
 import * as fc from "fast-check";
 import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
+import { historyOf } from "./history";
 
 const MINUTE = 60_000;
 const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
@@ -72,30 +73,60 @@ const ENDS = {
 export const modelOverrideEnd = (each) =>
   each.override && ENDS[each.override.endKind](each, Date.parse(each.override.startsAt));
 
-/** Whether the line is open, as a function of the instant. */
-export function modelIsOpen(each) {
-  const start = each.override && Date.parse(each.override.startsAt);
-  const end = modelOverrideEnd(each);
-  return (at) =>
-    each.override && (end === null || (start <= at && at < end))
-      ? each.override.mode === "open"
-      : scheduled(each, at);
+/** The overrides left by a case's history, oldest first, and when a number was last dialled. */
+function modelHistory(each) {
+  let overrides = [];
+  let dialledAt = null;
+  for (const { at, confirm, cancel } of historyOf(each)) {
+    const start = Date.parse(at);
+    if (confirm) {
+      const { mode, endKind } = confirm;
+      const end = modelOverrideEnd({ ...each, override: { ...confirm, startsAt: at } }) ?? Infinity;
+      if (endKind === "nextChange" || endKind === "manual") overrides = [];
+      if (endKind === "chosen") overrides = overrides.filter((old) => old.mode !== mode);
+      overrides = [...overrides.filter((old) => old.end > end), { mode, start, end }];
+    } else if (cancel) {
+      const cancelled = inForce(overrides, start);
+      overrides = overrides.filter((old) => old !== cancelled && old.end > start);
+    } else {
+      dialledAt = start;
+      for (const old of overrides) old.beforeDialling = true;
+    }
+  }
+  return { overrides, dialledAt };
 }
 
-export function modelAwaitsCallBack(each, dialledAt) {
+const inForce = (overrides, at) =>
+  overrides.findLast(({ start, end }) => end === Infinity || (start <= at && at < end));
+
+/** Whether the line is open, as a function of the instant. */
+export function modelIsOpen(each) {
+  const { overrides } = modelHistory(each);
+  return (at) => {
+    const override = inForce(overrides, at);
+    return override ? override.mode === "open" : scheduled(each, at);
+  };
+}
+
+/** For a case in which every number dialled is an emergency one. */
+export function modelAwaitsCallBack(each) {
   const now = Date.parse(each.at);
+  const { overrides, dialledAt } = modelHistory(each);
   if (dialledAt === null || Math.abs(now - dialledAt) >= 1440 * MINUTE) return false;
-  const start = each.override && Date.parse(each.override.startsAt);
-  const end = modelOverrideEnd(each);
-  return !(start > dialledAt && (end === null || (start <= now && now < end)));
+  const override = inForce(overrides, now);
+  return !override || Boolean(override.beforeDialling);
 }
 
 export function modelNextChange(each) {
   const now = Date.parse(each.at);
   const isOpen = modelIsOpen(each);
   const open = isOpen(now);
-  const edges = each.override ? [Date.parse(each.override.startsAt), modelOverrideEnd(each)] : [];
-  return firstAfter(now, (at) => isOpen(at) !== open, edges);
+  const edges = modelHistory(each).overrides.flatMap(({ start, end }) => [start, end]);
+  return firstAfter(
+    now,
+    (at) => isOpen(at) !== open,
+    edges.sort((a, b) => a - b),
+  );
 }
 
 // Shifts forward and back: by an hour, by half of one, at midnight, and none at all.
@@ -133,7 +164,7 @@ const day = (weekday) =>
     }),
   );
 
-const periods = fc.tuple(...[7, 3, 1, 6, 2, 5, 4].map(day)).map((days) => days.flat());
+export const anyWeek = fc.tuple(...[7, 3, 1, 6, 2, 5, 4].map(day)).map((days) => days.flat());
 
 const secondsAway = fc.oneof(
   fc.integer({ min: -24, max: 24 }).map((step) => step * 300),
@@ -141,8 +172,7 @@ const secondsAway = fc.oneof(
   fc.integer({ min: -2 * 86_400, max: 2 * 86_400 }),
 );
 
-/** The part of a case that says when: zone, instant, schedule and override. */
-export const anyTiming = fc.constantFrom(...SHIFTS).chain(([timeZone, shift]) => {
+function timingsAround([timeZone, shift]) {
   const instant = secondsAway.map((away) =>
     new Date(Date.parse(shift) + away * 1000).toISOString(),
   );
@@ -160,12 +190,24 @@ export const anyTiming = fc.constantFrom(...SHIFTS).chain(([timeZone, shift]) =>
         daysAhead && new Date(today + daysAhead * 1440 * MINUTE).toISOString().slice(0, 10);
       return { ...choice, untilDate };
     });
-  return fc.record({
-    timeZone: fc.constant(timeZone),
-    at: instant,
-    periods,
-    override: fc.option(override, { freq: 3 }),
-  });
-});
+  const step = fc.oneof(
+    { arbitrary: override.map((confirm) => ({ at: confirm.startsAt, confirm })), weight: 5 },
+    fc.record({ at: instant, cancel: fc.constant(true) }),
+    fc.record({ at: instant, dial: fc.constant("tel:112") }),
+  );
+  const when = { timeZone: fc.constant(timeZone), at: instant, periods: anyWeek };
+  return {
+    single: fc.record({ ...when, override: fc.option(override, { freq: 3 }) }),
+    history: fc.record({ ...when, history: fc.array(step, { minLength: 2, maxLength: 6 }) }),
+  };
+}
 
-export const seeded = (numRuns) => ({ seed: 20270104, numRuns });
+const anyShift = fc.constantFrom(...SHIFTS);
+
+/** The part of a case that says when: zone, instant, schedule and override. */
+export const anyTiming = anyShift.chain((shift) => timingsAround(shift).single);
+
+/** The same with a history, during which the clock moves both ways. */
+export const anyHistory = anyShift.chain((shift) => timingsAround(shift).history);
+
+export const seeded = (numRuns) => ({ seed: 20270104, numRuns, includeErrorInReport: true });

@@ -3,19 +3,17 @@ import fs from "node:fs";
 import { TONES } from "../../src/mock/fixtures";
 import { createStandInPhone } from "../../src/mock/standInPhone";
 import { screenCall } from "../../src/mock/standInService";
-import { zoneTable } from "../../src/mock/zoneTable";
 import { encodeCopy } from "../../src/rules/nativeCopy";
-import { startOverride } from "../../src/rules/override";
 import { LINES } from "../../src/rules/records";
 import { withIccIdHash } from "../../src/rules/sims";
 import { nextChange } from "../../src/rules/status";
-import { DAY } from "../../src/rules/time";
+import { playHistory, zoneOf } from "./history";
 
 export const sha256 = (text) => createHash("sha256").update(text).digest("hex");
 
 const JVM_FAULTS = { throw: "throw", delay: "hang", noSim: "null" };
 
-const WHEN_ABSENT = { dialled: [], emergencyNumbers: ["112", "911"], tones: [], toneMuted: false };
+const WHEN_ABSENT = { emergencyNumbers: ["112", "911"], tones: [], toneMuted: false };
 
 const iso = (at) => (at === null ? null : new Date(at).toISOString());
 
@@ -25,46 +23,47 @@ const outcome = (entry) => ({
   callerMasked: entry?.callerMasked ?? null,
 });
 
-/** What the app would have stored for this case, by its own rules. */
-async function storedFor({ timeZone, at, periods, override, workLine, tones }) {
-  const now = Date.parse(at);
-  const startsAt = override ? Date.parse(override.startsAt) : now;
-  const last = Math.max(now, startsAt, override?.untilDate ? Date.parse(override.untilDate) : now);
-  const zone = zoneTable(timeZone, Math.min(now, startsAt), last + 30 * DAY);
-  const values = {
+/** What the app would have stored for this case, once its history has been played on `phone`. */
+async function storedFor(each, phone) {
+  const { periods, workLine, tones } = each;
+  return {
     workLine: workLine && (await withIccIdHash(workLine, sha256)),
     periods,
-    override: override && startOverride(override, { periods, zone, now: startsAt }),
+    overrides: await playHistory(each, phone),
     ringtones: tones.map((line) => ({ line, toneUri: TONES[LINES.indexOf(line)].uri })),
   };
-  return { values, zone, now };
 }
 
 /** The `js` line of a case. */
 export async function playOnStandIn(given) {
   const each = { ...WHEN_ABSENT, ...given };
   const { timeZone, phonePermission, fault, emergencyNumbers, toneMuted } = each;
-  const { values, zone, now } = await storedFor(each);
+  const now = Date.parse(each.at);
   const phone = createStandInPhone({
     state: { timeZone, phonePermission, fault, emergencyNumbers, toneMuted, notifications: true },
     sha256,
     newId: randomUUID,
     realNow: () => now,
   });
+  const values = await storedFor(each, {
+    readDialling: phone.module.readDialling,
+    dial(at, handle) {
+      phone.setClock(at);
+      return screenCall(phone, { direction: "outgoing", handle });
+    },
+  });
   await phone.module.publishCopy(fault === "corruptCopy" ? {} : encodeCopy(values));
   for (const { line, toneUri } of values.ringtones) await phone.module.setRingtone(line, toneUri);
-  for (const { at, handle } of each.dialled) {
-    phone.setClock(Date.parse(at));
-    await screenCall(phone, { direction: "outgoing", handle });
-  }
+  phone.reboot();
+  phone.change({ locked: false });
   phone.setClock(now);
 
   const call = await screenCall(phone, each);
   return {
     ...outcome(call?.entry),
     response: call?.response ?? null,
-    overrideEndsAt: iso(values.override?.endsAt ?? null),
-    nextChangeAt: iso(nextChange(values, zone, now)),
+    ...(!each.history && { overrideEndsAt: iso(values.overrides[0]?.endsAt ?? null) }),
+    nextChangeAt: iso(nextChange(values, zoneOf(each), now)),
   };
 }
 
@@ -76,7 +75,7 @@ function flipMiddleByte(file) {
 
 async function playOnJvm(jvm, given) {
   const each = { ...WHEN_ABSENT, ...given };
-  const { values, now } = await storedFor(each);
+  const now = Date.parse(each.at);
   const { timeZone, sims, phonePermission, fault, direction, handle, toneMuted } = each;
   const facts = {
     timeZone,
@@ -86,16 +85,19 @@ async function playOnJvm(jvm, given) {
     emergencyNumbers: each.emergencyNumbers.join(),
   };
   await jvm.wipe();
+  const values = await storedFor(each, {
+    readDialling: () => jvm.call("readDialling"),
+    async dial(at, dialled) {
+      await jvm.setFacts({ ...facts, now: at, bootCount: 1 });
+      await jvm.ring({ direction: "outgoing", handle: dialled });
+    },
+  });
   await jvm.call("publishCopy", encodeCopy(values));
   if (fault === "corruptCopy") flipMiddleByte(jvm.copyFile);
   for (const { line, toneUri } of values.ringtones) await jvm.call("setRingtone", line, toneUri);
-  for (const earlier of each.dialled) {
-    await jvm.setFacts({ ...facts, now: Date.parse(earlier.at) });
-    await jvm.ring({ direction: "outgoing", handle: earlier.handle });
-  }
 
   const faultAt = JVM_FAULTS[fault] && "getActiveSubscriptionInfoList";
-  await jvm.setFacts({ ...facts, now, fault: JVM_FAULTS[fault], faultAt });
+  await jvm.setFacts({ ...facts, now, bootCount: 2, fault: JVM_FAULTS[fault], faultAt });
   await jvm.send("ring", { direction, handle });
   // A stalled phone stays stalled until the service has answered without it.
   if (direction === "incoming") await jvm.send("awaitAnswer", { millis: 5000 });

@@ -59,7 +59,12 @@ export async function tour(owner, look) {
   await owner.setClock("2027-01-04T18:00");
   await owner.ring("work");
   await owner.ring("private");
-  await at("home-closed", "Work calls ring again tomorrow at 09:00");
+  await at("home-closed", "Opens tomorrow at 09:00");
+  await owner.tap("Close now");
+  await owner.tap("Until a chosen time", "radio");
+  await owner.phone.getByLabel("End date").fill("2027-01-25");
+  await at("override", "rejected until Mon 25 Jan 09:00");
+  await owner.tap("Dismiss");
   await owner.press("Dial 112");
   await owner.ring("work");
   await at("home-emergency", "You called an emergency number");
@@ -67,14 +72,13 @@ export async function tour(owner, look) {
   await owner.tap("Close now");
   await owner.tap("Until a chosen time", "radio");
   await owner.phone.getByLabel("End date").fill("2027-01-25");
-  await at("override", "Work calls ring again Mon 25 Jan at 09:00");
+  await at("override-emergency", "A call back to the work SIM would be rejected");
   await owner.tap("Confirm");
   await at("home-override", "Cancel override");
   await owner.tap("Open now");
-  await owner.tap("For 1 hour", "radio");
-  await at("override-replacing", "It replaces");
+  await at("override-pausing", "It pauses");
   await owner.tap("Confirm");
-  await owner.reads("status", "Work calls ring");
+  await at("home-paused", "is paused");
 
   await owner.open("Ringtones");
   await owner.pickTone("Work", "Office bell");
@@ -86,6 +90,7 @@ export async function tour(owner, look) {
   await owner.flip("Notifications");
   await at("ringtones", "This tone cannot play");
   await owner.tap("Back");
+  await owner.tap(/^Cancel override: “Close/);
   await owner.tap("Cancel override");
   await owner.open("Settings");
   await at("settings", "Reset app");

@@ -1,5 +1,6 @@
 import { forgetFaults } from "../../src/api/faults";
 import { createMemoryStorage } from "../../src/mock/memoryStorage";
+import { storageKey } from "../../src/rules/records";
 
 /** What lies behind the libraries that androidLibraries.js replaces. */
 export const world = {};
@@ -58,6 +59,6 @@ export function killAfter(count) {
 
 export const failOn = (...names) => (world.fails = (name) => names.includes(name));
 
-export const storedText = (key) => world.storage.items.get(`workLine:${key}`);
+export const storedText = (key) => world.storage.items.get(storageKey(key));
 export const storedValue = (key) => JSON.parse(storedText(key)).data;
-export const storeText = (key, text) => world.storage.items.set(`workLine:${key}`, text);
+export const storeText = (key, text) => world.storage.items.set(storageKey(key), text);

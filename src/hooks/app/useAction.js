@@ -14,8 +14,8 @@ const BUSY_AFTER_MS = 150;
 const UNEXPECTED = "That did not work. Try again, and if it goes on, make a report under Health.";
 
 /**
- * `run(thunk, { toast, then })` resolves to `{ done, result }`. `toast` is text, or makes it from
- * the result. `then(result)` is for moving on, so it is skipped once the owner has gone elsewhere.
+ * `run(thunk, { toast, onDone })` resolves to `{ done, result }`. `toast` is text, or makes it from
+ * the result. `onDone(result)` is for moving on, so it is skipped once the owner has gone elsewhere.
  * A second tap while one is running does nothing.
  *
  * A failure stays in `error` until the next run, until the owner leaves, until the storage trouble
@@ -47,7 +47,7 @@ export default function useAction(subject) {
     }
   }
 
-  async function run(thunk, { toast, then } = {}) {
+  async function run(thunk, { toast, onDone } = {}) {
     if (running.current) return { done: false };
     running.current = true;
     setFailure(null);
@@ -59,7 +59,7 @@ export default function useAction(subject) {
         Toast.show({ text1: text });
         announce(text);
       }
-      if (navigation.isFocused()) then?.(result);
+      if (navigation.isFocused()) onDone?.(result);
       return { done: true, result };
     } catch (fault) {
       show(fault);

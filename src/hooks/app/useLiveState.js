@@ -23,9 +23,9 @@ export default function useLiveState() {
   const dispatch = useDispatch();
   const ready = useSelector(selectIsReady);
   const readAt = useSelector((state) => selectPhone(state).now);
-  const dialledAt = useSelector((state) => selectPhone(state).dialledAt);
+  const dialling = useSelector((state) => selectPhone(state).dialling);
   const zoneUnread = useSelector((state) => selectPhone(state).zoneUnread);
-  const override = useSelector(selectValue("override"));
+  const overrides = useSelector(selectValue("overrides"));
   const [inFront, setInFront] = useState(true);
   const [failed, setFailed] = useState(false);
 
@@ -51,10 +51,10 @@ export default function useLiveState() {
   useEffect(() => {
     if (!inFront || !ready) return undefined;
     // Counted from the reading, so that a boundary passed since then is not skipped.
-    const wait = readAt + untilNextBoundary({ override, dialledAt }, readAt) - now();
+    const wait = readAt + untilNextBoundary({ overrides, dialling }, readAt) - now();
     const timer = setTimeout(() => dispatch(tick()), Math.min(wait, MINUTE));
     return () => clearTimeout(timer);
-  }, [inFront, ready, readAt, override, dialledAt, dispatch]);
+  }, [inFront, ready, readAt, overrides, dialling, dispatch]);
 
   const noTime = !ready && zoneUnread ? "time" : null;
   return { ready, obstacle: failed ? "fault" : noTime, retry: reload };

@@ -11,7 +11,7 @@ export default function useFix({ request, settings }) {
   const { run, error } = useAction();
   const fix = () =>
     request && !refused
-      ? run(askFor([request]), { then: (granted) => setRefused(!granted) })
+      ? run(askFor([request]), { onDone: (granted) => setRefused(!granted) })
       : run(openSettings(settings));
   return { refused, fix, error };
 }

@@ -11,33 +11,34 @@ import { cancelOverride } from "../../redux/thunks/workLine";
 import { countRecentlyRejected } from "../../rules/activity";
 import { worstState } from "../../rules/health";
 import { flippingMode, isUnscreened } from "../../rules/outlook";
+import { describeOverrides } from "../../rules/overrideSentences";
 import { blocksDecisions } from "../../rules/records";
-import { describeChange, describeNoHours, describeOverride } from "../../rules/sentences";
+import { describeChange, describeNoHours } from "../../rules/sentences";
 import useAction from "../app/useAction";
 
 export default function useHome() {
-  const { values, unreadable } = useSelector(selectSaved);
+  const saved = useSelector(selectSaved);
   const phone = useSelector(selectPhone);
   const outlook = useSelector(selectOutlook);
   const sim = useSelector(selectWorkSim);
   const hasNoHours = useSelector(selectHasNoHours);
   const checks = useSelector(selectHealth);
 
-  const { workLine, override, activity } = values;
-  const { run, busy, error } = useAction(override?.id);
-  const isSetUp = workLine !== null && !blocksDecisions(unreadable);
+  const { workLine, overrides, activity } = saved.values;
+  const { run, busy, error } = useAction(overrides[0]?.id);
+  const isSetUp = workLine !== null && !blocksDecisions(saved.unreadable);
 
   return {
     needsWorkSim: outlook.cause === "noWorkLine" && !workLine,
     sim,
     outlook,
-    change: describeChange(outlook, override, phone),
+    change: describeChange(outlook, phone),
     needsFixing: isSetUp && (isUnscreened(outlook) || outlook.cause === "unchecked"),
     recentCallsFail: checks.some(({ key, state }) => key === "recentCalls" && state === "fail"),
     canOverride: isSetUp,
     flippingMode: flippingMode(outlook),
-    override: describeOverride(override, phone),
-    cancelOverride: () => run(cancelOverride(), { toast: "Override cancelled" }),
+    overrides: describeOverrides(saved, phone),
+    cancelOverride: (id) => run(cancelOverride(id), { toast: "Override cancelled" }),
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
     contactsStillRing: outlook.open !== true && phone.contactsPermission === false,
     rejectedLately: countRecentlyRejected(activity, phone.now),

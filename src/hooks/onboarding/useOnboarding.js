@@ -23,9 +23,7 @@ export default function useOnboarding(onDone) {
   useBackButton(back);
 
   const next = () =>
-    index < ONBOARDING_STEPS.length - 1
-      ? goTo(index + 1)
-      : run(finishOnboarding(), { then: onDone });
+    index < ONBOARDING_STEPS.length - 1 ? goTo(index + 1) : run(finishOnboarding(), { onDone });
 
   async function request() {
     const { done, result: granted } = await run(askFor(missing));

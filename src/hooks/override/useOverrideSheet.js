@@ -1,55 +1,62 @@
 import { useState } from "react";
-import { useSelector } from "react-redux";
-import { selectPhone, selectSaved } from "../../redux/selectors";
+import { useSelector, useStore } from "react-redux";
+import { selectPhone } from "../../redux/selectors";
 import { confirmOverride } from "../../redux/thunks/workLine";
 import { dateAt, yearAhead } from "../../rules/labels";
-import { confirmedAt, overrideProblem, startOverride } from "../../rules/override";
-import { describeEffect, previewOverride } from "../../rules/sentences";
-import { DAY_MINUTES, minuteOfDayAt } from "../../rules/time";
-import useAction from "../app/useAction";
-
-const hourAfterNext = (minute) => ((Math.floor(minute / 60) + 2) * 60) % DAY_MINUTES;
+import {
+  END_KINDS,
+  confirmedAt,
+  defaultEndKind,
+  defaultEndMinute,
+  knowing,
+  overrideProblem,
+  startOverride,
+} from "../../rules/override";
+import { formatEnd, previewOverride } from "../../rules/overrideSentences";
+import { describeEffect } from "../../rules/sentences";
+import useForm from "../app/useForm";
 
 export default function useOverrideSheet(mode, onDone) {
-  // Held still once confirmed, when the override would be said to replace itself.
-  const [whenConfirmed, setWhenConfirmed] = useState(null);
-  const saved = useSelector((state) => whenConfirmed ?? selectSaved(state));
+  const store = useStore();
   const reading = useSelector(selectPhone);
-  // Confirm comes after the last reading of the clock, however soon.
+  // Confirm comes after this reading of the clock, so an hour's closing is rounded up a minute.
   const phone = { ...reading, now: reading.now + 1 };
   const { zone, now } = phone;
-  const today = dateAt(zone, now);
 
   // The end is worked out as of `chosenAt`, so that one which passes does not roll on to the next.
-  const [choice, setChoice] = useState({ mode, endKind: "nextChange", chosenAt: now });
-  const { run, busy, error } = useAction(choice);
+  const [choice, setChoice] = useState(() => ({
+    mode,
+    endKind: defaultEndKind(store.getState().saved.values.overrides),
+    chosenAt: now,
+  }));
+  const { saved, submit, busy, error } = useForm(choice);
 
-  // A later day starts from midnight, so that the first morning after a holiday is not lost.
-  const untilMinute =
-    choice.untilMinute ??
-    (choice.untilDate > today ? 0 : hourAfterNext(minuteOfDayAt(zone, choice.chosenAt)));
   const context = { periods: saved.values.periods, zone, now: choice.chosenAt };
-  const override = confirmedAt(startOverride({ ...choice, untilMinute }, context), now);
+  const untilMinute = choice.untilMinute ?? defaultEndMinute(choice, context);
+  const ending = (endKind) =>
+    confirmedAt(startOverride({ ...choice, endKind, untilMinute }, context), now);
+  const override = knowing(ending(choice.endKind), phone.dialling);
   const problem = overrideProblem(override, phone);
 
-  async function confirm() {
-    setWhenConfirmed(saved);
-    const { done } = await run(confirmOverride(override), { toast: describeEffect, then: onDone });
-    if (!done) setWhenConfirmed(null);
+  function timeOf(endKind) {
+    const end = ending(endKind);
+    if (end.endsAt !== null) return formatEnd(end, phone);
+    return endKind === "manual" ? null : "There is none, so until cancelled";
   }
 
   return {
     choice: {
       ...choice,
       untilMinute,
-      untilDate: choice.untilDate ?? dateAt(zone, override.endsAt ?? now),
+      untilDate: choice.untilDate ?? dateAt(zone, ending("chosen").endsAt),
     },
+    ends: END_KINDS.map((endKind) => ({ endKind, time: timeOf(endKind) })),
     choose: (changes) => setChoice({ ...choice, ...changes, chosenAt: now }),
-    today,
+    today: dateAt(zone, now),
     lastDate: yearAhead(zone, now),
     preview: problem ? null : previewOverride(override, saved, phone),
     problem,
-    confirm,
+    confirm: () => submit(confirmOverride(override), { toast: describeEffect, onDone }),
     busy,
     error,
   };

@@ -26,7 +26,7 @@ export default function useCopyDay(source, onDone) {
   async function copy() {
     const lost = lostByCopy(periods, source, targets);
     if (lost.length > 0 && !(await askToReplace(lost))) return;
-    await run(copyDayTo(source, targets), { toast: "Hours copied", then: onDone });
+    await run(copyDayTo(source, targets), { toast: "Hours copied", onDone });
   }
 
   return {

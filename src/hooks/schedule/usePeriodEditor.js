@@ -43,7 +43,7 @@ export default function usePeriodEditor({ period, weekday, pendingSim }, onDone)
     const isLast = periods.every(({ id }) => id === period.id);
     if (isLast && !(await askAboutLastHours())) return;
     const deletion = deletePeriod(period.id, { noHoursAgreed: isLast });
-    await run(deletion, { toast: "Hours deleted", then: onDone });
+    await run(deletion, { toast: "Hours deleted", onDone });
   }
 
   /** New hours can be for several days. A period that exists moves to one. */
@@ -56,7 +56,7 @@ export default function usePeriodEditor({ period, weekday, pendingSim }, onDone)
     pressDay,
     setStart: (startMinute) => setDraft(withStart(draft, startMinute)),
     setEnd: (endMinute) => setDraft({ ...draft, endMinute }),
-    save: () => run(saveHours(draft, pendingSim), { toast, then: onDone }),
+    save: () => run(saveHours(draft, pendingSim), { toast, onDone }),
     remove,
     problem,
     busy,

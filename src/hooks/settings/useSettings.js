@@ -26,10 +26,10 @@ export default function useSettings(onReset) {
     const confirmed = await ask({
       title: "Reset the app?",
       message:
-        "This deletes your work SIM choice, hours, override, ringtones, activity and report. Afterwards every call rings.",
+        "This deletes your work SIM choice, hours, overrides, ringtones, activity and report. Afterwards every call rings.",
       actions: dangerous("Reset"),
     });
-    if (confirmed) await run(resetApp(), { then: onReset });
+    if (confirmed) await run(resetApp(), { onDone: onReset });
   }
 
   const noSim = unreadable.includes("workLine") ? "Could not be read. See Health" : "None chosen";

@@ -2,7 +2,8 @@ import { useSelector } from "react-redux";
 import { selectHasNoHours, selectPhone, selectSaved, selectWorkSim } from "../../redux/selectors";
 import { chooseWorkSim } from "../../redux/thunks/workLine";
 import { simName, slotName } from "../../rules/labels";
-import { describeOverride, warnOfNoHours } from "../../rules/sentences";
+import { describeOverrides } from "../../rules/overrideSentences";
+import { warnOfNoHours } from "../../rules/sentences";
 import { canPickFrom } from "../../rules/sims";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
@@ -24,11 +25,11 @@ export default function useSimPicker({ onChosen, onAddHours }) {
 
   function askToChange(sim) {
     const named = (each) => `${slotName(each.slotIndex)} (${simName(each)})`;
-    const override = describeOverride(saved.values.override, phone);
+    const overrides = describeOverrides(saved, phone).map(({ name }) => ` Your ${name} moves too.`);
     const move = `Your hours will apply to ${named(sim)}, and ${named(workSim)} will always ring.`;
     return ask({
       title: "Change the work SIM?",
-      message: override ? `${move} Your override moves too. ${override}` : move,
+      message: move + overrides.join(""),
       actions: dangerous(`Use ${slotName(sim.slotIndex)} for work`),
     });
   }
@@ -49,7 +50,7 @@ export default function useSimPicker({ onChosen, onAddHours }) {
     if (next === "addHours") onAddHours(sim);
     if (next !== "save") return;
     const choice = chooseWorkSim(sim, { noHoursAgreed: noHours });
-    await run(choice, { toast: "Work SIM saved", then: onChosen });
+    await run(choice, { toast: "Work SIM saved", onDone: onChosen });
   }
 
   return { sims, workSim, obstacle: obstacle(phone), pick, busy, error };

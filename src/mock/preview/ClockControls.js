@@ -27,7 +27,8 @@ export default function ClockControls({ state: { timeZone } }) {
 
   function setClock(event) {
     event.preventDefault();
-    previewPhone.setClock(instantOf(event.target.elements.local.value, timeZone));
+    const move = previewPhone[event.nativeEvent.submitter.value];
+    move(instantOf(event.target.elements.local.value, timeZone));
   }
 
   return (
@@ -45,7 +46,10 @@ export default function ClockControls({ state: { timeZone } }) {
           max="2099-12-31T23:59"
           required
         />
-        <button>Set clock</button>
+        <button value="setClock">Set clock</button>
+        <button value="correctClock" title="Moves the clock with no time passing">
+          Correct it
+        </button>
       </form>
       <button onClick={() => previewPhone.setClock(previewPhone.now() + HOUR)}>+1 hour</button>
       <ZoneSelect timeZone={timeZone} />

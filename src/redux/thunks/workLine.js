@@ -1,5 +1,5 @@
 import { newId } from "../../api/crypto";
-import { confirmedAt, overrideProblem } from "../../rules/override";
+import { confirmedAt, overrideProblem, withOverride, withoutOverride } from "../../rules/override";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import { copyDay, draftProblem, periodsOn, withDraft, withoutPeriods } from "../../rules/periods";
 import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims";
@@ -53,13 +53,14 @@ export const copyDayTo = (source, targets) =>
 /** Saves the override that the sheet showed. Resolves to the outlook that follows. */
 export const confirmOverride = (shown) => async (dispatch, getState) => {
   await dispatch(
-    save("override", (values, now) => {
+    save("overrides", ({ overrides }, now) => {
       const override = confirmedAt(shown, now);
       refuseIf(overrideProblem(override, { zone: getState().phone.zone, now }));
-      return { id: newId(), ...override };
+      return withOverride(overrides, { id: newId(), ...override });
     }),
   );
   return selectOutlook(getState());
 };
 
-export const cancelOverride = () => save("override", () => null);
+export const cancelOverride = (id) =>
+  save("overrides", ({ overrides }) => withoutOverride(overrides, id));

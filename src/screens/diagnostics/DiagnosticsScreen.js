@@ -14,7 +14,7 @@ export default function DiagnosticsScreen() {
   const { report, create, share, remove, busy, error } = useDiagnostics();
 
   const footer = (
-    <Footer errors={[error]}>
+    <Footer error={error}>
       {report ? (
         <ButtonRow>
           <Button kind="outline" label="Delete" onPress={remove} />

@@ -14,7 +14,7 @@ export default function HomeScreen({ navigation }) {
   const home = useHome();
 
   const footer = (home.canOverride || home.error) && (
-    <Footer errors={[home.error]}>
+    <Footer error={home.error}>
       {home.canOverride && (
         <OverrideButtons
           prominent={home.flippingMode}
@@ -38,7 +38,14 @@ export default function HomeScreen({ navigation }) {
         <StatusCard outlook={home.outlook} change={home.change} sim={home.sim} />
       )}
       <HomeNotices home={home} />
-      {home.override && <OverrideCard text={home.override} onCancel={home.cancelOverride} />}
+      {home.overrides.map(({ id, name, text }) => (
+        <OverrideCard
+          key={id}
+          text={text}
+          name={home.overrides.length > 1 && name}
+          onCancel={() => home.cancelOverride(id)}
+        />
+      ))}
       <HomeMenu health={home.health} rejectedLately={home.rejectedLately} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import { LINE_STATES } from "../../constants/lineStatus";
 import { OVERRIDE_MODES } from "../../rules/override";
-import { OVERRIDE_ACTIONS } from "../../rules/sentences";
+import { OVERRIDE_ACTIONS } from "../../rules/overrideSentences";
 
 export default function OverrideButtons({ prominent, onPress }) {
   return (

@@ -6,7 +6,8 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import useTapGuard from "../../hooks/app/useTapGuard";
 
-export default function OverrideCard({ text, onCancel }) {
+/** `name` tells a screen reader which of several this one cancels. */
+export default function OverrideCard({ text, name, onCancel }) {
   // The menu moves up into its place when it goes.
   useTapGuard();
   return (
@@ -16,6 +17,7 @@ export default function OverrideCard({ text, onCancel }) {
         kind="outline"
         Icon={CloseIcon}
         label="Cancel override"
+        aria-label={name ? `Cancel override: ${name}` : undefined}
         onPress={onCancel}
         style={styles.chip}
       />

@@ -19,10 +19,10 @@ export default function OnboardingScreen({ navigation }) {
   const { step, index, satisfied, refusals, request, next, back, openSettings, busy, error } =
     useOnboarding(() => navigation.reset(PICKER_OVER_HOME));
 
-  const refused = refusals.length > 0 && <Notice tint="amber" spoken text={refusals.join(" ")} />;
+  const refused = refusals.join(" ") || null;
 
   const footer = (
-    <Footer errors={[error]} note={refused}>
+    <Footer>
       {satisfied ? (
         <Button label="Continue" onPress={next} />
       ) : (
@@ -36,7 +36,14 @@ export default function OnboardingScreen({ navigation }) {
   );
 
   return (
-    <Screen key={index} title="Work Line" onBack={back} busy={busy} footer={footer}>
+    <Screen
+      key={index}
+      title="Work Line"
+      onBack={back}
+      busy={busy}
+      reveal={error ?? refused}
+      footer={footer}
+    >
       <View style={styles.lead}>
         <IconTile Icon={step.Icon} size={72} />
         <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>
@@ -52,6 +59,8 @@ export default function OnboardingScreen({ navigation }) {
           </View>
         ))}
       </Card>
+      <Notice tint="amber" spoken text={refused} />
+      <Notice text={error} />
     </Screen>
   );
 }

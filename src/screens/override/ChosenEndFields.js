@@ -2,11 +2,8 @@ import { StyleSheet } from "react-native";
 import DateField from "../../components/DateField";
 import Row from "../../components/Row";
 import TimeField from "../../components/TimeField";
-import useTapGuard from "../../hooks/app/useTapGuard";
 
 export default function ChosenEndFields({ choice, choose, today, lastDate }) {
-  // The sheet grows to hold these, which moves its options under the finger.
-  useTapGuard();
   return (
     <Row style={styles.fields}>
       <DateField

@@ -1,12 +1,13 @@
 import { View } from "react-native";
 import Button from "../../components/Button";
 import Choices from "../../components/Choices";
+import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import { END_LABELS, MODE_LABELS } from "../../constants/lineStatus";
 import useOverrideSheet from "../../hooks/override/useOverrideSheet";
-import { END_KINDS, OVERRIDE_MODES } from "../../rules/override";
+import { OVERRIDE_MODES } from "../../rules/override";
 import ChosenEndFields from "./ChosenEndFields";
 import OverridePreview from "./OverridePreview";
 
@@ -17,16 +18,13 @@ export default function OverrideScreen({ navigation, route }) {
   const { choice, choose, preview } = sheet;
 
   const footer = (
-    <Footer
-      errors={[sheet.error, sheet.problem]}
-      note={preview && <OverridePreview key={Boolean(preview.warning)} {...preview} />}
-    >
+    <Footer>
       <Button label="Confirm" onPress={sheet.confirm} />
     </Footer>
   );
 
   return (
-    <Sheet title="Override" busy={sheet.busy} footer={footer}>
+    <Sheet title="Override" busy={sheet.busy} reveal={sheet.error} footer={footer}>
       <Choices
         label="Work line"
         options={MODE_OPTIONS}
@@ -34,11 +32,12 @@ export default function OverrideScreen({ navigation, route }) {
         onPress={(mode) => choose({ mode })}
       />
       <View role="radiogroup" aria-label="End point">
-        {END_KINDS.map((endKind) => (
+        {sheet.ends.map(({ endKind, time }) => (
           <View key={endKind}>
             <OptionRow
               role="radio"
               label={END_LABELS[endKind]}
+              description={time}
               active={endKind === choice.endKind}
               onPress={() => choose({ endKind })}
             />
@@ -46,6 +45,8 @@ export default function OverrideScreen({ navigation, route }) {
           </View>
         ))}
       </View>
+      {preview && <OverridePreview {...preview} />}
+      <Errors errors={[sheet.error, sheet.problem]} />
     </Sheet>
   );
 }

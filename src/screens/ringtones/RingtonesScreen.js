@@ -8,7 +8,7 @@ import ToneCard from "./ToneCard";
 export default function RingtonesScreen() {
   const { rows, busy, error } = useRingtones();
   return (
-    <Screen title="Ringtones" busy={busy} footer={error && <Footer errors={[error]} />}>
+    <Screen title="Ringtones" busy={busy} footer={error && <Footer error={error} />}>
       {rows.map((row) => (
         <ToneCard key={row.line} row={row} />
       ))}

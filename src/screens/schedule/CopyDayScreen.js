@@ -13,7 +13,7 @@ export default function CopyDayScreen({ navigation, route }) {
   );
 
   const footer = (
-    <Footer errors={[error]}>
+    <Footer error={error}>
       <Button label="Copy" disabled={!canCopy} onPress={copy} />
     </Footer>
   );

@@ -4,6 +4,7 @@ import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import Choices from "../../components/Choices";
+import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
@@ -35,10 +36,7 @@ export default function PeriodEditorScreen({ navigation, route }) {
   const days = period ? "Day" : "Days";
 
   const footer = (
-    <Footer
-      errors={[editor.error, editor.problem]}
-      note={night && <AppText type="small">{explainNight(draft)}</AppText>}
-    >
+    <Footer>
       <ButtonRow>
         {period && <Button kind="outline" label="Delete" onPress={editor.remove} />}
         <Button label={night ? "Save both periods" : "Save"} onPress={editor.save} />
@@ -47,7 +45,12 @@ export default function PeriodEditorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={period ? "Edit hours" : "Add hours"} busy={editor.busy} footer={footer}>
+    <Screen
+      title={period ? "Edit hours" : "Add hours"}
+      busy={editor.busy}
+      reveal={editor.error}
+      footer={footer}
+    >
       {pendingSim && (
         <AppText
           color={COLORS.textSoft}
@@ -68,6 +71,8 @@ export default function PeriodEditorScreen({ navigation, route }) {
       <AppText type="small" color={COLORS.textSoft}>
         Times are rounded to 5 minutes. An end at midnight shows as 24:00.
       </AppText>
+      {night && <AppText type="small">{explainNight(draft)}</AppText>}
+      <Errors errors={[editor.error, editor.problem]} />
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ export default function SettingsScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Settings" busy={busy} footer={error && <Footer errors={[error]} />}>
+    <Screen title="Settings" busy={busy} footer={error && <Footer error={error} />}>
       <MenuGroup label="Work line">
         <MenuRow
           Icon={SimIcon}

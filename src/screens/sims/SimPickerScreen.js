@@ -26,7 +26,7 @@ export default function SimPickerScreen({ navigation, route }) {
   const blocked = PICKER_OBSTACLES[obstacle];
 
   const footer = (onboarding || error) && (
-    <Footer errors={[error]}>
+    <Footer error={error}>
       {onboarding && <Button kind="quiet" label="Choose later" onPress={goHome} />}
     </Footer>
   );
