@@ -7,7 +7,7 @@ import Row from "./Row";
 import Touchable from "./Touchable";
 
 /** A few short options side by side, of which those in `chosen` are on. With `several`, each is ticked. */
-export default function Choices({ label, options, chosen, several, onPress }) {
+export default function Choices({ label, options, chosen, several, onPress, choiceStyle }) {
   return (
     <Row role={several ? "group" : "radiogroup"} aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -19,7 +19,7 @@ export default function Choices({ label, options, chosen, several, onPress }) {
             aria-label={option.spoken}
             aria-checked={active}
             onPress={() => onPress(option.value)}
-            style={[styles.choice, active && styles.active]}
+            style={[styles.choice, choiceStyle, active && styles.active]}
           >
             {several && active && <TickIcon size={12} color={COLORS.card} style={styles.tick} />}
             <AppText type="label" color={active ? COLORS.card : COLORS.text} centered snug>

@@ -1,22 +1,31 @@
 import { StyleSheet, View } from "react-native";
+import { ClockIcon, DateIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
+import { formatDate, formatMinute } from "../rules/labels";
 import AppText from "./AppText";
 import SectionLabel from "./SectionLabel";
+import SystemPicker from "./SystemPicker";
 
-/** A labelled box that shows `text` and opens `Picker`, a TimePicker or DatePicker, with the rest. */
-export default function PickerField({ Picker, Icon, label, text, ...props }) {
+/**
+ * A labelled box that opens the system's picker. In `mode` "time" its value is a minute of the day,
+ * and with `isEnd` midnight is 24:00. In "date" it is as 2027-01-25, from `today` to `last`.
+ */
+export default function PickerField({ label, ...props }) {
+  const isDate = props.mode === "date";
+  const text = isDate ? formatDate(props.value, props.today) : formatMinute(props.value);
+  const Icon = isDate ? DateIcon : ClockIcon;
   return (
     <View style={styles.field}>
       <SectionLabel>{label}</SectionLabel>
-      <Picker label={label} text={text} {...props}>
+      <SystemPicker label={label} text={text} {...props}>
         <View style={styles.box}>
           <AppText type="title" snug style={styles.text}>
             {text}
           </AppText>
           <Icon size={20} color={COLORS.orangeDark} />
         </View>
-      </Picker>
+      </SystemPicker>
     </View>
   );
 }

@@ -1,14 +1,36 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { nearestStep } from "../rules/periods";
+import { MINUTE } from "../rules/time";
 import Touchable from "./Touchable";
 
-/** Opens Android's own picker with `options`. It deals in instants, and in UTC no zone can move one. */
-export default function SystemPicker({ label, text, options, onPicked, children }) {
-  const open = () =>
-    DateTimePickerAndroid.open({
-      ...options,
+// Android's pickers deal in instants. Each of these gives a picker's options, and how to read its result.
+const MODES = {
+  // In UTC no zone can move a time. The library's own minute steps reach into Android's private
+  // views unchecked, so any minute can be picked, and is then rounded.
+  time: ({ value, isEnd }) => ({
+    options: { value: new Date(value * MINUTE), timeZoneName: "UTC" },
+    read: (date) => nearestStep(date.getUTCHours() * 60 + date.getUTCMinutes(), isEnd),
+  }),
+  date: ({ value, today, last }) => ({
+    options: {
+      value: new Date(value),
+      minimumDate: new Date(today),
+      maximumDate: new Date(last),
       timeZoneName: "UTC",
-      onChange: (event, date) => event.type === "set" && onPicked(date),
+    },
+    read: (date) => date.toISOString().slice(0, 10),
+  }),
+};
+
+export default function SystemPicker({ mode, label, text, onChange, children, ...field }) {
+  function open() {
+    const { options, read } = MODES[mode](field);
+    DateTimePickerAndroid.open({
+      mode,
+      ...options,
+      onChange: (event, date) => event.type === "set" && onChange(read(date)),
     });
+  }
 
   return (
     <Touchable aria-label={`${label}, ${text}`} onPress={open}>

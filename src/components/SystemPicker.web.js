@@ -1,5 +1,8 @@
 import { View } from "react-native";
 import useBusy from "../hooks/app/useBusy";
+import { formatMinute } from "../rules/labels";
+import { MINUTE_STEP } from "../rules/periods";
+import { DAY_MINUTES } from "../rules/time";
 
 const COVER = {
   position: "absolute",
@@ -10,19 +13,47 @@ const COVER = {
   cursor: "pointer",
 };
 
-/** Android's pickers draw nothing in a browser, so the browser's own `Control` lies over the field. */
-export default function SystemPicker({ Control, label, options, onPicked, children }) {
-  const busy = useBusy();
+const optionsFrom = (first) =>
+  Array.from({ length: DAY_MINUTES / MINUTE_STEP }, (_, step) => first + step * MINUTE_STEP).map(
+    (minute) => (
+      <option key={minute} value={minute}>
+        {formatMinute(minute)}
+      </option>
+    ),
+  );
+
+const START_OPTIONS = optionsFrom(0);
+const END_OPTIONS = optionsFrom(MINUTE_STEP);
+
+/** Android's pickers draw nothing in a browser, so the browser's own control lies over the field. */
+export default function SystemPicker({
+  mode,
+  label,
+  value,
+  isEnd,
+  today,
+  last,
+  onChange,
+  children,
+}) {
+  const shared = { "aria-label": label, disabled: useBusy(), value, style: COVER };
   return (
     <View>
       {children}
-      <Control
-        aria-label={label}
-        disabled={busy}
-        onChange={({ target }) => target.value && onPicked(target.value)}
-        style={COVER}
-        {...options}
-      />
+      {mode === "date" ? (
+        <input
+          {...shared}
+          type="date"
+          min={today}
+          max={last}
+          onClick={({ target }) => target.showPicker()}
+          onChange={({ target }) => target.value && onChange(target.value)}
+        />
+      ) : (
+        <select {...shared} onChange={({ target }) => onChange(Number(target.value))}>
+          {isEnd ? END_OPTIONS : START_OPTIONS}
+        </select>
+      )}
     </View>
   );
 }

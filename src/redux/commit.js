@@ -9,6 +9,8 @@ import { exclusive } from "./turns";
 
 const IF_FULL = "If the phone's storage is full, free some";
 
+const isCopied = (keys) => keys.some((key) => COPIED_KEYS.includes(key));
+
 /** Throws when one of `keys` must not be changed. */
 export function requireWritable({ unreadable, resetPending }, keys) {
   if (resetPending) throw new OwnerMessage("The reset did not finish, so nothing was changed.");
@@ -21,24 +23,25 @@ export function requireWritable({ unreadable, resetPending }, keys) {
 
 // Each of these resolves to what the screens should then show, with the `error` to throw, if any.
 
-async function rollBack(before, key) {
-  const wentBack = await restoreText(key, before.texts[key]);
-  const inDoubt = !wentBack && COPIED_KEYS.includes(key);
+async function rollBack(before, keys) {
+  let wentBack = true;
+  for (const key of [...keys].reverse()) wentBack &&= await restoreText(key, before.texts[key]);
   const message = wentBack
     ? `Could not save, so nothing was changed. ${IF_FULL} and try again.`
     : `Could not save, or undo the save. ${IF_FULL}, then check Home and this screen.`;
-  const held = await (inDoubt ? withdraw() : publishOrWithdraw(before));
+  const held = await (!wentBack && isCopied(keys) ? withdraw() : publishOrWithdraw(before));
   return { ...before, ...held, writeFailed: true, error: new OwnerMessage(message) };
 }
 
-async function write(before, key, change) {
-  requireWritable(before, [key]);
-  const value = await change(before.values, now());
-  if (!(await writeRecord(key, value))) return rollBack(before, key);
-
-  const after = { ...before, values: { ...before.values, [key]: value } };
-  const held = await (COPIED_KEYS.includes(key) ? publish(after) : republish(after));
-  return held ? { ...after, ...held, writeFailed: false } : rollBack(before, key);
+async function write(before, keys, change) {
+  requireWritable(before, keys);
+  const changed = await change(before.values, now());
+  for (const [index, key] of keys.entries()) {
+    if (!(await writeRecord(key, changed[key]))) return rollBack(before, keys.slice(0, index + 1));
+  }
+  const after = { ...before, values: { ...before.values, ...changed } };
+  const held = await (isCopied(keys) ? publish(after) : republish(after));
+  return held ? { ...after, ...held, writeFailed: false } : rollBack(before, keys);
 }
 
 const refuse = async (before, error) => ({
@@ -48,14 +51,18 @@ const refuse = async (before, error) => ({
 });
 
 /**
- * Stores `change(values, now)` under `key`: storage, then the native copy, then the screen.
- * Call it inside `exclusive`. When it rejects, the previous value stays.
+ * Stores the `keys` of `change(values, now)`, all or none: storage in that order, then the native
+ * copy, then the screen. Call it inside `exclusive`. When it rejects, the previous values stay.
  */
-export async function commit(dispatch, key, change) {
-  const before = await loadRecords([key]);
-  const { error, ...shown } = await write(before, key, change).catch((why) => refuse(before, why));
+export async function commitAll(dispatch, keys, change) {
+  const before = await loadRecords(keys);
+  const { error, ...shown } = await write(before, keys, change).catch((why) => refuse(before, why));
   dispatch(recordsRead({ ...shown, now: now() }));
   if (error) throw error;
 }
+
+/** The same for one key, whose value `change` gives. */
+export const commit = (dispatch, key, change) =>
+  commitAll(dispatch, [key], async (values, at) => ({ [key]: await change(values, at) }));
 
 export const save = (key, change) => exclusive((dispatch) => commit(dispatch, key, change));

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { runHealthChecks } from "../rules/health";
 import { workCallOutlook } from "../rules/outlook";
+import { joinShifts } from "../rules/shifts";
 import { findWorkSim } from "../rules/sims";
 
 export const selectPhone = (state) => state.phone;
@@ -23,5 +24,6 @@ export function selectWorkSim({ saved, phone }) {
   return workLine && (findWorkSim(workLine, phone.sims ?? []) ?? workLine);
 }
 
+export const selectShifts = createSelector([selectValue("periods")], joinShifts);
 export const selectOutlook = createSelector([selectSaved, selectPhone], workCallOutlook);
 export const selectHealth = createSelector([selectSaved, selectPhone], runHealthChecks);

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import relativeTime from "dayjs/plugin/relativeTime";
 import utc from "dayjs/plugin/utc";
+import { isNight } from "./shifts";
 import { DAY, MINUTE, repetitionAt, wallClock } from "./time";
 
 dayjs.extend(utc);
@@ -18,8 +19,26 @@ export const dayName = (weekday) => DAY_NAMES[weekday - 1];
 export const formatMinute = (minute) =>
   `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
 
+/** "Monday", "Monday and Friday", "Monday, Tuesday and Friday". */
+export const formatDays = (weekdays) =>
+  weekdays
+    .map(dayName)
+    .join(", ")
+    .replace(/, (?=\w+$)/, " and ");
+
 export const formatRange = ({ startMinute, endMinute }) =>
   `${formatMinute(startMinute)}–${formatMinute(endMinute)}`;
+
+export const formatShift = (shift) => formatRange(shift) + (isNight(shift) ? " next day" : "");
+
+export const formatShifts = (shifts) => shifts.map(formatShift).join(", ") || "No hours";
+
+/** "17 hours", or "20 hours 30 minutes". */
+export const formatLength = (minutes) =>
+  `${Math.floor(minutes / 60)} hours${minutes % 60 > 0 ? ` ${minutes % 60} minutes` : ""}`;
+
+export const formatMorning = ({ weekday, endMinute }) =>
+  `${dayName(weekday)} night runs until ${formatMinute(endMinute)}`;
 
 const clockAt = (zone, at) => dayjs.utc(wallClock(zone, at));
 

@@ -1,7 +1,7 @@
 // The native copy is a flat map of strings, which the module stores and the service reads.
 // docs/storage.md lists the fields; Plan.java is the other reader.
-import { periodsOn } from "./periods";
 import { LINES, blocksDecisions } from "./records";
+import { startingOn } from "./shifts";
 import { WEEKDAYS } from "./time";
 
 const VERSION = "1";
@@ -33,7 +33,7 @@ export function encodeCopy({ workLine, periods, overrides, ringtones }) {
     fields[`${prefix}KnownDialling`] = knownDialling;
   });
   for (const weekday of WEEKDAYS) {
-    fields[`day${weekday}`] = periodsOn(periods, weekday)
+    fields[`day${weekday}`] = startingOn(periods, weekday)
       .map((period) => `${period.startMinute}-${period.endMinute}`)
       .join(",");
   }

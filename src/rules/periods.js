@@ -1,19 +1,11 @@
-import { dayName, formatRange } from "./labels";
+// Every edit of the schedule is a change, `{ remove, add, from }`: lists of shifts, as the screen
+// showed them. `from` is optional, and names shifts that stay but must still be there.
+import { dayName, formatMorning, formatRange } from "./labels";
+import { holds, isNight, joinShifts, splitShift, startingOn } from "./shifts";
 import { DAY_MINUTES } from "./time";
 
 export const MINUTE_STEP = 5;
 export const MAX_PERIODS_PER_DAY = 12;
-
-export const periodsOn = (periods, weekday) =>
-  periods
-    .filter((period) => period.weekday === weekday)
-    .sort((a, b) => a.startMinute - b.startMinute);
-
-export const withoutPeriods = (periods, ids) => periods.filter(({ id }) => !ids.includes(id));
-
-const overlap = (a, b) => a.startMinute < b.endMinute && b.startMinute < a.endMinute;
-
-const isStep = (minute, min, max) => minute >= min && minute <= max && minute % MINUTE_STEP === 0;
 
 /** A picked minute in steps. Midnight is 24:00 as an end, and a start stays within its day. */
 export function nearestStep(minute, isEnd) {
@@ -21,88 +13,65 @@ export function nearestStep(minute, isEnd) {
   return isEnd ? step || DAY_MINUTES : Math.min(step, DAY_MINUTES - MINUTE_STEP);
 }
 
-// A draft is `{ ids, weekdays, startMinute, endMinute }`. Its periods take its ids in turn, and
-// replace any that have one of them, so a draft never overlaps itself and can be saved twice.
+const overlap = (a, b) =>
+  a.weekday === b.weekday && a.startMinute < b.endMinute && b.startMinute < a.endMinute;
 
-/** Two periods for each day of the week. */
-export const IDS_PER_DRAFT = 14;
-
-export const isOvernight = ({ startMinute, endMinute }) => endMinute < startMinute;
-
-/** A period cannot cross midnight, so a night is its evening and the next day's morning. */
-export function periodsOfDraft(draft) {
-  const { ids, weekdays, startMinute, endMinute } = draft;
-  const onDay = (weekday) =>
-    isOvernight(draft)
-      ? [
-          { weekday, startMinute, endMinute: DAY_MINUTES },
-          { weekday: (weekday % 7) + 1, startMinute: 0, endMinute },
-        ]
-      : [{ weekday, startMinute, endMinute }];
-  return weekdays.flatMap(onDay).map((period, index) => ({ id: ids[index], ...period }));
+function describeClash(shift, period, other) {
+  const day = dayName(other.weekday);
+  const clash = isNight(other)
+    ? `Overlaps ${day} night, ${formatRange(other)}`
+    : `Overlaps ${formatRange(other)} on ${day}`;
+  return period.weekday === shift.weekday ? clash : `${clash}: ${formatMorning(shift)}`;
 }
 
-/** Why `draft` cannot join `periods`, or null when all of it can. */
-export function draftProblem(periods, draft) {
-  const { ids, weekdays, startMinute, endMinute } = draft;
-  if (weekdays.length === 0 || !weekdays.every(dayName)) return "Choose a day.";
-  if (
-    !isStep(startMinute, 0, DAY_MINUTES - MINUTE_STEP) ||
-    !isStep(endMinute, MINUTE_STEP, DAY_MINUTES)
-  ) {
-    return "Choose times in 5-minute steps between 00:00 and 24:00.";
-  }
-  if (endMinute === startMinute) return "The end must be after the start.";
-
-  const taken = withoutPeriods(periods, ids);
-  for (const period of periodsOfDraft(draft)) {
-    const day = dayName(period.weekday);
-    const others = periodsOn(taken, period.weekday);
-    if (others.length >= MAX_PERIODS_PER_DAY) {
-      return `${day} is full: a day holds at most ${MAX_PERIODS_PER_DAY} periods.`;
+function additionProblem(taken, shift) {
+  for (const period of splitShift(shift)) {
+    const clash = taken.find((other) => splitShift(other).some((part) => overlap(part, period)));
+    if (clash) return describeClash(shift, period, clash);
+    if (startingOn(taken.flatMap(splitShift), period.weekday).length >= MAX_PERIODS_PER_DAY) {
+      const nights = [shift, ...taken].some(isNight) ? " A night counts on both its days." : "";
+      return `${dayName(period.weekday)} is full: a day holds at most ${MAX_PERIODS_PER_DAY} periods.${nights}`;
     }
-    const clash = others.find((other) => overlap(other, period));
-    if (clash) return `Overlaps ${formatRange(clash)} on ${day}`;
-    taken.push(period);
   }
   return null;
 }
 
-export function withDraft(periods, draft, now) {
-  const saved = periodsOfDraft(draft).map((period) => ({
-    ...period,
-    createdAt: periods.find(({ id }) => id === period.id)?.createdAt ?? now,
-    updatedAt: now,
-  }));
-  return [...withoutPeriods(periods, draft.ids), ...saved];
+/** Why `periods` cannot take the change, or null when they can take all of it. */
+export function changeProblem(periods, { remove, add, from = [] }) {
+  const shifts = joinShifts(periods);
+  if (![...remove, ...from].every((shift) => holds(shifts, shift))) {
+    return "These hours have been changed or deleted since you opened them. Go back to see them as they are now.";
+  }
+  const taken = shifts.filter((shift) => !holds(remove, shift));
+  for (const shift of add) {
+    const problem = additionProblem(taken, shift);
+    if (problem) return problem;
+    taken.push(shift);
+  }
+  return null;
 }
 
-/** A start that passes the end takes the end along. A night keeps the end that it was given. */
-export function withStart(draft, startMinute) {
-  if (isOvernight(draft) || startMinute < draft.endMinute) return { ...draft, startMinute };
-  const length = draft.endMinute - draft.startMinute || 60;
-  return { ...draft, startMinute, endMinute: Math.min(startMinute + length, DAY_MINUTES) };
+/** A period that replaces one on its day takes over its id and creation time. */
+export function applyChange(periods, { remove, add }, now, newId) {
+  const going = remove.flatMap(splitShift);
+  const replaced = periods.filter((period) => holds(going, period));
+  const added = add.flatMap(splitShift).map((period) => {
+    const place = replaced.findIndex(({ weekday }) => weekday === period.weekday);
+    const [old] = place < 0 ? [{ id: newId(), createdAt: now }] : replaced.splice(place, 1);
+    return { ...old, ...period, updatedAt: now };
+  });
+  return [...periods.filter((period) => !holds(going, period)), ...added];
 }
 
-/** Replaces each of the `targets` days with the periods of `source`. */
-export function copyDay(periods, source, targets, now, newId) {
-  const days = targets.filter((weekday) => weekday !== source);
-  const copies = days.flatMap((weekday) =>
-    periodsOn(periods, source).map((period) => ({
-      ...period,
-      id: newId(),
-      weekday,
-      createdAt: now,
-      updatedAt: now,
-    })),
-  );
-  return [...periods.filter((period) => !days.includes(period.weekday)), ...copies];
+/** Replaces the shifts that start on each of `targets` with those that start on `source`. */
+export function copyChange(shifts, source, targets) {
+  const from = startingOn(shifts, source);
+  return {
+    from,
+    remove: shifts.filter(({ weekday }) => targets.includes(weekday)),
+    add: targets.flatMap((weekday) => from.map((shift) => ({ ...shift, weekday }))),
+  };
 }
 
-/** The periods whose hours `copyDay` would remove. */
-export function lostByCopy(periods, source, targets) {
-  const copied = periodsOn(periods, source).map(formatRange);
-  return periods.filter(
-    (period) => targets.includes(period.weekday) && !copied.includes(formatRange(period)),
-  );
-}
+/** The shifts that a change removes and does not put back. */
+export const lostBy = ({ remove, add }) => remove.filter((shift) => !holds(add, shift));

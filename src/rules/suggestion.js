@@ -1,4 +1,5 @@
-import { MINUTE_STEP, periodsOn } from "./periods";
+import { MINUTE_STEP } from "./periods";
+import { holds, joinShifts, startingOn } from "./shifts";
 
 const WORKING_WEEK = [1, 2, 3, 4, 5];
 
@@ -28,8 +29,12 @@ function firstGap(day, { from, to, atLeast }) {
 
 /** The days and times that new hours start out with, when added from `weekday`. */
 export function suggestHours(periods, weekday) {
-  const day = periodsOn(periods, weekday);
-  const free = STRETCHES.map((each) => firstGap(day, each)).find(Boolean);
+  const day = startingOn(periods, weekday);
+  const gaps = STRETCHES.map((each) => firstGap(day, each)).filter(Boolean);
+  // Hours that touch midnight could join the next day's, and be listed as a night.
+  const staysItself = (gap) =>
+    holds(joinShifts([...periods, { weekday, ...gap }]), { weekday, ...gap });
+  const free = gaps.find(staysItself) ?? gaps[0];
   const isFirst = periods.length === 0 && WORKING_WEEK.includes(weekday);
   return { weekdays: isFirst ? WORKING_WEEK : [weekday], ...(free ?? firstGap([], STRETCHES[0])) };
 }

@@ -1,5 +1,5 @@
 import { formatRange } from "../../src/rules/labels";
-import { period } from "../support/examples";
+import { nightsOn, period } from "../support/examples";
 import { withOwner } from "../support/withOwner";
 
 const owner = withOwner();
@@ -26,12 +26,56 @@ test("five nights take seven taps and two picks from Home", async () => {
   await owner.tap("Add hours on Monday");
   for (const day of ["Tuesday", "Wednesday", "Thursday", "Friday"])
     await owner.tap(day, "checkbox");
-  await owner.enterHours("22:00", "06:00", "Save both periods");
-  await owner.sees("00:00–06:00");
+  await owner.enterHours("22:00", "06:00");
+  await owner.sees("Friday night runs until 06:00");
   expect((await storedHours()).filter((each) => !each.includes("09:00"))).toEqual(
     [1, 2, 3, 4, 5].flatMap((day) => [`${day} 22:00–24:00`, `${day + 1} 00:00–06:00`]),
   );
   expect(await owner.callAt("2027-01-09T05:00", "work")).toMatch(/^Rang/);
+});
+
+describe("from Home, a whole week", () => {
+  const onWeekdays = (...ranges) =>
+    [1, 2, 3, 4, 5].flatMap((day) => ranges.map((range) => `${day} ${range}`));
+
+  /** Three taps. */
+  async function editAll(hours) {
+    await owner.open("Schedule");
+    await owner.tap(`Monday ${hours}`);
+    await owner.tap("Tick all 5 days with these hours");
+  }
+
+  async function expectHours(expected) {
+    await owner.sees("time zone");
+    expect(await storedHours()).toEqual(expected.sort());
+  }
+
+  test("gets new hours in four taps and two picks", async () => {
+    await owner.startSetUp();
+    await editAll("09:00–17:00");
+    await owner.enterHours("08:00", "16:00");
+    await expectHours(onWeekdays("08:00–16:00"));
+  });
+
+  test("gets a lunch break in seven taps and one pick", async () => {
+    await owner.startSetUp();
+    await editAll("09:00–17:00");
+    await owner.setTime("End", "12:00");
+    await owner.tap("Save");
+    await owner.tap("Add hours on Monday");
+    await owner.tap("Tick all 5 days like this one");
+    await owner.tap("Save");
+    await expectHours(onWeekdays("09:00–12:00", "13:00–17:00"));
+  });
+
+  test("of nights changes in four taps and two picks", async () => {
+    await owner.startSetUp({ periods: nightsOn(1, 2, 3, 4, 5) });
+    await editAll("22:00–06:00 next day");
+    await owner.enterHours("21:00", "05:00");
+    await expectHours(
+      [1, 2, 3, 4, 5].flatMap((day) => [`${day} 21:00–24:00`, `${day + 1} 00:00–05:00`]),
+    );
+  });
 });
 
 test("several days are saved all or none, and the error names the day until it is mended", async () => {
@@ -62,7 +106,7 @@ test("a start moved past the end takes the end along", async () => {
   await owner.tap("Monday 09:00–12:00");
   await owner.setTime("Start", "13:00");
   expect(await field("End")).toBe("16:00");
-  expect(await owner.shown(/night is two/).count()).toBe(0);
+  expect(await owner.shown(/next day/).count()).toBe(0);
 });
 
 test("a holiday ends by itself, and an hour's opening only pauses it", async () => {

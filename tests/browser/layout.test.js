@@ -31,6 +31,10 @@ function findFaults(phone) {
   const front = [...phone.querySelectorAll("[data-testid=footer], [role=dialog]")].findLast(
     (each) => each.offsetWidth > 0,
   );
+  if (front?.matches("[data-testid=footer]") && front.offsetHeight > 0.42 * frame.height)
+    faults.push("the footer leaves too little room");
+  const days = [...phone.querySelectorAll("[aria-label=Days] [role=checkbox]")];
+  if (new Set(days.map((day) => day.offsetWidth)).size > 1) faults.push("days of unequal width");
   for (const button of buttons.filter((each) => front?.contains(each))) {
     if (!edgesOf(button).every((edge) => isOnTop(button, edge)))
       faults.push(`out of view: ${button.textContent}`);

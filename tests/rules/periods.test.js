@@ -1,19 +1,34 @@
-import { formatMinute, formatRange } from "../../src/rules/labels";
 import {
-  copyDay,
+  daysAlike,
   draftProblem,
-  lostByCopy,
-  nearestStep,
-  periodsOn,
-  withDraft,
+  isLongNight,
+  openDraft,
+  saveChange,
+  withEnd,
   withStart,
+} from "../../src/rules/draft";
+import { formatMinute, formatShift } from "../../src/rules/labels";
+import {
+  applyChange,
+  changeProblem,
+  copyChange,
+  lostBy,
+  nearestStep,
 } from "../../src/rules/periods";
-import { count, hours, period } from "../support/examples";
+import { joinShifts } from "../../src/rules/shifts";
+import { WORKING_WEEK, count, nightsOn, period, shift } from "../support/examples";
 
 const MORNING = period(1, "09:00", "12:00");
 const STEPS = "Choose times in 5-minute steps between 00:00 and 24:00.";
 
-const editOf = ({ id, weekday }, start, end) => ({ ...hours([weekday], start, end), ids: [id] });
+const hours = (weekdays, start, end) => ({ ...shift(0, start, end), weekdays, original: null });
+const editOf = (original, start, end) => ({ ...hours([original.weekday], start, end), original });
+
+const listed = (periods) =>
+  joinShifts(periods)
+    .map((each) => `${each.weekday} ${formatShift(each)}`)
+    .sort();
+const after = (periods, change) => applyChange(periods, change, 9, () => "new");
 
 describe("validation", () => {
   test.each([
@@ -28,7 +43,7 @@ describe("validation", () => {
     [2, "23:55", "24:00", null],
     [2, "10:00", "10:00", "The end must be after the start."],
     [7, "22:00", "06:00", null],
-    [7, "22:00", "09:30", "Overlaps 09:00–12:00 on Monday"],
+    [7, "22:00", "09:30", "Overlaps 09:00–12:00 on Monday: Sunday night runs until 09:30"],
     [2, "10:01", "11:00", STEPS],
     [2, "10:00", "11:01", STEPS],
     [2, "24:00", "24:00", STEPS],
@@ -61,39 +76,87 @@ describe("validation", () => {
     expect(draftProblem(full, evening)).toBe("Monday is full: a day holds at most 12 periods.");
     expect(draftProblem(full, editOf(full[0], "00:00", "00:45"))).toBeNull();
     // Sunday's night ends on Monday, so this would be two more.
-    expect(draftProblem(full.slice(1), hours([7, 1], "22:00", "00:30"))).toMatch(/^Monday is full/);
+    expect(draftProblem(full.slice(1), hours([7, 1], "22:00", "00:30"))).toMatch(
+      /^Monday is full.*both its days/,
+    );
   });
 });
 
-test("saving replaces by id, and keeps the creation time", () => {
+test("an edited period keeps its id and creation time", () => {
   const other = period(2, "10:00", "11:00");
-  const moved = { ...editOf(MORNING, "09:00", "12:00"), weekdays: [3] };
-  expect(withDraft([other, MORNING], moved, 9)).toEqual([
+  const change = saveChange([MORNING], editOf(MORNING, "08:00", "12:00"));
+  expect(after([other, MORNING], change)).toEqual([
     other,
-    { ...MORNING, weekday: 3, updatedAt: 9 },
+    { ...MORNING, startMinute: 480, updatedAt: 9 },
   ]);
 });
 
-test("a night is two periods a day, however often it is saved", () => {
-  const nights = hours([5, 7], "22:00", "06:00");
-  const saved = withDraft(withDraft([], nights, 1), nights, 2);
-  expect(saved.map((each) => `${each.weekday} ${formatRange(each)}`)).toEqual([
-    "5 22:00–24:00",
-    "6 00:00–06:00",
-    "7 22:00–24:00",
-    "1 00:00–06:00",
-  ]);
-  expect(new Set(saved.map(({ id }) => id)).size).toBe(4);
+describe("a night", () => {
+  test.each([
+    ["22:00", "06:00", ["7 22:00–06:00 next day"]],
+    ["06:05", "06:00", ["7 06:05–06:00 next day"]],
+    ["06:00", "06:00", ["1 00:00–06:00", "7 06:00–24:00"]],
+    ["00:00", "06:00", ["1 00:00–06:00", "7 00:00–24:00"]],
+    ["22:00", "24:00", ["1 00:00–24:00", "7 22:00–24:00"]],
+  ])("from Sunday %s to Monday %s is listed as %j", (start, end, shifts) => {
+    expect(listed([period(1, "00:00", end), period(7, start, "24:00")])).toEqual(shifts);
+  });
+
+  test("is edited whole, and never overlaps its own morning", () => {
+    const draft = editOf(shift(1, "22:00", "06:00"), "21:00", "05:00");
+    expect(draftProblem(nightsOn(1), draft)).toBeNull();
+    expect(after(nightsOn(1), saveChange(joinShifts(nightsOn(1)), draft))).toMatchObject([
+      shift(1, "21:00", "24:00"),
+      shift(2, "00:00", "05:00"),
+    ]);
+  });
+
+  test("is copied whole, and leaves the mornings of the chosen days alone", () => {
+    const copied = (periods, targets) =>
+      listed(after(periods, copyChange(joinShifts(periods), 1, targets)));
+    expect(copied(nightsOn(1), [3])).toEqual(listed(nightsOn(1, 3)));
+    const five = nightsOn(1, 2, 3, 4, 5);
+    expect(copied(five, [2, 3, 4, 5])).toEqual(listed(five));
+  });
+
+  test.each([
+    [[period(1, "05:00", "08:00"), ...nightsOn(2)], "Overlaps Tuesday night, 22:00–06:00"],
+    [
+      [...nightsOn(1), period(4, "05:00", "08:00")],
+      "Overlaps 05:00–08:00 on Thursday: Wednesday night runs until 06:00",
+    ],
+  ])("is named when a copy would overlap it %#", (periods, problem) => {
+    expect(changeProblem(periods, copyChange(joinShifts(periods), 1, [3]))).toBe(problem);
+  });
+
+  test.each([
+    ["09:00", "05:30", true],
+    ["14:00", "06:00", false],
+    ["00:00", "24:00", false],
+  ])("%s to %s asks first: %s", (start, end, asks) => {
+    expect(isLongNight(shift(1, start, end))).toBe(asks);
+  });
 });
 
 test.each([
-  ["09:00", "12:00", 600, "10:00–12:00"],
-  ["09:00", "12:00", 720, "12:00–15:00"],
-  ["09:00", "12:00", 780, "13:00–16:00"],
-  ["09:00", "17:00", 1320, "22:00–24:00"],
-  ["09:00", "06:00", 1320, "22:00–06:00"],
-])("moving the start of %s–%s to minute %d gives %s", (start, end, minute, range) => {
-  expect(formatRange(withStart(hours([1], start, end), minute))).toBe(range);
+  ["09:00–12:00", "Start 10", "10:00–12:00"],
+  ["09:00–12:00", "Start 12", "12:00–15:00"],
+  ["09:00–17:00", "Start 22", "22:00–24:00"],
+  ["09:00–17:00", "Start 20, Start 8", "08:00–17:00"],
+  ["09:00–17:00", "End 10, Start 22", "22:00–10:00 next day"],
+  ["22:00–06:00", "Start 21", "21:00–06:00 next day"],
+])("%s, after the picks %s, is %s", (range, picks, result) => {
+  let draft = openDraft([], { shift: shift(1, ...range.split("–")) });
+  for (const [field, hour] of picks.split(", ").map((pick) => pick.split(" "))) {
+    draft = (field === "Start" ? withStart : withEnd)(draft, hour * 60);
+  }
+  expect(formatShift(draft)).toBe(result);
+});
+
+test("the days alike have the period in Edit, and the same hours in Add", () => {
+  const shifts = joinShifts([...WORKING_WEEK, period(3, "18:00", "20:00")]);
+  expect(daysAlike(shifts, { shift: shifts[0] })).toEqual([1, 2, 3, 4, 5]);
+  expect(daysAlike(shifts, { weekday: 1 })).toEqual([1, 2, 4, 5]);
 });
 
 test.each([
@@ -115,20 +178,16 @@ describe("copying a day", () => {
     period(4, "07:00", "08:00"),
   ];
 
-  test("replaces the chosen days with new periods, and leaves the rest", () => {
-    let id = 0;
-    const copied = copyDay(periods, 1, [1, 2, 3], 9, () => `new ${(id += 1)}`);
-    for (const weekday of [1, 2, 3]) {
-      expect(periodsOn(copied, weekday).map(formatRange)).toEqual(["09:00–12:00", "13:00–17:00"]);
-    }
-    expect(periodsOn(copied, 1)[0]).toBe(MORNING);
-    expect(periodsOn(copied, 2)[0]).toMatchObject({ id: "new 1", createdAt: 9, updatedAt: 9 });
-    expect(periodsOn(copied, 4)).toEqual([periods[4]]);
-    expect(new Set(copied.map((each) => each.id)).size).toBe(7);
+  test("replaces the chosen days, and leaves the rest", () => {
+    expect(listed(after(periods, copyChange(joinShifts(periods), 1, [2, 3])))).toEqual([
+      ...[1, 2, 3].flatMap((day) => [`${day} 09:00–12:00`, `${day} 13:00–17:00`]),
+      "4 07:00–08:00",
+    ]);
   });
 
   test("knows which hours it would remove", () => {
-    expect(lostByCopy(periods, 1, [2, 3])).toEqual([periods[2]]);
-    expect(lostByCopy(periods, 1, [3])).toEqual([]);
+    const lost = (targets) => lostBy(copyChange(joinShifts(periods), 1, targets));
+    expect(lost([2, 3])).toEqual([shift(2, "07:00", "08:00")]);
+    expect(lost([3])).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { formatRange } from "../../src/rules/labels";
-import { draftProblem, periodsOn } from "../../src/rules/periods";
+import { draftProblem, openDraft } from "../../src/rules/draft";
+import { startingOn } from "../../src/rules/shifts";
 import { suggestHours } from "../../src/rules/suggestion";
 import { period } from "../support/examples";
 import { anyTiming, seeded } from "../support/model";
@@ -28,14 +29,19 @@ test.each([
   expect(formatRange(suggestHours(day, 1))).toBe(suggested);
 });
 
+test("a suggestion does not join the next morning into a night", () => {
+  const day = [period(1, "06:00", "22:00"), period(2, "00:00", "05:00")];
+  expect(formatRange(suggestHours(day, 1))).toBe("00:00–06:00");
+});
+
 test("a day with any time free gets a suggestion that can be saved", () => {
   const fits = ({ periods }) => {
-    const taken = periodsOn(periods, 1).reduce(
+    const taken = startingOn(periods, 1).reduce(
       (sum, each) => sum + each.endMinute - each.startMinute,
       0,
     );
     fc.pre(taken < 1440);
-    expect(draftProblem(periods, { ids: ["new"], ...suggestHours(periods, 1) })).toBeNull();
+    expect(draftProblem(periods, openDraft(periods, { weekday: 1 }))).toBeNull();
   };
   fc.assert(fc.property(anyTiming, fits), seeded(500));
 });

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { period } from "../support/examples";
+import { nightsOn, period } from "../support/examples";
 import { pass, pickTime, renderApp, sees, tap } from "../support/renderApp";
-import { storedValue } from "../support/world";
+import { storedValue, world } from "../support/world";
 
 const stored = () =>
   storedValue("periods").map((each) => `${each.weekday} ${each.startMinute}-${each.endMinute}`);
@@ -27,7 +27,9 @@ test("a period is edited with Android's picker, and can end at 24:00", async () 
   });
   act(() => options.onChange({ type: "dismissed" }, options.value));
 
-  await tap("Friday", "radio");
+  await tap("Friday", "checkbox");
+  await tap("Monday", "checkbox");
+  await sees("This moves the hours: Monday loses 09:00–17:00.");
   await tap("Save");
   await sees("00:00–24:00");
   expect(stored()).toEqual(["5 0-1440"]);
@@ -69,4 +71,55 @@ test("copying a day asks before it removes hours, and copies to all days or none
   await tap("Copy");
   await tap("Replace");
   expect(stored()).toEqual(["1 540-720", "2 540-720", "7 540-720"]);
+});
+
+test("ticking another day in Edit adds it, and Delete takes the ticked days", async () => {
+  await openSchedule({ periods: [period(1, "09:00", "17:00"), period(5, "09:00", "17:00")] });
+  await tap("Friday 09:00–17:00");
+  await tap("Saturday", "checkbox");
+  await tap("Save");
+  expect(stored()).toEqual(["1 540-1020", "5 540-1020", "6 540-1020"]);
+
+  await tap("Monday 09:00–17:00");
+  await tap("Friday", "checkbox");
+  await tap("Monday", "checkbox");
+  await sees("Delete removes 09:00–17:00 from Friday.");
+  await tap("Delete");
+  expect(stored()).toEqual(["1 540-1020", "6 540-1020"]);
+});
+
+test("a night is listed on its first day, and deleted whole", async () => {
+  await openSchedule({ periods: [...nightsOn(7), period(3, "09:00", "12:00")] });
+  await sees("Sunday night runs until 06:00");
+  expect(screen.queryByRole("button", { name: /^(Monday 00|Copy day to… \(Monday)/ })).toBeNull();
+  await tap("Sunday 22:00–06:00 next day");
+  await tap("Delete");
+  expect(stored()).toEqual(["3 540-720"]);
+});
+
+test("a night of over 16 hours is saved only after a question", async () => {
+  await openSchedule({ periods: [] });
+  await tap("Add hours on Saturday");
+  await pickTime("End", 5, 30);
+  await tap("Save");
+  await sees("Save a night of 20 hours 30 minutes?");
+  await tap("Change the times");
+  expect(stored()).toEqual([]);
+  await tap("Save");
+  await tap("Save the night");
+  expect(stored()).toEqual(["6 540-1440", "7 0-330"]);
+});
+
+test("hours reopened during a slow save cannot undo it", async () => {
+  await openSchedule();
+  await tap("Monday 09:00–17:00");
+  await pickTime("End", 12, 0);
+  world.takes["setItem periods"] = 3000;
+  await tap("Save");
+  await tap("Back");
+  await tap("Monday 09:00–17:00");
+  await tap("Save");
+  await pass(7000);
+  await sees(/changed or deleted since you opened them/);
+  expect(stored()).toEqual(["1 540-720"]);
 });

@@ -111,12 +111,13 @@ describe("picking a SIM with no hours", () => {
     expect(storedValue("workLine")).toBeNull();
   });
 
-  test("can be tried again when the hours were saved and the SIM was not", async () => {
+  test("saves the hours and the SIM, or neither", async () => {
     await pick();
     await tap("Add hours");
     failOn("setItem workLine");
     await tap("Save");
     await sees(/Could not save/);
+    expect(storedValue("periods")).toEqual([]);
     failOn();
     await tap("Save");
     expect(storedValue("workLine").subscriptionId).toBe(2);

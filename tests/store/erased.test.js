@@ -1,7 +1,7 @@
 import { SIMS, TONES } from "../../src/mock/fixtures";
 import { save } from "../../src/redux/commit";
 import { acknowledgeRestore, discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
-import { saveHours } from "../../src/redux/thunks/workLine";
+import { changeHours } from "../../src/redux/thunks/workLine";
 import { KEYS } from "../../src/rules/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { count, hours } from "../support/examples";
@@ -52,7 +52,7 @@ describe("storage that erased itself is restored from the copy", () => {
 
   test("before a save, which then adds to it", async () => {
     erase();
-    await app.run(saveHours(hours([2], "09:00", "12:00")));
+    await app.run(changeHours(hours([2], "09:00", "12:00")));
     expect(await app.jvm.call("readCopy")).toEqual({ ...copy, day2: "540-720" });
     expect(app.health("storage").detail).toContain("were restored");
   });
@@ -82,7 +82,7 @@ describe("storage that erased itself is restored from the copy", () => {
       erase();
       failOn(step);
       await app.start();
-      await expect(app.run(saveHours(hours([2], "09:00", "12:00")))).rejects.toThrow(
+      await expect(app.run(changeHours(hours([2], "09:00", "12:00")))).rejects.toThrow(
         "nothing was changed",
       );
       expect(app.values().appState.onboardingDone).toBe(true);
@@ -151,7 +151,7 @@ describe("a reset does not come back", () => {
     failOn("removeItem workLine");
     await expect(app.run(resetApp())).rejects.toThrow("did not finish");
     await expectReset();
-    await expect(app.run(saveHours(hours([2], "09:00", "12:00")))).rejects.toThrow(
+    await expect(app.run(changeHours(hours([2], "09:00", "12:00")))).rejects.toThrow(
       "did not finish",
     );
     failOn();

@@ -1,18 +1,18 @@
 import fs from "node:fs";
 import * as fc from "fast-check";
 import { SIMS } from "../../src/mock/fixtures";
+import { selectShifts } from "../../src/redux/selectors";
 import { discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
 import {
   cancelOverride,
   chooseWorkSim,
   confirmOverride,
-  copyDayTo,
-  deletePeriod,
-  saveHours,
+  changeHours,
 } from "../../src/redux/thunks/workLine";
 import { END_KINDS, OVERRIDE_MODES, knowing, startOverride } from "../../src/rules/override";
 import { describeOverrides, previewOverride } from "../../src/rules/overrideSentences";
 import { OwnerMessage } from "../../src/rules/ownerMessage";
+import { copyChange } from "../../src/rules/periods";
 import { KEYS } from "../../src/rules/records";
 import {
   CAUSES,
@@ -23,13 +23,16 @@ import {
 } from "../../src/rules/sentences";
 import { HOUR, MINUTE } from "../../src/rules/time";
 import { appOnJvm } from "../support/appOnJvm";
-import { WORK_LINE, hours } from "../support/examples";
+import { WORK_LINE } from "../support/examples";
 import { seeded } from "../support/model";
 import { failOn, killAfter, storeText, world } from "../support/world";
 
 const app = appOnJvm();
 
 const pick = (list, number) => list[number % list.length];
+
+const shifts = () => selectShifts(app.state());
+const deletion = (remove) => changeHours({ remove, add: [] }, { noHoursAgreed: true });
 
 const simFor = (a) => ({ ...WORK_LINE, subscriptionId: pick([1, 2], a) });
 
@@ -47,13 +50,14 @@ function overrideFor(a, b) {
 
 const OWNER_ACTIONS = {
   addHours: (a, b) =>
-    saveHours({
-      ...hours([(a % 7) + 1], "00:00", "00:00"),
-      startMinute: (b % 24) * 60,
-      endMinute: 720 + (a % 13) * 60,
+    changeHours({
+      remove: [],
+      add: [
+        { weekday: (a % 7) + 1, startMinute: (b % 24) * 60 + 5, endMinute: 720 + (a % 13) * 60 },
+      ],
     }),
-  deletePeriod: (a) => deletePeriod(pick(app.values().periods, a)?.id, { noHoursAgreed: true }),
-  copyDay: (a, b) => copyDayTo((a % 7) + 1, [(b % 7) + 1, 1]),
+  deletePeriod: (a) => deletion(shifts().filter((_, index) => index === a % shifts().length)),
+  copyDay: (a, b) => changeHours(copyChange(shifts(), (a % 7) + 1, [(b % 7) + 1])),
   override: (a, b) => confirmOverride(overrideFor(a, b)),
   cancelOverride: (a) => cancelOverride(pick(app.values().overrides, a)?.id),
   pickSim: (a) => chooseWorkSim(simFor(a), { noHoursAgreed: true }),
@@ -160,7 +164,7 @@ const PROMISES = {
   },
   lastHours: (a, b, { saved, phone }) => [
     [warnOfNoHours("it", {}, saved, phone)],
-    saved.values.periods.map(({ id }) => deletePeriod(id, { noHoursAgreed: true })),
+    [deletion(shifts())],
   ],
   pickWithNoHours: (a, b, { saved, phone }) => [
     saved.values.periods.length === 0

@@ -1,13 +1,9 @@
+import { selectShifts } from "../../src/redux/selectors";
 import { clearActivity, finishOnboarding, resetApp } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
-import {
-  chooseWorkSim,
-  confirmOverride,
-  copyDayTo,
-  deletePeriod,
-  saveHours,
-} from "../../src/redux/thunks/workLine";
+import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
+import { copyChange } from "../../src/rules/periods";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, count, hours } from "../support/examples";
 import { receiver } from "../support/withJvm";
@@ -15,7 +11,11 @@ import { failOn, killAfter, storedText, storedValue, world } from "../support/wo
 
 const app = appOnJvm();
 
-const saveEvening = () => saveHours(hours([1], "17:00", "20:00"));
+const shifts = () => selectShifts(app.state());
+const copyDayTo = (source, targets) => changeHours(copyChange(shifts(), source, targets));
+const deletion = (shift) => changeHours({ remove: [shift], add: [] });
+
+const saveEvening = () => changeHours(hours([1], "17:00", "20:00"));
 
 // Each of the first three opens a line that is closed.
 const SAVES = {
@@ -57,7 +57,7 @@ test("saves asked for at once are made one at a time, each checked against the l
     "Overlaps 17:00–20:00 on Monday",
     undefined,
   ]);
-  expect(storedValue("periods")).toHaveLength(6);
+  expect(storedValue("periods")).toHaveLength(4);
 });
 
 describe("the previous value stays, with a message,", () => {
@@ -98,7 +98,7 @@ test.each(["health", "activity", "appState"])(
 
 test("when going back fails too, the copy is removed and Home shows Fail-safe", async () => {
   world.fails = (name) => world.writes.length > 1 && /^(setItem|publishCopy)/.test(name);
-  await expect(app.run(saveHours(hours([2], "09:00", "17:00")))).rejects.toThrow("or undo");
+  await expect(app.run(changeHours(hours([2], "09:00", "17:00")))).rejects.toThrow("or undo");
   expect(await app.jvm.call("readCopy")).toBeNull();
   expect(app.home()).toMatchObject({ source: "failSafe", cause: "notPublished" });
   await expectHomeAndService("allow");
@@ -247,13 +247,18 @@ describe("no line is left with no hours, unasked, by", () => {
 
   test("the second of two deletions", async () => {
     await app.run(saveEvening());
-    await expectSecondRefused(...app.values().periods.map(({ id }) => deletePeriod(id)));
+    await expectSecondRefused(...shifts().map(deletion));
     expect(storedValue("periods")).toHaveLength(1);
   });
+});
 
-  test("a copy of a day that was emptied meanwhile", async () => {
-    await app.run(saveHours(hours([2], "09:00", "17:00")));
-    await expectSecondRefused(deletePeriod(app.values().periods[0].id), copyDayTo(1, [2]));
-    expect(storedValue("periods")).toHaveLength(1);
-  });
+test.each([
+  ["a copy", () => copyDayTo(1, [2])],
+  ["a deletion", () => deletion(shifts()[0])],
+  ["an edit", () => changeHours({ ...hours([1], "08:00", "16:00"), remove: [shifts()[0]] })],
+])("%s of hours that went while it waited is refused", async (_, stale) => {
+  await app.run(changeHours(hours([2], "10:00", "11:00")));
+  const [, second] = await Promise.allSettled([deletion(shifts()[0]), stale()].map(app.run));
+  expect(second.reason.message).toContain("changed or deleted");
+  expect(storedValue("periods")).toMatchObject([{ weekday: 2, startMinute: 600 }]);
 });

@@ -1,7 +1,7 @@
 import { clearActivity, discardUnreadable, finishOnboarding } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
-import { cancelOverride, chooseWorkSim, saveHours } from "../../src/redux/thunks/workLine";
+import { cancelOverride, chooseWorkSim, changeHours } from "../../src/redux/thunks/workLine";
 import { DECIDING_KEYS, KEYS } from "../../src/rules/records";
 import first from "../released/storage-1.json";
 import latest from "../released/storage-1.1.json";
@@ -13,7 +13,7 @@ const app = appOnJvm();
 
 const SAVES = {
   workLine: () => chooseWorkSim(WORK_LINE),
-  periods: () => saveHours(hours([2], "09:00", "17:00")),
+  periods: () => changeHours(hours([2], "09:00", "17:00")),
   overrides: cancelOverride,
   ringtones: () => clearTone("work"),
   activity: clearActivity,

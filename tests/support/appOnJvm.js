@@ -2,7 +2,7 @@ import { SIMS } from "../../src/mock/fixtures";
 import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
-import { chooseWorkSim, confirmOverride, saveHours } from "../../src/redux/thunks/workLine";
+import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
 import { knowing, startOverride } from "../../src/rules/override";
 import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
@@ -55,7 +55,7 @@ export function appOnJvm() {
 
     /** The eSIM, open on Mondays from nine to five. */
     async setUp() {
-      await app.run(saveHours(hours([1], "09:00", "17:00")));
+      await app.run(changeHours(hours([1], "09:00", "17:00")));
       await app.run(chooseWorkSim(app.state().phone.sims[1]));
       await app.resume();
       world.writes = [];

@@ -69,10 +69,10 @@ function ownerOf(page) {
       await owner.sees("Which SIM is for work?");
     },
 
-    async enterHours(start, end, save = "Save") {
+    async enterHours(start, end) {
       await owner.setTime("Start", start);
       await owner.setTime("End", end);
-      await owner.tap(save);
+      await owner.tap("Save");
     },
 
     /** Ends on Home, with the eSIM open Monday to Friday from 09:00. */

@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { zoneTable } from "../../src/mock/zoneTable";
 import { encodeCopy } from "../../src/rules/nativeCopy";
-import { IDS_PER_DRAFT } from "../../src/rules/periods";
 import { EMPTY, KEYS, storageKey } from "../../src/rules/records";
 
 /** A time in Berlin in winter. 4 January 2027 is a Monday. */
@@ -18,20 +16,29 @@ const minuteOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
 
 export const period = (weekday, start, end) => ({
   id: `${weekday} ${start}`,
-  weekday,
-  startMinute: minuteOf(start),
-  endMinute: minuteOf(end),
+  ...shift(weekday, start, end),
   createdAt: 1,
   updatedAt: 1,
 });
 
-/** What the Period Editor saves. */
-export const hours = (weekdays, start, end) => ({
-  ids: Array.from({ length: IDS_PER_DRAFT }, () => randomUUID()),
-  weekdays,
+export const shift = (weekday, start, end) => ({
+  weekday,
   startMinute: minuteOf(start),
   endMinute: minuteOf(end),
 });
+
+/** The change that adds these hours. */
+export const hours = (weekdays, start, end) => ({
+  remove: [],
+  add: weekdays.map((weekday) => shift(weekday, start, end)),
+});
+
+/** The periods that storage holds for nights from 22:00 to 06:00. */
+export const nightsOn = (...weekdays) =>
+  weekdays.flatMap((day) => [
+    period(day, "22:00", "24:00"),
+    period((day % 7) + 1, "00:00", "06:00"),
+  ]);
 
 export const WORK_LINE = {
   subscriptionId: 2,

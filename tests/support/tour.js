@@ -39,7 +39,7 @@ export async function tour(owner, look) {
   await owner.tap("Add hours on Monday");
   await owner.setTime("Start", "22:00");
   await owner.setTime("End", "06:00");
-  await at("editor-night", "A night is two periods");
+  await at("editor-night", "Save adds 22:00–06:00 next day");
   await owner.setTime("Start", "11:00");
   await owner.setTime("End", "17:00");
   await at("editor", "Overlaps 09:00–12:00 on Monday");
@@ -51,6 +51,17 @@ export async function tour(owner, look) {
   await owner.tap("Copy");
   await owner.seesNo("Copy Monday to…");
   await at("schedule", "Sunday");
+  await owner.tap("Add hours on Saturday");
+  await owner.enterHours("09:00", "05:30");
+  await at("long-night", "Save a night of");
+  await owner.tap("Change the times");
+  await owner.enterHours("22:00", "06:00");
+  await at("schedule-night", "Saturday night runs until 06:00");
+  await owner.tap("Monday 09:00–12:00");
+  await owner.tap("Tick all 5 days with these hours");
+  await owner.setTime("Start", "08:00");
+  await at("editor-week", "Save changes");
+  await owner.tap("Back");
   await owner.tap("Back");
 
   await owner.setClock("2027-01-04T10:00");

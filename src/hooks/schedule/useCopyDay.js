@@ -1,15 +1,17 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { selectValue } from "../../redux/selectors";
-import { copyDayTo } from "../../redux/thunks/workLine";
-import { dayName, formatRange } from "../../rules/labels";
-import { lostByCopy, periodsOn } from "../../rules/periods";
+import { selectShifts, selectValue } from "../../redux/selectors";
+import { changeHours } from "../../redux/thunks/workLine";
+import { formatDays, formatShifts } from "../../rules/labels";
+import { changeProblem, copyChange, lostBy } from "../../rules/periods";
+import { startingOn } from "../../rules/shifts";
 import { WEEKDAYS, toggleDay } from "../../rules/time";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
 export default function useCopyDay(source, onDone) {
   const periods = useSelector(selectValue("periods"));
+  const shifts = useSelector(selectShifts);
   const [targets, setTargets] = useState([]);
   const ask = useDialog();
   const { run, busy, error } = useAction(targets);
@@ -18,25 +20,30 @@ export default function useCopyDay(source, onDone) {
     const days = WEEKDAYS.filter((day) => lost.some(({ weekday }) => weekday === day));
     return ask({
       title: "Replace existing hours?",
-      message: `This removes the hours now set for ${days.map(dayName).join(", ")}.`,
+      message: `This removes the hours now set for ${formatDays(days)}.`,
       actions: dangerous("Replace"),
     });
   }
 
   async function copy() {
-    const lost = lostByCopy(periods, source, targets);
-    if (lost.length > 0 && !(await askToReplace(lost))) return;
-    await run(copyDayTo(source, targets), { toast: "Hours copied", onDone });
+    const change = copyChange(shifts, source, targets);
+    const lost = lostBy(change);
+    // A copy that will be refused asks nothing first.
+    const asks = lost.length > 0 && !changeProblem(periods, change);
+    if (asks && !(await askToReplace(lost))) return;
+    await run(changeHours(change), { toast: "Hours copied", onDone });
   }
 
+  const copied = startingOn(shifts, source);
   return {
+    hours: formatShifts(copied),
     days: WEEKDAYS.filter((weekday) => weekday !== source).map((weekday) => ({
       weekday,
-      hours: periodsOn(periods, weekday).map(formatRange).join(", ") || "No hours",
+      hours: formatShifts(startingOn(shifts, weekday)),
       chosen: targets.includes(weekday),
     })),
     toggle: (weekday) => setTargets(toggleDay(targets, weekday)),
-    canCopy: targets.length > 0,
+    canCopy: targets.length > 0 && copied.length > 0,
     copy,
     busy,
     error,

@@ -1,62 +1,88 @@
 import { useState } from "react";
-import { useSelector, useStore } from "react-redux";
-import { newId } from "../../api/crypto";
-import { selectValue } from "../../redux/selectors";
-import { deletePeriod, saveHours } from "../../redux/thunks/workLine";
-import { IDS_PER_DRAFT, draftProblem, withStart } from "../../rules/periods";
+import { useStore } from "react-redux";
+import { changeHours, chooseWorkSim } from "../../redux/thunks/workLine";
+import {
+  daysAlike,
+  deleteChange,
+  describeDraft,
+  draftProblem,
+  isLongNight,
+  openDraft,
+  saveChange,
+  withEnd,
+  withStart,
+} from "../../rules/draft";
+import { formatLength, formatShift } from "../../rules/labels";
+import { OwnerMessage } from "../../rules/ownerMessage";
 import { warnOfNoHours } from "../../rules/sentences";
-import { suggestHours } from "../../rules/suggestion";
-import { toggleDay } from "../../rules/time";
-import useAction from "../app/useAction";
+import { joinShifts, lengthOf } from "../../rules/shifts";
+import { WEEKDAYS, toggleDay } from "../../rules/time";
 import useDialog, { dangerous } from "../app/useDialog";
-
-function firstDraft(periods, period, weekday) {
-  const ids = Array.from({ length: IDS_PER_DRAFT }, newId);
-  if (!period) return { ids, ...suggestHours(periods, weekday) };
-  const { id, startMinute, endMinute } = period;
-  return { ids: [id, ...ids], weekdays: [period.weekday], startMinute, endMinute };
-}
+import useForm from "../app/useForm";
 
 /**
- * Edits `period`, or adds hours starting from `weekday`. `pendingSim` becomes the work line only
- * once the hours are saved, so that leaving the editor never closes a line by surprise.
+ * Edits `shift`, or adds hours starting from `weekday`. `pendingSim` becomes the work line together
+ * with the hours, so that leaving the editor never closes a line by surprise.
  */
-export default function usePeriodEditor({ period, weekday, pendingSim }, onDone) {
+export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
   const store = useStore();
-  const periods = useSelector(selectValue("periods"));
-  const [draft, setDraft] = useState(() => firstDraft(periods, period, weekday));
+  const [draft, setDraft] = useState(() =>
+    openDraft(store.getState().saved.values.periods, tapped),
+  );
+  const { saved, submit, busy, error } = useForm(draft);
   const ask = useDialog();
-  const { run, busy, error } = useAction(draft);
 
-  const problem = draftProblem(periods, draft);
+  const shifts = joinShifts(saved.values.periods);
+  const problem = draftProblem(saved.values.periods, draft);
+  const alike = daysAlike(shifts, tapped);
 
-  function askAboutLastHours() {
-    const { saved, phone } = store.getState();
-    return ask({
+  const askAboutLongNight = () =>
+    ask({
+      title: `Save a night of ${formatLength(lengthOf(draft))}?`,
+      message: `${formatShift(draft)} runs past midnight. If you meant an End in the afternoon or evening, pick it again.`,
+      actions: [
+        { label: "Change the times", value: null, kind: "primary" },
+        { label: "Save the night", value: true, kind: "outline" },
+      ],
+    });
+
+  const askAboutLastHours = () =>
+    ask({
       title: "Delete your last hours?",
-      message: warnOfNoHours("the work line", {}, saved, phone),
+      message: warnOfNoHours("the work line", {}, saved, store.getState().phone),
       actions: dangerous("Delete them", "Keep these hours"),
     });
+
+  async function save() {
+    if (problem) return submit(() => Promise.reject(new OwnerMessage(problem)));
+    if (isLongNight(draft) && !(await askAboutLongNight())) return undefined;
+    const hours = saveChange(shifts, draft);
+    return pendingSim
+      ? submit(chooseWorkSim(pendingSim, { hours }), { toast: "Work SIM and hours saved", onDone })
+      : submit(changeHours(hours), { toast: "Hours saved", onDone });
   }
 
   async function remove() {
-    const isLast = periods.every(({ id }) => id === period.id);
+    const change = deleteChange(shifts, draft);
+    const isLast = change.remove.length === shifts.length;
     if (isLast && !(await askAboutLastHours())) return;
-    const deletion = deletePeriod(period.id, { noHoursAgreed: isLast });
-    await run(deletion, { toast: "Hours deleted", onDone });
+    await submit(changeHours(change, { noHoursAgreed: isLast }), {
+      toast: "Hours deleted",
+      onDone,
+    });
   }
 
-  /** New hours can be for several days. A period that exists moves to one. */
-  const pressDay = (day) =>
-    setDraft({ ...draft, weekdays: period ? [day] : toggleDay(draft.weekdays, day) });
+  const tick = (weekdays) => setDraft({ ...draft, weekdays });
 
-  const toast = pendingSim ? "Work SIM and hours saved" : "Hours saved";
   return {
     draft,
-    pressDay,
+    account: describeDraft(shifts, draft),
+    alike,
+    toggleDay: (day) => tick(toggleDay(draft.weekdays, day)),
+    tickAlike: () => tick(WEEKDAYS.filter((day) => [...alike, ...draft.weekdays].includes(day))),
     setStart: (startMinute) => setDraft(withStart(draft, startMinute)),
-    setEnd: (endMinute) => setDraft({ ...draft, endMinute }),
-    save: () => run(saveHours(draft, pendingSim), { toast, onDone }),
+    setEnd: (endMinute) => setDraft(withEnd(draft, endMinute)),
+    save,
     remove,
     problem,
     busy,

@@ -1,17 +1,21 @@
 import { useSelector } from "react-redux";
-import { selectHasNoHours, selectOutlook, selectPhone, selectValue } from "../../redux/selectors";
+import { selectHasNoHours, selectOutlook, selectPhone, selectShifts } from "../../redux/selectors";
 import { zoneName } from "../../rules/labels";
-import { periodsOn } from "../../rules/periods";
 import { describeNoHours } from "../../rules/sentences";
+import { nightInto, startingOn } from "../../rules/shifts";
 import { WEEKDAYS, weekdayAt } from "../../rules/time";
 
 export default function useSchedule() {
-  const periods = useSelector(selectValue("periods"));
+  const shifts = useSelector(selectShifts);
   const isEmpty = useSelector(selectHasNoHours);
   const outlook = useSelector(selectOutlook);
   const { zone, now } = useSelector(selectPhone);
   return {
-    days: WEEKDAYS.map((weekday) => ({ weekday, periods: periodsOn(periods, weekday) })),
+    days: WEEKDAYS.map((weekday) => ({
+      weekday,
+      shifts: startingOn(shifts, weekday),
+      night: nightInto(shifts, weekday),
+    })),
     today: weekdayAt(zone, now),
     zone: zoneName(zone),
     noHours: isEmpty ? describeNoHours(outlook) : null,

@@ -1,9 +1,9 @@
 import { newId } from "../../api/crypto";
 import { confirmedAt, overrideProblem, withOverride, withoutOverride } from "../../rules/override";
 import { OwnerMessage } from "../../rules/ownerMessage";
-import { copyDay, draftProblem, periodsOn, withDraft, withoutPeriods } from "../../rules/periods";
+import { applyChange, changeProblem } from "../../rules/periods";
 import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims";
-import { commit, save } from "../commit";
+import { commitAll, save } from "../commit";
 import { selectOutlook } from "../selectors";
 import { exclusive } from "../turns";
 
@@ -11,43 +11,29 @@ function refuseIf(problem) {
   if (problem) throw new OwnerMessage(problem);
 }
 
-/** The hours may have gone while a save waited its turn, so the screen's question is not enough. */
-function unlessEmpty(periods, noHoursAgreed) {
-  const unasked = periods.length === 0 && !noHoursAgreed;
+/** The hours may have changed while a save waited its turn, so the screen's checks are made again. */
+function changed(periods, change, now, noHoursAgreed) {
+  refuseIf(changeProblem(periods, change));
+  const after = applyChange(periods, change, now, newId);
+  const unasked = after.length === 0 && !noHoursAgreed;
   refuseIf(unasked && "That would leave the work line with no hours, so nothing was changed.");
-  return periods;
+  return after;
 }
 
-export const chooseWorkSim = (sim, { noHoursAgreed } = {}) =>
-  exclusive(async (dispatch, getState) => {
+/** `change` is as in rules/periods.js. */
+export const changeHours = (change, { noHoursAgreed } = {}) =>
+  save("periods", ({ periods }, now) => changed(periods, change, now, noHoursAgreed));
+
+/** `hours` is a change to save with it. */
+export const chooseWorkSim = (sim, { hours = { remove: [], add: [] }, noHoursAgreed } = {}) =>
+  exclusive((dispatch, getState) => {
     const { sims } = getState().phone;
     refuseIf(!canPickFrom(sims) && SECOND_SIM_NEEDED);
-    // Stored even when empty, so that a schedule which later goes missing is not taken for none.
-    await commit(dispatch, "periods", ({ periods }) => unlessEmpty(periods, noHoursAgreed));
-    await commit(dispatch, "workLine", (values, chosenAt) => ({
-      ...identityOf(sim, sims),
-      chosenAt,
+    // The schedule is stored even when empty, so that one which later goes missing is not taken for none.
+    return commitAll(dispatch, ["periods", "workLine"], ({ periods }, now) => ({
+      periods: changed(periods, hours, now, noHoursAgreed),
+      workLine: { ...identityOf(sim, sims), chosenAt: now },
     }));
-  });
-
-/** `pendingSim` becomes the work line only once the hours are saved. */
-export const saveHours = (draft, pendingSim) => async (dispatch) => {
-  await dispatch(
-    save("periods", ({ periods }, now) => {
-      refuseIf(draftProblem(periods, draft));
-      return withDraft(periods, draft, now);
-    }),
-  );
-  if (pendingSim) await dispatch(chooseWorkSim(pendingSim));
-};
-
-export const deletePeriod = (id, { noHoursAgreed } = {}) =>
-  save("periods", ({ periods }) => unlessEmpty(withoutPeriods(periods, [id]), noHoursAgreed));
-
-export const copyDayTo = (source, targets) =>
-  save("periods", ({ periods }, now) => {
-    refuseIf(periodsOn(periods, source).length === 0 && "That day has no hours to copy.");
-    return copyDay(periods, source, targets, now, newId);
   });
 
 /** Saves the override that the sheet showed. Resolves to the outlook that follows. */

@@ -1,19 +1,20 @@
 import { StyleSheet } from "react-native";
-import DateField from "../../components/DateField";
+import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
-import TimeField from "../../components/TimeField";
 
 export default function ChosenEndFields({ choice, choose, today, lastDate }) {
   return (
     <Row style={styles.fields}>
-      <DateField
+      <PickerField
+        mode="date"
         label="End date"
         value={choice.untilDate}
         today={today}
         last={lastDate}
         onChange={(untilDate) => choose({ untilDate })}
       />
-      <TimeField
+      <PickerField
+        mode="time"
         label="End time"
         value={choice.untilMinute}
         onChange={(untilMinute) => choose({ untilMinute })}

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
+import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Footer from "../../components/Footer";
+import Notice from "../../components/Notice";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import useCopyDay from "../../hooks/schedule/useCopyDay";
@@ -8,30 +10,34 @@ import { dayName } from "../../rules/labels";
 
 export default function CopyDayScreen({ navigation, route }) {
   const source = route.params.weekday;
-  const { days, toggle, canCopy, copy, busy, error } = useCopyDay(source, () =>
+  const { hours, days, toggle, canCopy, copy, busy, error } = useCopyDay(source, () =>
     navigation.popTo("Schedule"),
   );
 
   const footer = (
-    <Footer error={error}>
+    <Footer>
       <Button label="Copy" disabled={!canCopy} onPress={copy} />
     </Footer>
   );
 
   return (
-    <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} footer={footer}>
+    <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} reveal={error} footer={footer}>
+      <AppText testID="copied" type="strong">
+        {hours}
+      </AppText>
       <View style={styles.days}>
-        {days.map(({ weekday, hours, chosen }) => (
+        {days.map(({ weekday, hours: own, chosen }) => (
           <OptionRow
             key={weekday}
             role="checkbox"
             label={dayName(weekday)}
-            description={hours}
+            description={own}
             active={chosen}
             onPress={() => toggle(weekday)}
           />
         ))}
       </View>
+      <Notice text={error} />
     </Sheet>
   );
 }

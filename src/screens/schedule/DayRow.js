@@ -6,9 +6,10 @@ import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Row from "../../components/Row";
 import Touchable from "../../components/Touchable";
-import { dayName, formatRange } from "../../rules/labels";
+import { dayName, formatMorning, formatShift } from "../../rules/labels";
 
-export default function DayRow({ weekday, periods, isToday, onAdd, onEdit, onCopy }) {
+/** `night` is the one that began the day before, if any. */
+export default function DayRow({ weekday, shifts, night, isToday, onAdd, onEdit, onCopy }) {
   const name = dayName(weekday);
   return (
     <View style={styles.day}>
@@ -18,13 +19,14 @@ export default function DayRow({ weekday, periods, isToday, onAdd, onEdit, onCop
             <AppText type="strong">{name}</AppText>
             {isToday && <Badge tint="orange" label="Today" />}
           </Row>
-          {periods.length === 0 ? (
+          {shifts.length === 0 && !night && (
             <AppText type="small" color={COLORS.textSoft} snug>
               No hours
             </AppText>
-          ) : (
+          )}
+          {shifts.length > 0 && (
             <Touchable aria-label={`Copy day to… (${name})`} onPress={onCopy}>
-              <AppText type="label" color={COLORS.orangeDark} snug>
+              <AppText type="caption" color={COLORS.textSoft} snug style={styles.link}>
                 Copy day to…
               </AppText>
             </Touchable>
@@ -34,17 +36,22 @@ export default function DayRow({ weekday, periods, isToday, onAdd, onEdit, onCop
           <AddIcon size={22} color={COLORS.orangeDark} />
         </Touchable>
       </View>
-      {periods.length > 0 && (
+      {night && (
+        <AppText type="small" color={COLORS.textSoft} style={styles.morning}>
+          {formatMorning(night)}
+        </AppText>
+      )}
+      {shifts.length > 0 && (
         <Row style={styles.periods}>
-          {periods.map((period) => (
+          {shifts.map((shift) => (
             <Touchable
-              key={period.id}
-              aria-label={`${name} ${formatRange(period)}`}
-              onPress={() => onEdit(period)}
+              key={shift.startMinute}
+              aria-label={`${name} ${formatShift(shift)}`}
+              onPress={() => onEdit(shift)}
               style={styles.period}
             >
               <AppText type="strong" snug>
-                {formatRange(period)}
+                {formatShift(shift)}
               </AppText>
             </Touchable>
           ))}
@@ -60,8 +67,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   name: { flexShrink: 1 },
   add: { alignItems: "center" },
+  link: { textDecorationLine: "underline" },
+  morning: { marginTop: -8, paddingRight: 12, paddingBottom: 10 },
   periods: { rowGap: 8, paddingRight: 12, paddingBottom: 10 },
   period: {
+    maxWidth: "100%",
     paddingHorizontal: 14,
     backgroundColor: COLORS.orangeWash,
     borderRadius: RADIUS.row,

@@ -1,82 +1,84 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
-import Choices from "../../components/Choices";
 import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
+import Notice from "../../components/Notice";
+import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
-import SectionLabel from "../../components/SectionLabel";
-import TimeField from "../../components/TimeField";
 import usePeriodEditor from "../../hooks/schedule/usePeriodEditor";
-import { dayName, formatRange, simName } from "../../rules/labels";
-import { isOvernight, periodsOfDraft } from "../../rules/periods";
-import { WEEKDAYS } from "../../rules/time";
-
-const DAYS = WEEKDAYS.map((value) => ({
-  value,
-  label: dayName(value).slice(0, 3),
-  spoken: dayName(value),
-}));
-
-function explainNight(draft) {
-  const [evening, morning] = periodsOfDraft({ ...draft, weekdays: [1] }).map(formatRange);
-  return `A night is two periods: ${evening} on each chosen day, and ${morning} the next morning.`;
-}
+import { simName } from "../../rules/labels";
+import DayChoices from "./DayChoices";
 
 export default function PeriodEditorScreen({ navigation, route }) {
-  const { period, pendingSim } = route.params;
+  const { shift, pendingSim } = route.params;
   const editor = usePeriodEditor(route.params, () =>
     navigation.popTo(pendingSim ? "Home" : "Schedule"),
   );
-  const { draft } = editor;
-  const night = isOvernight(draft);
-  const days = period ? "Day" : "Days";
+  const { draft, account, problem, error, busy } = editor;
+  const said = problem ? [account.deletes] : [account.changes, account.adds, account.deletes];
 
   const footer = (
     <Footer>
       <ButtonRow>
-        {period && <Button kind="outline" label="Delete" onPress={editor.remove} />}
-        <Button label={night ? "Save both periods" : "Save"} onPress={editor.save} />
+        {shift && (
+          <Button
+            kind="outline"
+            label="Delete"
+            disabled={!account.deletes}
+            onPress={editor.remove}
+          />
+        )}
+        <Button label="Save" onPress={editor.save} />
       </ButtonRow>
     </Footer>
   );
 
   return (
-    <Screen
-      title={period ? "Edit hours" : "Add hours"}
-      busy={editor.busy}
-      reveal={editor.error}
-      footer={footer}
-    >
+    <Screen title={shift ? "Edit hours" : "Add hours"} busy={busy} reveal={error} footer={footer}>
       {pendingSim && (
         <AppText
           color={COLORS.textSoft}
         >{`Saving makes ${simName(pendingSim)} your work line.`}</AppText>
       )}
-      <SectionLabel>{days}</SectionLabel>
-      <Choices
-        label={days}
-        options={DAYS}
-        chosen={draft.weekdays}
-        several={!period}
-        onPress={editor.pressDay}
-      />
+      <DayChoices editor={editor} />
       <Row style={styles.times}>
-        <TimeField label="Start" value={draft.startMinute} onChange={editor.setStart} />
-        <TimeField label="End" isEnd value={draft.endMinute} onChange={editor.setEnd} />
+        <PickerField
+          mode="time"
+          label="Start"
+          value={draft.startMinute}
+          onChange={editor.setStart}
+        />
+        <PickerField
+          mode="time"
+          label="End"
+          isEnd
+          value={draft.endMinute}
+          onChange={editor.setEnd}
+        />
       </Row>
-      <AppText type="small" color={COLORS.textSoft}>
-        Times are rounded to 5 minutes. An end at midnight shows as 24:00.
-      </AppText>
-      {night && <AppText type="small">{explainNight(draft)}</AppText>}
-      <Errors errors={[editor.error, editor.problem]} />
+      <View testID="account" style={styles.account}>
+        <Notice tint="amber" spoken text={account.moves} />
+        {said.filter(Boolean).map((sentence) => (
+          <AppText key={sentence} type="small">
+            {sentence}
+          </AppText>
+        ))}
+      </View>
+      <Errors errors={[error, problem]} />
+      {!error && !problem && (
+        <AppText type="caption" color={COLORS.textSoft}>
+          Times are rounded to 5 minutes. For a night, pick an End earlier than the Start.
+        </AppText>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   times: { rowGap: 12, marginTop: 4 },
+  account: { gap: 6 },
 });

@@ -14,14 +14,15 @@ export default function ScheduleScreen({ navigation }) {
       <StorageNotice />
       {noHours && <Notice tint="amber" title={noHours} text="Tap + to add hours." />}
       <MenuGroup inset={12}>
-        {days.map(({ weekday, periods }) => (
+        {days.map(({ weekday, shifts, night }) => (
           <DayRow
             key={weekday}
             weekday={weekday}
-            periods={periods}
+            shifts={shifts}
+            night={night}
             isToday={weekday === today}
             onAdd={() => navigation.navigate("PeriodEditor", { weekday })}
-            onEdit={(period) => navigation.navigate("PeriodEditor", { period })}
+            onEdit={(shift) => navigation.navigate("PeriodEditor", { shift })}
             onCopy={() => navigation.navigate("CopyDay", { weekday })}
           />
         ))}

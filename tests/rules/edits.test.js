@@ -1,0 +1,141 @@
+// The week is modelled as a set of open minutes, and changed only by reading what the screen says.
+import * as fc from "fast-check";
+import {
+  daysAlike,
+  deleteChange,
+  describeDraft,
+  draftProblem,
+  openDraft,
+  saveChange,
+  withEnd,
+  withStart,
+} from "../../src/rules/draft";
+import { dayName, formatShifts } from "../../src/rules/labels";
+import { applyChange, changeProblem, copyChange } from "../../src/rules/periods";
+import { parseRecord, serialiseRecord } from "../../src/rules/records";
+import { joinShifts, startingOn } from "../../src/rules/shifts";
+import { WEEKDAYS, toggleDay } from "../../src/rules/time";
+import { count, nightsOn } from "../support/examples";
+import { anyWeek, seeded } from "../support/model";
+
+const STEPS_A_DAY = 288;
+
+const stepsOf = (weekday, from, to) =>
+  count((to - from) / 5).map(
+    (step) => ((weekday - 1) * STEPS_A_DAY + from / 5 + step) % (7 * STEPS_A_DAY),
+  );
+
+/** In order. A minute that two periods cover comes twice. */
+const openSteps = (periods) =>
+  periods
+    .flatMap((each) => stepsOf(each.weekday, each.startMinute, each.endMinute))
+    .sort((a, b) => a - b);
+
+/** The minutes of each range in `hours`, on each day that `days` names. */
+const stepsSaid = (hours, days) =>
+  WEEKDAYS.filter((day) => days.includes(dayName(day))).flatMap((day) =>
+    [...hours.matchAll(/(\d\d):(\d\d)–(\d\d):(\d\d)( next day)?/g)].flatMap(
+      ([, a, b, c, d, next]) =>
+        stepsOf(day, a * 60 + Number(b), c * 60 + Number(d) + (next ? 1440 : 0)),
+    ),
+  );
+
+function readEditor(sentences) {
+  const said = { closes: [], opens: [] };
+  for (const sentence of sentences.filter(Boolean)) {
+    const [, closed = "", opened = ""] =
+      /changes (.*) to (.*) on/.exec(sentence) ?? /(?:loses|removes) (.*)|adds (.*)/.exec(sentence);
+    said.closes.push(...stepsSaid(closed, sentence));
+    said.opens.push(...stepsSaid(opened, sentence));
+  }
+  return said;
+}
+
+function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
+  let draft = openDraft(periods, tapped);
+  if (ticksAlike) draft = { ...draft, weekdays: daysAlike(joinShifts(periods), tapped) };
+  draft = { ...draft, weekdays: toggles.reduce(toggleDay, draft.weekdays) };
+  if (start !== null) draft = withStart(draft, start * 60);
+  return end === null ? draft : withEnd(draft, end * 60 + 60);
+}
+
+function saving(periods, shifts, draft) {
+  const { moves, changes, adds } = describeDraft(shifts, draft);
+  const said = readEditor([moves, changes, adds]);
+  return !draftProblem(periods, draft) && { change: saveChange(shifts, draft), ...said };
+}
+
+/** Each gives the change and what the screen said of it, or false when the screen refuses. */
+const EDITS = {
+  add: (periods, shifts, taps) =>
+    saving(periods, shifts, draftFor(periods, { weekday: taps.weekday }, taps)),
+  edit: (periods, shifts, taps, shift) =>
+    shift && saving(periods, shifts, draftFor(periods, { shift }, taps)),
+  delete(periods, shifts, taps, shift) {
+    if (!shift) return false;
+    const draft = draftFor(periods, { shift }, taps);
+    return {
+      change: deleteChange(shifts, draft),
+      ...readEditor([describeDraft(shifts, draft).deletes]),
+    };
+  },
+  copy(periods, shifts, { weekday, toggles }) {
+    const targets = toggles.filter((day) => day !== weekday);
+    const row = (day) => formatShifts(startingOn(shifts, day));
+    const change = copyChange(shifts, weekday, targets);
+    const closes = targets.flatMap((day) => stepsSaid(row(day), dayName(day)));
+    const opens = stepsSaid(row(weekday), targets.map(dayName).join());
+    return !changeProblem(periods, change) && { change, closes, opens };
+  },
+};
+
+const anyTaps = fc.record({
+  kind: fc.constantFrom(...Object.keys(EDITS)),
+  weekday: fc.constantFrom(...WEEKDAYS),
+  place: fc.nat(99),
+  ticksAlike: fc.boolean(),
+  toggles: fc.subarray(WEEKDAYS, { maxLength: 3 }),
+  start: fc.option(fc.nat(23), { freq: 3 }),
+  end: fc.option(fc.nat(23), { freq: 3 }),
+});
+
+test("any edit, copy or delete changes the week's open minutes only as its screen said", () => {
+  const made = {};
+  function holds(week, edits) {
+    let periods = week.map((each, id) => ({
+      ...each,
+      id: `old ${id}`,
+      createdAt: 1,
+      updatedAt: 1,
+    }));
+    let ids = 0;
+    for (const taps of edits) {
+      const shifts = joinShifts(periods);
+      const edit = EDITS[taps.kind](periods, shifts, taps, shifts[taps.place % shifts.length]);
+      if (!edit) continue;
+      const closed = new Set(edit.closes);
+      const expected = [...openSteps(periods).filter((step) => !closed.has(step)), ...edit.opens];
+
+      const saved = applyChange(periods, edit.change, 2, () => `new ${(ids += 1)}`);
+      periods = parseRecord("periods", serialiseRecord("periods", saved));
+      expect(openSteps(periods).join()).toBe([...new Set(expected)].sort((a, b) => a - b).join());
+      expect(new Set(periods.map(({ id }) => id)).size).toBe(periods.length);
+
+      const ofNight = [...edit.change.remove, ...edit.change.add].some(
+        (each) => each.endMinute < each.startMinute,
+      );
+      const kind = `${taps.kind} ${ofNight}`;
+      made[kind] = (made[kind] ?? 0) + 1;
+    }
+  }
+  const weeks = fc.oneof(
+    anyWeek,
+    fc.subarray(WEEKDAYS).map((days) => nightsOn(...days)),
+  );
+  fc.assert(
+    fc.property(weeks, fc.array(anyTaps, { minLength: 6, maxLength: 10 }), holds),
+    seeded(300),
+  );
+  expect(Object.keys(made)).toHaveLength(8);
+  expect(Math.min(...Object.values(made))).toBeGreaterThan(20);
+});
