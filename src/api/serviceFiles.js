@@ -9,11 +9,22 @@ export const readCopy = () =>
 
 export const writeCopy = (fields) => limited(CallScreening.publishCopy(fields), DISK_LIMIT_MS);
 
+/** Removes a reset's mark too. */
 export const removeCopy = () => limited(CallScreening.removeCopy(), DISK_LIMIT_MS);
 
-export const readJournal = () =>
-  orElse("reading the journal", limited(CallScreening.readJournal()));
+/** Turns the copy into the mark of a reset, which works on a full disk. */
+export const markReset = () => limited(CallScreening.markReset(), DISK_LIMIT_MS);
 
-export const clearJournal = () => limited(CallScreening.clearJournal(), DISK_LIMIT_MS);
+let clearings = 0;
+
+/** `isStale()` turns true once the journal has been cleared, when `text` must not be merged. */
+export async function readJournal() {
+  const before = clearings;
+  const text = await orElse("reading the journal", limited(CallScreening.readJournal()));
+  return { text, isStale: () => clearings !== before };
+}
+
+export const clearJournal = () =>
+  limited(CallScreening.clearJournal(), DISK_LIMIT_MS).finally(() => (clearings += 1));
 
 export const clearRecovery = () => limited(CallScreening.clearRecovery(), DISK_LIMIT_MS);

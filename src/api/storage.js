@@ -25,7 +25,10 @@ function parseOnce(key, text) {
   return lastParsed.get(key).value;
 }
 
-/** Unreadable is not empty: such a key is named in `unreadable`, and its value is only for show. */
+/**
+ * Unreadable is not empty: such a key is named in `unreadable`, and its value is only for show.
+ * `texts` is what each key holds, null for an absent one.
+ */
 export async function readRecords(keys) {
   const texts = {};
   const values = {};
@@ -39,9 +42,6 @@ export async function readRecords(keys) {
       }
     }),
   );
-  // Picking a work line stores the schedule first, even an empty one. So this one was lost.
-  if (values.workLine && texts.periods === null) delete values.periods;
-
   const unreadable = keys.filter((key) => !(key in values));
   for (const key of unreadable) values[key] = SHOWN_WHEN_UNREADABLE[key];
   return { values, unreadable, texts };

@@ -5,7 +5,7 @@ import { useEffect } from "react";
 import { COLORS } from "../assets/theme/colors";
 import useLiveState from "../hooks/app/useLiveState";
 import useTypeface from "../hooks/app/useTypeface";
-import { useIsOnboarded } from "../hooks/onboarding/useOnboarding";
+import useFirstRoute from "../hooks/onboarding/useFirstRoute";
 import ActivityScreen from "../screens/activity/ActivityScreen";
 import DiagnosticsScreen from "../screens/diagnostics/DiagnosticsScreen";
 import HealthScreen from "../screens/health/HealthScreen";
@@ -45,7 +45,7 @@ const SCREENS = (
 
 export default function RootNavigator() {
   const { ready, obstacle, retry } = useLiveState();
-  const onboarded = useIsOnboarded();
+  const firstRoute = useFirstRoute();
   const visible = useTypeface() && (ready || obstacle !== null);
 
   useEffect(() => {
@@ -55,11 +55,8 @@ export default function RootNavigator() {
   if (!visible) return null;
   if (obstacle) return <NotLoadedScreen obstacle={obstacle} onRetry={retry} />;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        initialRouteName={onboarded ? "Home" : "Onboarding"}
-        screenOptions={{ headerShown: false }}
-      >
+    <NavigationContainer ref={firstRoute.ref} theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator initialRouteName={firstRoute.name} screenOptions={{ headerShown: false }}>
         {SCREENS}
       </Stack.Navigator>
     </NavigationContainer>

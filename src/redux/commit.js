@@ -1,5 +1,6 @@
 import { now } from "../api/clock";
 import { restoreText, writeRecord } from "../api/storage";
+import { isResetting } from "../rules/nativeCopy";
 import { OwnerMessage } from "../rules/ownerMessage";
 import { COPIED_KEYS, recordNames } from "../rules/records";
 import { loadRecords } from "./load";
@@ -11,14 +12,18 @@ const IF_FULL = "If the phone's storage is full, free some";
 
 const isCopied = (keys) => keys.some((key) => COPIED_KEYS.includes(key));
 
-/** Throws when one of `keys` must not be changed. */
-export function requireWritable({ unreadable, resetPending }, keys) {
-  if (resetPending) throw new OwnerMessage("The reset did not finish, so nothing was changed.");
+function whyUnwritable({ unreadable, copy }, keys) {
+  if (isResetting(copy)) return "The reset did not finish";
+  if (copy === undefined && isCopied(keys))
+    return "Could not check which settings call screening is using";
   const names = recordNames(keys.filter((key) => unreadable.includes(key)));
-  if (!names) return;
-  throw new OwnerMessage(
-    `The saved ${names} could not be read, so nothing was changed. See Health.`,
-  );
+  return names && `The saved ${names} could not be read`;
+}
+
+/** Throws when one of `keys` must not be changed. */
+export function requireWritable(records, keys) {
+  const why = whyUnwritable(records, keys);
+  if (why) throw new OwnerMessage(`${why}, so nothing was changed. See Health.`);
 }
 
 // Each of these resolves to what the screens should then show, with the `error` to throw, if any.
@@ -29,8 +34,9 @@ async function rollBack(before, keys) {
   const message = wentBack
     ? `Could not save, so nothing was changed. ${IF_FULL} and try again.`
     : `Could not save, or undo the save. ${IF_FULL}, then check Home and this screen.`;
-  const held = await (!wentBack && isCopied(keys) ? withdraw() : publishOrWithdraw(before));
-  return { ...before, ...held, writeFailed: true, error: new OwnerMessage(message) };
+  const mendCopy = wentBack ? publishOrWithdraw : withdraw;
+  const copy = await (isCopied(keys) ? mendCopy : republish)(before);
+  return { ...before, copy, writeFailed: true, error: new OwnerMessage(message) };
 }
 
 async function write(before, keys, change) {
@@ -40,13 +46,13 @@ async function write(before, keys, change) {
     if (!(await writeRecord(key, changed[key]))) return rollBack(before, keys.slice(0, index + 1));
   }
   const after = { ...before, values: { ...before.values, ...changed } };
-  const held = await (isCopied(keys) ? publish(after) : republish(after));
-  return held ? { ...after, ...held, writeFailed: false } : rollBack(before, keys);
+  const copy = await (isCopied(keys) ? publish : republish)(after);
+  return copy === false ? rollBack(before, keys) : { writeFailed: false, ...after, copy };
 }
 
 const refuse = async (before, error) => ({
   ...before,
-  ...(await republish(before)),
+  copy: await republish(before),
   error,
 });
 

@@ -4,19 +4,17 @@ import { deleteReportFile } from "../api/share";
 import { removeRecord } from "../api/storage";
 import { KEYS } from "../rules/records";
 
-async function removeRecords() {
+async function removeAll() {
+  await clearJournal();
+  await clearRecovery();
+  await deleteReportFile();
   for (const key of KEYS) await removeRecord(key);
-  // The copy says that a reset is under way for as long as there is a record to come back.
+  // The mark goes last, so that it stays for as long as there is anything to come back.
   await removeCopy();
 }
 
-/** The steps of a reset after the first, which is to mark the copy. Each can be run again. */
-export async function eraseEverything() {
+/** The steps of a reset that follow its mark. They can be run again. Resolves to whether all went through. */
+export function eraseEverything() {
   forgetFaults();
-  const filesGone = [
-    await succeeds("clearing the journal", clearJournal()),
-    await succeeds("clearing the restart time", clearRecovery()),
-    await succeeds("deleting the report file", deleteReportFile()),
-  ].every(Boolean);
-  return { filesGone, recordsGone: await succeeds("removing records", removeRecords()) };
+  return succeeds("resetting", removeAll());
 }

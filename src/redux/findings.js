@@ -3,8 +3,9 @@ import { notedFaults, orElse } from "../api/faults";
 import { writeRecord } from "../api/storage";
 import { mergeJournal } from "../rules/activity";
 import { mergeFaults } from "../rules/faults";
+import { hasBeenSeen } from "../rules/labels";
 import { isOverrideExpired, withoutExpired } from "../rules/override";
-import { isSharedHash } from "../rules/sims";
+import { findWorkSim, isSharedHash } from "../rules/sims";
 import { commit } from "./commit";
 import { selectHealth } from "./selectors";
 import { findingsWritten } from "./slice/savedSlice";
@@ -36,24 +37,34 @@ export async function writeFindings(dispatch, state, stored) {
       ([key, value]) => value !== stored.values[key] && news(value) !== news(stored.values[key]),
     )
     .map(([key, value]) => writeRecord(key, value));
-  dispatch(findingsWritten({ failed: (await Promise.all(writes)).includes(false) }));
+  const failed = (await Promise.all(writes)).includes(false) || Boolean(stored.writeFailed);
+  dispatch(findingsWritten({ failed }));
 }
 
 /** Health reports a write that fails, and the next reload tries again. */
 const commitQuietly = (...args) => orElse("tidying up", commit(...args));
 
-/** Deletes expired overrides, and a stored hash that turns out to name no one SIM. */
+/**
+ * The work line without a hash that turns out to name no one SIM. One that was restored has only its
+ * identity, and gains the rest once its SIM is seen. Returns the same object when nothing changes.
+ */
+function mended(workLine, sims) {
+  if (!workLine) return workLine;
+  if (isSharedHash(workLine.iccIdHash, sims)) return { ...workLine, iccIdHash: null };
+  const sim = !hasBeenSeen(workLine) && findWorkSim(workLine, sims);
+  const { subscriptionId, iccIdHash, chosenAt } = workLine;
+  return sim && hasBeenSeen(sim) ? { ...sim, subscriptionId, iccIdHash, chosenAt } : workLine;
+}
+
+/** Deletes expired overrides, and mends the work line. */
 export async function tidyUp(dispatch, { saved, phone }) {
   if (saved.values.overrides.some((override) => isOverrideExpired(override, phone.now))) {
     await commitQuietly(dispatch, "overrides", ({ overrides }, now) =>
       withoutExpired(overrides, now),
     );
   }
-  if (isSharedHash(saved.values.workLine?.iccIdHash, phone.sims ?? [])) {
-    await commitQuietly(
-      dispatch,
-      "workLine",
-      ({ workLine }) => workLine && { ...workLine, iccIdHash: null },
-    );
+  const sims = phone.sims ?? [];
+  if (mended(saved.values.workLine, sims) !== saved.values.workLine) {
+    await commitQuietly(dispatch, "workLine", ({ workLine }) => mended(workLine, sims));
   }
 }

@@ -1,32 +1,32 @@
-// Keeps the native copy in step with storage. Each function resolves to what the service then holds:
-// `copy` is null for none, and undefined when the app cannot tell.
+// Keeps the native copy in step with storage. Each function takes records as `loadRecords` gives
+// them, and resolves to the copy that the service then holds.
 import { succeeds } from "../api/faults";
 import { readCopy, removeCopy, writeCopy } from "../api/serviceFiles";
-import { copyFor, isSameCopy } from "../rules/nativeCopy";
+import { readRecords } from "../api/storage";
+import { copyFor, isInStep, recordsInCopy } from "../rules/nativeCopy";
 
-/** Resolves to null when the write fails. */
+/** Resolves to false when the write fails. */
 export async function publish(records) {
-  if (records.keepCopy) return { copy: records.copy, inSync: true };
   const copy = copyFor(records);
-  return (await succeeds("writing the copy", writeCopy(copy))) ? { copy, inSync: true } : null;
+  return (await succeeds("writing the copy", writeCopy(copy))) && copy;
 }
 
-/** Takes the copy away, so that every call rings. */
-export async function withdraw() {
-  const removed = await succeeds("removing the copy", removeCopy());
-  return { copy: removed ? null : await readCopy(), inSync: false };
+/** Takes the copy away, so that every call rings, unless it is all that is left of a record. */
+export async function withdraw({ copy }) {
+  const keys = Object.keys(recordsInCopy(copy, 0));
+  const { texts, unreadable } = await readRecords(keys);
+  const isSpare = unreadable.length === 0 && keys.every((key) => texts[key] !== null);
+  return isSpare && (await succeeds("removing the copy", removeCopy())) ? null : readCopy();
 }
 
-/** For records just loaded. A copy that was read as right needs no write, and no wait for the disk. */
-export const republish = async (records) =>
-  isSameCopy(records.copy, copyFor(records))
-    ? { copy: records.copy, inSync: true }
-    : publishOrWithdraw(records);
-
-/** A copy that cannot be replaced stays only if it reads back right. */
+/** A copy that cannot be replaced stays if it reads back right. */
 export async function publishOrWithdraw(records) {
-  const held = await publish(records);
-  if (held) return held;
+  const written = await publish(records);
+  if (written) return written;
   const copy = await readCopy();
-  return isSameCopy(copy, copyFor(records)) ? { copy, inSync: true } : withdraw();
+  return isInStep({ ...records, copy }) ? copy : withdraw(records);
 }
+
+/** A copy that could not be read is left alone: it may hold a reset's mark, or the only hours. */
+export const republish = async (records) =>
+  records.copy === undefined || isInStep(records) ? records.copy : publishOrWithdraw(records);

@@ -1,6 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { runHealthChecks } from "../rules/health";
+import { isInStep, isResetting } from "../rules/nativeCopy";
 import { workCallOutlook } from "../rules/outlook";
+import { blocksDecisions } from "../rules/records";
 import { joinShifts } from "../rules/shifts";
 import { findWorkSim } from "../rules/sims";
 
@@ -15,8 +17,17 @@ export const selectIsReady = ({ saved, phone }) => saved.loaded && phone.zone !=
 export const selectHasNoHours = ({ saved }) =>
   saved.values.periods.length === 0 && !saved.unreadable.includes("periods");
 
-export const selectHasStorageTrouble = ({ saved }) =>
-  saved.writeFailed || saved.resetPending || !saved.inSync || saved.unreadable.length > 0;
+/** Whether the service may be acting on something other than what the owner saved. */
+export const selectIsPlanInDoubt = createSelector(
+  [selectSaved],
+  (saved) => blocksDecisions(saved.unreadable) || isResetting(saved.copy) || !isInStep(saved),
+);
+
+export const selectHasStorageTrouble = (state) =>
+  state.saved.writeFailed || state.saved.unreadable.length > 0 || selectIsPlanInDoubt(state);
+
+export const selectIsOnboarded = ({ saved: { values } }) =>
+  values.appState.onboardingDone || values.workLine !== null;
 
 /** The work SIM as it is now, for it may have moved or been renamed, or else as it was picked. */
 export function selectWorkSim({ saved, phone }) {

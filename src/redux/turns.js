@@ -9,6 +9,6 @@ export function createTurns() {
   };
 }
 
-/** Makes a thunk that waits its turn. Ask the phone nothing in it that could wait outside. */
+/** Makes a thunk that waits its turn. A slow task holds up every save, so read the phone before it. */
 export const exclusive = (task) => (dispatch, getState, inTurn) =>
   inTurn(() => task(dispatch, getState));

@@ -1,5 +1,5 @@
 import { formatTimestamp, simKind, slotName } from "./labels";
-import { decodeCopy } from "./nativeCopy";
+import { decodeCopy, isInStep, isResetting } from "./nativeCopy";
 import { judgeRecentCalls } from "./recentCalls";
 import { LINES, recordNames } from "./records";
 import { findWorkSim } from "./sims";
@@ -57,13 +57,14 @@ function checkTones({ values }, phone) {
 }
 
 function checkStorage(saved, { zone }) {
-  const { unreadable, copy, inSync, writeFailed, journalUnreadable, resetPending } = saved;
+  const { unreadable, copy, writeFailed, journalUnreadable } = saved;
   const { restoredAt } = saved.values.appState;
   const effect = copy !== undefined && !decodeCopy(copy).readable ? " Every call rings." : "";
   const problems = [
-    resetPending && "The reset did not finish.",
+    isResetting(copy) && "The reset did not finish.",
     unreadable.length > 0 && `Could not read: ${recordNames(unreadable)}.${effect}`,
-    !inSync && "Your settings did not reach call screening.",
+    copy === undefined && "Could not check which settings call screening is using.",
+    copy !== undefined && !isInStep(saved) && "Your settings did not reach call screening.",
     writeFailed && "The phone refused a write. Its storage may be full.",
     journalUnreadable && "The latest calls could not be read, so Activity may lack some.",
     restoredAt &&

@@ -1,6 +1,6 @@
 // The native copy is a flat map of strings, which the module stores and the service reads.
 // docs/storage.md lists the fields; Plan.java is the other reader.
-import { LINES, blocksDecisions } from "./records";
+import { LINES, blocksDecisions, isRecord } from "./records";
 import { startingOn } from "./shifts";
 import { WEEKDAYS } from "./time";
 
@@ -9,8 +9,10 @@ const VERSION = "1";
 /** Lets every call ring, with the reason `error`. */
 export const UNREADABLE_COPY = { version: VERSION, readable: "false" };
 
-/** Holds no work line, and tells the next start that a reset was cut short. */
-export const RESETTING_COPY = { version: VERSION, readable: "true", resetting: "true" };
+/** What the module gives in place of the copy from the first step of a reset to its last. */
+export const RESET_MARK = { resetting: "true" };
+
+export const isResetting = (copy) => copy?.resetting === RESET_MARK.resetting;
 
 const NOTHING_SET = { workLine: null, periods: [], overrides: [], ringtones: [] };
 
@@ -79,34 +81,56 @@ export function valuesInCopy(fields) {
 
 /** The plan that the service follows when it holds `fields`. Null is an absent copy. */
 export function decodeCopy(fields) {
-  const readable = fields === null || (fields.version === VERSION && fields.readable === "true");
+  const readable =
+    fields === null ||
+    isResetting(fields) ||
+    (fields.version === VERSION && fields.readable === "true");
   return { readable, ...(readable ? valuesInCopy(fields) : NOTHING_SET) };
 }
 
 /**
- * The copy that storage calls for, where the service now holds `copy`. For a record that cannot be
- * read it keeps what it has: storage may be about to erase itself, leaving only this.
+ * The copy that storage calls for, given the `copy` that the service holds now. A record that cannot
+ * be read is carried over from that one, because storage may have erased it.
  */
 export function copyFor({ values, unreadable, copy }) {
   const held = valuesInCopy(copy);
-  const kept = Object.entries(held).filter(([key]) => unreadable.includes(key));
-  const fields = encodeCopy({ ...values, ...Object.fromEntries(kept) });
-  if (!blocksDecisions(unreadable)) return fields;
-  // Without an earlier work line the hours are not known, and none would be restored as none.
-  return held.workLine ? { ...fields, ...UNREADABLE_COPY } : UNREADABLE_COPY;
+  const carried = Object.entries(held).filter(([key]) => unreadable.includes(key));
+  const all = { ...values, ...Object.fromEntries(carried) };
+  if (!blocksDecisions(unreadable)) return encodeCopy(all);
+  // A work line vouches for the hours beside it, so none goes in unless one was there before.
+  return { ...encodeCopy({ ...all, workLine: held.workLine && all.workLine }), ...UNREADABLE_COPY };
 }
 
-/** Whole records from a copy that holds a work line. `sim` is that SIM, if it is in the phone. */
-export function recordsFromCopy(copy, { sim, now, newId }) {
+/** Whether the service holds what storage calls for. No copy is as good as one with nothing set. */
+export function isInStep(records) {
+  const { copy } = records;
+  if (copy === undefined) return false;
+  const held = copy === null || isResetting(copy) ? encodeCopy(NOTHING_SET) : copy;
+  const wanted = copyFor(records);
+  return Object.keys({ ...held, ...wanted }).every((name) => held[name] === wanted[name]);
+}
+
+/** As whole records, those of which the copy holds anything. Their ids are the same each time. */
+export function recordsInCopy(copy, now) {
   const { workLine, periods, overrides, ringtones } = valuesInCopy(copy);
-  const unseen = { slotIndex: -1, isEsim: false, carrierName: "", displayName: "" };
-  return {
-    workLine: { ...unseen, numberSuffix: null, ...sim, ...workLine, chosenAt: now },
-    periods: periods.map((period) => ({ ...period, id: newId(), createdAt: now, updatedAt: now })),
-    overrides: overrides.map((override) => ({ ...override, id: newId() })),
-    ringtones: ringtones.map((tone) => ({ ...tone, toneTitle: null })),
+  const unseen = {
+    slotIndex: -1,
+    isEsim: false,
+    carrierName: "",
+    displayName: "",
+    numberSuffix: null,
   };
+  const numbered = (list, more) =>
+    list.map((each, index) => ({ id: `restored ${index}`, ...each, ...more }));
+  const tones = ringtones.filter(({ toneUri }) => toneUri !== null);
+  const records = {
+    periods:
+      (workLine || periods.length > 0) && numbered(periods, { createdAt: now, updatedAt: now }),
+    overrides: overrides.length > 0 && numbered(overrides),
+    ringtones: tones.length > 0 && tones.map((tone) => ({ ...tone, toneTitle: null })),
+    workLine: workLine && { ...unseen, ...workLine, chosenAt: now },
+  };
+  return Object.fromEntries(
+    Object.entries(records).filter(([key, value]) => value && isRecord(key, value)),
+  );
 }
-
-export const isSameCopy = (a, b) =>
-  Boolean(a && b) && Object.keys({ ...a, ...b }).every((name) => a[name] === b[name]);

@@ -1,12 +1,12 @@
-import { copyFor, decodeCopy } from "./nativeCopy";
+import { copyFor, decodeCopy, isInStep } from "./nativeCopy";
 import { overrideInForce } from "./override";
 import { judgeRecentCalls } from "./recentCalls";
 import { findWorkSim } from "./sims";
 import { lineStatus, nextChange } from "./status";
 
 // A fact that is undefined could not be checked, and proves nothing either way.
-function failSafeCause(plan, inSync, phone) {
-  if (!inSync && !plan.workLine) return "notPublished";
+function failSafeCause(plan, saved, phone) {
+  if (!plan.workLine && !isInStep(saved)) return "notPublished";
   if (!plan.readable) return "unreadable";
   if (!plan.workLine) return "noWorkLine";
   if (phone.phonePermission === false) return "phonePermission";
@@ -27,10 +27,11 @@ const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt
  * null when the app cannot tell. `override` is the one that decides it, if any. It is worked out from the copy that the service holds and not from
  * storage, so it stays true when the two could not be brought in step.
  */
-export function workCallOutlook({ copy, inSync, values }, phone) {
+export function workCallOutlook(saved, phone) {
+  const { copy, values } = saved;
   if (copy === undefined) return unknown("unchecked");
   const plan = { ...decodeCopy(copy), dialling: phone.dialling };
-  const failSafe = failSafeCause(plan, inSync, phone);
+  const failSafe = failSafeCause(plan, saved, phone);
   if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
 
   if (phone.zoneUnread) return unknown("unchecked");
@@ -48,7 +49,9 @@ export function workCallOutlook({ copy, inSync, values }, phone) {
 /** The outlook once `changes` to the stored values are saved. */
 export function outlookAfter(changes, saved, phone) {
   const values = { ...saved.values, ...changes };
-  return workCallOutlook({ copy: copyFor({ ...saved, values }), inSync: true, values }, phone);
+  // A copy that could not be read is not replaced.
+  const copy = saved.copy === undefined ? undefined : copyFor({ ...saved, values });
+  return workCallOutlook({ ...saved, values, copy }, phone);
 }
 
 /** The key of the outlook in the tables of words and colours. */

@@ -111,8 +111,6 @@ const record = (name, data, empty, { storedAs, version = 1, earlier = [] } = {})
   empty,
 });
 
-// The work line comes first. Whatever removes keys goes in this order, so that being cut short
-// never leaves a work line without its hours.
 const RECORDS = {
   workLine: record("work SIM", v.nullable(workLine), null),
   periods: record("schedule", v.array(period), []),
@@ -164,6 +162,9 @@ export const storageKey = (key) => `workLine:${RECORDS[key].storedAs ?? key}`;
 export const recordNames = (keys) => keys.map((key) => RECORDS[key].name).join(", ");
 
 export const isCallDecision = (entry) => v.is(callDecision, entry);
+
+export const isRecord = (key, data) =>
+  v.is(RECORDS[key].schema, { version: RECORDS[key].version, data });
 
 /** Throws on anything but a whole record of a known version. */
 export function parseRecord(key, stored) {

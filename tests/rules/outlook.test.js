@@ -28,7 +28,7 @@ test.each([
   ["all is well", {}, {}],
   ["only contacts are missing", {}, { contactsPermission: false }],
   ["only the work SIM is active", {}, { sims: [WORK_LINE] }],
-  ["an old copy could not be taken away", { inSync: false }, {}],
+  ["an old copy could not be taken away", { values: valuesWith({ periods: [] }) }, {}],
   [
     "what screening does not need could not be checked",
     {},
@@ -39,9 +39,9 @@ test.each([
 });
 
 test.each([
-  ["notPublished", { copy: null, inSync: false }, {}],
-  ["unreadable", { copy: UNREADABLE_COPY }, {}],
-  ["noWorkLine", { copy: copyWith({ workLine: null }) }, {}],
+  ["notPublished", { copy: null }, {}],
+  ["unreadable", { copy: { ...copyWith(), ...UNREADABLE_COPY }, unreadable: ["periods"] }, {}],
+  ["noWorkLine", savedWith({ workLine: null }), {}],
   ["phonePermission", {}, { phonePermission: false }],
   ["role", {}, { roleHeld: false, sims: undefined }],
   ["simMissing", {}, { sims: [] }],

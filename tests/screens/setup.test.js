@@ -2,8 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { BackHandler, PermissionsAndroid, Platform } from "react-native";
 import { SIMS } from "../../src/mock/fixtures";
+import { READY_PHONE, copyWith } from "../support/examples";
 import { moveApp, openFromHome, pass, renderApp, sees, tap } from "../support/renderApp";
-import { failOn, storedValue } from "../support/world";
+import { failOn, storedValue, world } from "../support/world";
 
 const NO_LINE = { values: { workLine: null, periods: [] } };
 
@@ -32,6 +33,37 @@ test("in onboarding, Back goes a step back, and leaves the app only from the fir
   await tap("Back");
   await sees("Step 1 of 4");
   expect(await pressBack()).toBe(false);
+});
+
+test("Back from onboarding's last step goes to the one before", async () => {
+  await renderApp({ fresh: true });
+  for (const button of ["Continue", "Skip", "Skip"]) await tap(button);
+  await sees("Last step");
+  await pressBack();
+  await sees("Step 3 of 4");
+});
+
+test("a slow reset leads to onboarding, wherever the owner has gone meanwhile", async () => {
+  await openFromHome("Settings");
+  world.takes.clearJournal = 3000;
+  await tap(/^Reset app/);
+  await tap("Reset");
+  await tap("Back");
+  await tap(/^Schedule/);
+  await pass(3000);
+  await sees("Step 1 of 4");
+});
+
+test("a work line that is restored late leads out of onboarding", async () => {
+  await renderApp({
+    fresh: true,
+    state: { ...READY_PHONE, copy: copyWith() },
+    before: () => failOn("readCopy"),
+  });
+  await sees("Step 1 of 4");
+  failOn();
+  await tap("Try again");
+  await sees("Business");
 });
 
 test("changing the work SIM asks first, naming both slots and the override that moves", async () => {

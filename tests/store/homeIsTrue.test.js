@@ -71,6 +71,7 @@ const FAILURES = [
   ["publishCopy", "removeItem overrides"],
   KEYS.map((key) => `setItem ${key}`),
   ["getItem periods"],
+  ["readCopy"],
   ["getItem overrides", "publishCopy"],
 ];
 

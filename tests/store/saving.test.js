@@ -170,7 +170,7 @@ test("a reset clears the copy first, then the journal, restart time, storage, re
   await app.run(resetApp());
 
   expect(world.writes.slice(0, 4)).toEqual([
-    "publishCopy",
+    "markReset",
     "clearJournal",
     "clearRecovery",
     "removeItem workLine",
@@ -187,8 +187,8 @@ test("a reset clears the copy first, then the journal, restart time, storage, re
   expect(await app.outcome()).toBe("allow unknownSim");
 });
 
-test("a reset that can neither replace nor remove the copy says so and deletes nothing", async () => {
-  failOn("publishCopy", "removeCopy");
+test("a reset that cannot take the copy away says so and deletes nothing", async () => {
+  failOn("markReset");
   await expect(app.run(resetApp())).rejects.toThrow("did not finish");
   expect(app.values().periods).toHaveLength(1);
   await expectHomeAndService("reject");

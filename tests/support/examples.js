@@ -151,7 +151,6 @@ export const savedWith = (changes, more) => ({
   values: valuesWith(changes),
   unreadable: [],
   copy: copyWith(changes),
-  inSync: true,
   ...more,
 });
 

@@ -3,6 +3,7 @@ export const ON_EXPOS_THREAD = [
   "publishCopy",
   "readCopy",
   "removeCopy",
+  "markReset",
   "clearJournal",
   "clearRecovery",
 ];

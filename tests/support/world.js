@@ -6,7 +6,7 @@ import { storageKey } from "../../src/rules/records";
 export const world = {};
 
 const WRITES =
-  /^(setItem|removeItem|publishCopy|removeCopy|clearJournal|clearRecovery|setRingtone)/;
+  /^(setItem|removeItem|publishCopy|removeCopy|markReset|clearJournal|clearRecovery|setRingtone)/;
 
 /** A new process: nothing is queued, and it remembers no fault. */
 export function restartProcess() {
@@ -62,3 +62,20 @@ export const failOn = (...names) => (world.fails = (name) => names.includes(name
 export const storedText = (key) => world.storage.items.get(storageKey(key));
 export const storedValue = (key) => JSON.parse(storedText(key)).data;
 export const storeText = (key, text) => world.storage.items.set(storageKey(key), text);
+
+export const eraseStorage = () => world.storage.items.clear();
+
+/**
+ * SQLite deletes a database that it finds corrupt, in the middle of whatever step found it. This
+ * does so at the storage step numbered `place`, which then `throws` or goes on with a new database.
+ * Returns what tells whether it has happened.
+ */
+export function eraseAtStep(place, throws) {
+  let steps = 0;
+  world.fails = (name) => {
+    if (!/^(get|set|remove)Item/.test(name) || (steps += 1) !== place + 1) return false;
+    eraseStorage();
+    return throws;
+  };
+  return () => steps > place;
+}

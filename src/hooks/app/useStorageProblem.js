@@ -1,15 +1,21 @@
 import { useSelector } from "react-redux";
-import { selectHasStorageTrouble, selectHealth, selectSaved } from "../../redux/selectors";
+import {
+  selectHasStorageTrouble,
+  selectHealth,
+  selectIsPlanInDoubt,
+  selectSaved,
+} from "../../redux/selectors";
 import { acknowledgeRestore, discardUnreadable } from "../../redux/thunks/appData";
 import { refresh } from "../../redux/thunks/lifecycle";
-import { blocksDecisions, recordNames } from "../../rules/records";
+import { recordNames } from "../../rules/records";
 import useAction from "./useAction";
 import useDialog, { dangerous } from "./useDialog";
 
 export default function useStorageProblem() {
-  const { values, unreadable, inSync, resetPending, journalUnreadable } = useSelector(selectSaved);
+  const { values, unreadable, journalUnreadable } = useSelector(selectSaved);
   const check = useSelector(selectHealth).find(({ key }) => key === "storage");
   const canRetry = useSelector(selectHasStorageTrouble) || journalUnreadable;
+  const affectsCalls = useSelector(selectIsPlanInDoubt);
   const ask = useDialog();
   const { run, error } = useAction();
 
@@ -27,7 +33,7 @@ export default function useStorageProblem() {
 
   return {
     detail: check?.detail ?? null,
-    affectsCalls: blocksDecisions(unreadable) || !inSync || resetPending,
+    affectsCalls,
     retry: canRetry ? () => run(refresh()) : null,
     acknowledge: values.appState.restoredAt ? () => run(acknowledgeRestore()) : null,
     discard: unreadable.length > 0 ? discard : null,

@@ -1,14 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { ONBOARDING_STEPS } from "../../constants/onboarding";
-import { selectPhone, selectValue } from "../../redux/selectors";
+import { selectPhone } from "../../redux/selectors";
 import { askFor, openSettings } from "../../redux/thunks/access";
 import { finishOnboarding } from "../../redux/thunks/appData";
 import useAction from "../app/useAction";
 import useBackButton from "../app/useBackButton";
-
-export const useIsOnboarded = () =>
-  useSelector((state) => selectValue("appState")(state).onboardingDone);
 
 export default function useOnboarding(onDone) {
   const phone = useSelector(selectPhone);
@@ -20,7 +18,8 @@ export default function useOnboarding(onDone) {
 
   const goTo = (place) => setPlace({ index: place, asked: false });
   const back = index > 0 ? () => goTo(index - 1) : null;
-  useBackButton(back);
+  // The last step is another screen, whose Back comes here.
+  useBackButton(useIsFocused() ? back : null);
 
   const next = () =>
     index < ONBOARDING_STEPS.length - 1 ? goTo(index + 1) : run(finishOnboarding(), { onDone });

@@ -6,7 +6,7 @@ import { simName } from "../../rules/labels";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 
-export default function useSettings(onReset) {
+export default function useSettings() {
   const sim = useSelector(selectWorkSim);
   const { unreadable } = useSelector(selectSaved);
   const ask = useDialog();
@@ -29,7 +29,7 @@ export default function useSettings(onReset) {
         "This deletes your work SIM choice, hours, overrides, ringtones, activity and report. Afterwards every call rings.",
       actions: dangerous("Reset"),
     });
-    if (confirmed) await run(resetApp(), { onDone: onReset });
+    if (confirmed) await run(resetApp());
   }
 
   const noSim = unreadable.includes("workLine") ? "Could not be read. See Health" : "None chosen";

@@ -21,9 +21,8 @@ const phoneSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(recordsRead, (state, { payload: { now, wasReset } }) => {
+    builder.addCase(recordsRead, (state, { payload: { now } }) => {
       state.now = now;
-      if (wasReset) state.recovery = null;
     }),
 });
 

@@ -4,40 +4,36 @@ import { EMPTY, KEYS } from "../../rules/records";
 const savedSlice = createSlice({
   name: "saved",
   initialState: {
+    // Storage has been read at least once.
     loaded: false,
+    // Each record, by key.
     values: EMPTY,
+    // The keys whose stored record could not be read. Their values are only for show.
     unreadable: [],
-    // The fields that the service holds, and whether they are the ones storage calls for.
+    // The fields that the service holds: null for no copy, and undefined when they could not be read.
     copy: null,
-    inSync: true,
+    // The phone refused the latest write.
     writeFailed: false,
+    // The latest read of the journal failed.
     journalUnreadable: false,
-    resetPending: false,
-    // Counts them, so that a journal read before one is not merged after it.
-    erasures: 0,
   },
   reducers: {
-    /** Takes any subset of the keys. */
+    /** Takes any subset of the keys. A flag that is left out stays as it is. */
     recordsRead(state, { payload }) {
-      const { values, unreadable, copy, inSync, resetPending = false } = payload;
+      const { values, unreadable, copy } = payload;
       const { writeFailed = state.writeFailed, journalUnreadable = state.journalUnreadable } =
         payload;
       Object.assign(state.values, values);
       state.unreadable = KEYS.filter((key) =>
         (key in values ? unreadable : state.unreadable).includes(key),
       );
-      Object.assign(state, { copy, inSync, resetPending, writeFailed, journalUnreadable });
-      state.loaded = true;
-      if (payload.wasReset) state.erasures += 1;
+      Object.assign(state, { loaded: true, copy, writeFailed, journalUnreadable });
     },
     findingsWritten(state, { payload: { failed } }) {
       state.writeFailed = failed;
     },
-    erased(state) {
-      state.erasures += 1;
-    },
   },
 });
 
-export const { recordsRead, findingsWritten, erased } = savedSlice.actions;
+export const { recordsRead, findingsWritten } = savedSlice.actions;
 export default savedSlice.reducer;

@@ -1,14 +1,14 @@
-import { noteFault, succeeds } from "../../api/faults";
-import { clearJournal, removeCopy, writeCopy } from "../../api/serviceFiles";
+import { noteFault } from "../../api/faults";
+import { clearJournal, markReset } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
 import { removeRecord, writeRecord } from "../../api/storage";
-import { RESETTING_COPY } from "../../rules/nativeCopy";
+import { isResetting } from "../../rules/nativeCopy";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import { KEYS } from "../../rules/records";
 import { requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
 import { loadRecords } from "../load";
-import { erased } from "../slice/savedSlice";
+import { selectIsOnboarded } from "../selectors";
 import { exclusive } from "../turns";
 import { refresh } from "./lifecycle";
 
@@ -20,19 +20,20 @@ export const acknowledgeRestore = () =>
 
 /**
  * Runs `steps`, which resolve to whether they finished. However far they get, the screens and the
- * copy then follow what storage holds.
+ * copy then follow what storage holds. That reload can itself finish the job, which `isDone` tells.
  */
-const erasing = (what, steps) => async (dispatch) => {
+const erasing = (what, steps, isDone) => async (dispatch, getState) => {
   let finished = false;
   try {
-    finished = await dispatch(exclusive(() => steps().finally(() => dispatch(erased()))));
+    finished = await dispatch(exclusive(steps));
   } catch (fault) {
     if (fault instanceof OwnerMessage) throw fault;
     noteFault(what.toLowerCase(), fault);
   } finally {
     await dispatch(refresh());
   }
-  if (!finished) throw new OwnerMessage(`${what} did not finish. Try again.`);
+  if (!finished && !isDone?.(getState()))
+    throw new OwnerMessage(`${what} did not finish. Try again.`);
 };
 
 /** The report goes too, as it lists calls. Records are removed, which a full store still allows. */
@@ -50,7 +51,9 @@ export const clearActivity = () =>
 /** Overwrites those of the confirmed keys that still cannot be read. */
 export const discardUnreadable = (confirmed) =>
   erasing("Discarding the data", async () => {
-    const { values, unreadable } = await loadRecords(KEYS);
+    const { values, unreadable, copy } = await loadRecords(KEYS);
+    // The copy may hold what is about to be given up.
+    requireWritable({ copy, unreadable: [] }, confirmed);
     const keys = unreadable.filter((key) => confirmed.includes(key));
     // With its hours gone, a work line that stayed chosen would reject every call.
     if (keys.includes("periods") && !(await writeRecord("workLine", null))) return false;
@@ -59,10 +62,9 @@ export const discardUnreadable = (confirmed) =>
     return true;
   });
 
+const isReset = (state) =>
+  state.saved.copy !== undefined && !isResetting(state.saved.copy) && !selectIsOnboarded(state);
+
+/** Every call rings from the mark on. */
 export const resetApp = () =>
-  erasing("The reset", async () => {
-    // Either way every call rings from here on, and a full disk allows only the second.
-    if (!(await succeeds("writing the copy", writeCopy(RESETTING_COPY)))) await removeCopy();
-    const { filesGone, recordsGone } = await eraseEverything();
-    return filesGone && recordsGone;
-  });
+  erasing("The reset", () => markReset().then(eraseEverything), isReset);

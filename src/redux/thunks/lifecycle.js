@@ -23,28 +23,28 @@ function readPhone(dispatch) {
   ]);
 }
 
-/** Reads storage, republishes the copy, and takes in a journal read when there had been `erasures`. */
-const reload = (journal, erasures) =>
+/** Reads storage, republishes the copy, and merges `journal` into Activity. */
+const reload = (journal) =>
   exclusive(async (dispatch, getState) => {
     const stored = await loadRecords(KEYS);
-    const held = await republish(stored);
-    const { saved, phone } = getState();
-    const isCurrent = saved.erasures === erasures && !stored.wasReset;
-    const values = isCurrent ? withFindings(stored.values, journal, phone) : stored.values;
-    const journalUnreadable = journal === undefined;
-    dispatch(recordsRead({ ...stored, ...held, values, journalUnreadable, now: now() }));
+    const copy = await republish(stored);
+    const isStale = journal.isStale();
+    const values = isStale
+      ? stored.values
+      : withFindings(stored.values, journal.text, getState().phone);
+    const journalUnreadable = journal.text === undefined;
+    dispatch(recordsRead({ ...stored, copy, values, journalUnreadable, now: now() }));
 
-    if (!isCurrent || !selectIsReady(getState())) return;
+    if (isStale || !selectIsReady(getState())) return;
     // The screens are true by now, so a fault from here on is only noted.
     await orElse("storing findings", writeFindings(dispatch, getState(), stored));
     await tidyUp(dispatch, getState());
   });
 
 /** On start, on resume, and when the phone reports a change. */
-export const refresh = () => async (dispatch, getState) => {
-  const { erasures } = getState().saved;
+export const refresh = () => async (dispatch) => {
   const [journal] = await Promise.all([readJournal(), readPhone(dispatch)]);
-  await dispatch(reload(journal, erasures));
+  await dispatch(reload(journal));
   await dispatch(syncTones());
 };
 

@@ -1,17 +1,18 @@
 import { requestNotifications } from "../../api/permissions";
 import { pickTone, readChannels, setChannel, startTrial, stopTrial } from "../../api/tones";
+import { valuesInCopy } from "../../rules/nativeCopy";
 import { LINES } from "../../rules/records";
 import { toneOf } from "../../rules/tones";
 import { save } from "../commit";
 import { toneTrialChanged, tonesRead } from "../slice/phoneSlice";
 
-/** Gives each line the channel of its stored tone and no other, and reads what stands in its way. */
+/** Gives each line the channel of its tone in the copy and no other, and reads what stands in its way. */
 export const syncTones = () => async (dispatch, getState) => {
   const { saved, phone } = getState();
   // Coming back from the picker is a resume, which must not delete the channel being tried.
   if (phone.toneOnTrial) return;
-  if (!saved.unreadable.includes("ringtones")) {
-    const uriOf = (line) => toneOf(saved.values.ringtones, line)?.toneUri ?? null;
+  if (saved.copy !== undefined) {
+    const uriOf = (line) => toneOf(valuesInCopy(saved.copy).ringtones, line)?.toneUri ?? null;
     await Promise.all(LINES.map((line) => setChannel(line, uriOf(line))));
   }
   dispatch(tonesRead(await readChannels()));

@@ -8,16 +8,13 @@ import IconTile from "../../components/IconTile";
 import Notice from "../../components/Notice";
 import Screen from "../../components/Screen";
 import SectionLabel from "../../components/SectionLabel";
+import StorageNotice from "../../components/StorageNotice";
 import { ONBOARDING_STEPS } from "../../constants/onboarding";
 import useOnboarding from "../../hooks/onboarding/useOnboarding";
 
-const PICKER_OVER_HOME = {
-  routes: [{ name: "Home" }, { name: "SimPicker", params: { onboarding: true } }],
-};
-
 export default function OnboardingScreen({ navigation }) {
   const { step, index, satisfied, refusals, request, next, back, openSettings, busy, error } =
-    useOnboarding(() => navigation.reset(PICKER_OVER_HOME));
+    useOnboarding(() => navigation.navigate("SimPicker", { onboarding: true }));
 
   const refused = refusals.join(" ") || null;
 
@@ -44,6 +41,7 @@ export default function OnboardingScreen({ navigation }) {
       reveal={error ?? refused}
       footer={footer}
     >
+      <StorageNotice />
       <View style={styles.lead}>
         <IconTile Icon={step.Icon} size={72} />
         <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>

@@ -9,14 +9,17 @@ import Notice from "../../components/Notice";
 import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
+import useGoHome from "../../hooks/app/useGoHome";
 import usePeriodEditor from "../../hooks/schedule/usePeriodEditor";
 import { simName } from "../../rules/labels";
 import DayChoices from "./DayChoices";
 
 export default function PeriodEditorScreen({ navigation, route }) {
   const { shift, pendingSim } = route.params;
-  const editor = usePeriodEditor(route.params, () =>
-    navigation.popTo(pendingSim ? "Home" : "Schedule"),
+  const goHome = useGoHome();
+  const editor = usePeriodEditor(
+    route.params,
+    pendingSim ? goHome : () => navigation.popTo("Schedule"),
   );
   const { draft, account, problem, error, busy } = editor;
   const said = problem ? [account.deletes] : [account.changes, account.adds, account.deletes];

@@ -6,9 +6,7 @@ import Screen from "../../components/Screen";
 import useSettings from "../../hooks/settings/useSettings";
 
 export default function SettingsScreen({ navigation }) {
-  const { workSim, version, clear, reset, busy, error } = useSettings(() =>
-    navigation.reset({ routes: [{ name: "Onboarding" }] }),
-  );
+  const { workSim, version, clear, reset, busy, error } = useSettings();
 
   return (
     <Screen title="Settings" busy={busy} footer={error && <Footer error={error} />}>

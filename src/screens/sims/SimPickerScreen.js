@@ -13,12 +13,13 @@ import Screen from "../../components/Screen";
 import SectionLabel from "../../components/SectionLabel";
 import StorageNotice from "../../components/StorageNotice";
 import { PICKER_OBSTACLES } from "../../constants/simPicker";
+import useGoHome from "../../hooks/app/useGoHome";
 import useSimPicker from "../../hooks/sims/useSimPicker";
 import { simDetails, simKind, simName } from "../../rules/labels";
 
 export default function SimPickerScreen({ navigation, route }) {
   const onboarding = route.params?.onboarding;
-  const goHome = () => navigation.popTo("Home");
+  const goHome = useGoHome();
   const { sims, workSim, obstacle, pick, busy, error } = useSimPicker({
     onChosen: goHome,
     onAddHours: (pendingSim) => navigation.navigate("PeriodEditor", { weekday: 1, pendingSim }),
