@@ -1,5 +1,6 @@
 import { LINES } from "../rules/records";
 import { orElse } from "./faults";
+import { watchForeground } from "./foreground";
 import { limited } from "./limit";
 import CallScreening from "./screening";
 
@@ -16,10 +17,28 @@ export async function readChannels() {
 /** Resolves to `{ uri, title }`, or null when the owner picks none. */
 export const pickTone = (currentUri) => CallScreening.pickRingtone(currentUri);
 
-/** Plays a tone as a call would. Resolves to what stands in its way, or null. */
-export const startTrial = (line, uri) => limited(CallScreening.startToneTrial(line, uri));
+const stopTrial = () => orElse("stopping a tone", limited(CallScreening.stopToneTrial()));
 
-export const stopTrial = () => orElse("stopping a tone", limited(CallScreening.stopToneTrial()));
+// The module allows a trial the two seconds of a call.
+const TRIAL_LIMIT_MS = 3000;
+
+/**
+ * Plays a tone as a call would, for as long as `listen` takes or until the owner leaves the app.
+ * Resolves to `{ obstacle, heard }`: why a call would not use it, or else what `listen` gives.
+ */
+export async function tryTone(line, uri, listen) {
+  const started = CallScreening.startToneTrial(line, uri);
+  // A start cannot be called off, so the stop waits for it, however late it lands.
+  const stop = () => started.then(stopTrial, stopTrial);
+  const unwatch = watchForeground((front) => front || stop());
+  try {
+    const obstacle = await orElse("trying a tone", limited(started, TRIAL_LIMIT_MS), "notHeard");
+    return { obstacle, heard: !obstacle && Boolean(await listen()) };
+  } finally {
+    unwatch();
+    stop();
+  }
+}
 
 /** The preview follows the media volume, where a call's tone does not. */
 export const isMediaAudible = () =>

@@ -1,3 +1,4 @@
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { WarningIcon } from "../assets/icons";
 import { TINTS } from "../assets/theme/colors";
@@ -6,7 +7,10 @@ import useAnnouncement from "../hooks/app/useAnnouncement";
 import AppText from "./AppText";
 import Row from "./Row";
 
-/** An inline error, or with an amber tint a warning. Draws nothing without `text`. A screen reader says an error, or a warning that is `spoken`, as it appears. */
+/**
+ * An inline error, or with an amber tint a warning. Draws nothing without `text`. A screen reader
+ * says an error, or a warning that is `spoken`, as it appears.
+ */
 export default function Notice({ title, text, tint = "red", spoken = tint === "red", children }) {
   useAnnouncement(spoken && text);
   if (!text) return null;
@@ -26,7 +30,7 @@ export default function Notice({ title, text, tint = "red", spoken = tint === "r
           </AppText>
         </View>
       </View>
-      {children && <Row style={styles.actions}>{children}</Row>}
+      {Children.toArray(children).length > 0 && <Row style={styles.actions}>{children}</Row>}
     </View>
   );
 }

@@ -16,8 +16,8 @@ export const TONE_PROBLEMS = {
   ),
   notificationsOff: { why: "The app's notifications are off.", fix: IN_NOTIFICATIONS },
   channelMuted: { why: "The tone's notification category is silent.", fix: IN_NOTIFICATIONS },
-  notHeard: { why: "On the last call the phone did not play it.", fix: IN_NOTIFICATIONS },
-  cannotOpen: { why: "The tone's file cannot be opened." },
+  notHeard: { why: "On the last call the phone did not play it.", fixedByTrial: true },
+  cannotOpen: { why: "The tone's file is gone or cannot be opened. Pick another tone." },
   noChannel: { why: "The tone could not be set up. Choose it again." },
   ringerOff: { why: "The phone is on silent or vibrate, or its volume is off." },
   doNotDisturb: { why: "Do Not Disturb is on." },
@@ -46,13 +46,22 @@ export const HEARD_QUESTION = {
   ],
 };
 
-export const UNHEARD_QUESTION = {
-  title: "The tone was not saved",
-  message:
-    "Some phones mute an app's notifications until you allow their sound. Many also have a tone for each SIM in their own sound settings.",
-  actions: [
-    { label: "Notification settings", value: "notifications", kind: "outline" },
-    { label: "Sound settings", value: "sound", kind: "outline" },
-    { label: "Not now", value: null, kind: "quiet" },
-  ],
-};
+/** `obstacle` is what the trial found, or null when the owner answered no. */
+export function unheardQuestion(obstacle) {
+  const title = "The tone was not heard";
+  const why = obstacle === "notHeard" ? "The phone did not play it." : TONE_PROBLEMS[obstacle]?.why;
+  if (obstacle === "cannotOpen") {
+    return { title, message: why, actions: [{ label: "OK", value: null, kind: "primary" }] };
+  }
+  const advice =
+    "Some phones mute an app's notifications until you allow their sound. Many also have a tone for each SIM in their own sound settings.";
+  return {
+    title,
+    message: why ? `${why} ${advice}` : advice,
+    actions: [
+      { label: "Notification settings", value: "notifications", kind: "outline" },
+      { label: "Sound settings", value: "sound", kind: "outline" },
+      { label: "Not now", value: null, kind: "quiet" },
+    ],
+  };
+}

@@ -1,11 +1,12 @@
 import { configureStore } from "@reduxjs/toolkit";
 import phone from "./slice/phoneSlice";
 import saved from "./slice/savedSlice";
+import toneOnTrial from "./slice/toneTrialSlice";
 import { createTurns } from "./turns";
 
 export const createAppStore = () =>
   configureStore({
-    reducer: { phone, saved },
+    reducer: { phone, saved, toneOnTrial },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: createTurns() },

@@ -1,12 +1,11 @@
-import { isCallDecision } from "./records";
+import { isAmendment, isCallDecision } from "./records";
 import { DAY } from "./time";
 
 export const ACTIVITY_LIMIT = 500;
 
-function parseEntry(line) {
+function parseLine(line) {
   try {
-    const entry = JSON.parse(line);
-    return isCallDecision(entry) ? entry : null;
+    return JSON.parse(line);
   } catch {
     return null;
   }
@@ -20,13 +19,19 @@ function parseEntry(line) {
 export function mergeJournal(activity, journal) {
   const known = new Set(activity.map(({ id }) => id));
   const fresh = new Map();
+  const tones = new Map();
   for (const line of journal.split("\n").reverse()) {
-    const entry = line && parseEntry(line);
-    if (!entry) continue;
+    const entry = line && parseLine(line);
+    if (isAmendment(entry)) tones.set(entry.amends, entry.tone);
+    if (!isCallDecision(entry)) continue;
     if (known.has(entry.id) || fresh.size === ACTIVITY_LIMIT) break;
     fresh.set(entry.id, entry);
   }
-  return fresh.size === 0 ? activity : [...fresh.values(), ...activity].slice(0, ACTIVITY_LIMIT);
+  const isOutdated = ({ id, tone }) => tones.has(id) && tones.get(id) !== tone;
+  if (fresh.size === 0 && !activity.some(isOutdated)) return activity;
+  return [...fresh.values(), ...activity]
+    .slice(0, ACTIVITY_LIMIT)
+    .map((entry) => (isOutdated(entry) ? { ...entry, tone: tones.get(entry.id) } : entry));
 }
 
 export const RECENT_DAYS = 7;

@@ -163,6 +163,11 @@ export const recordNames = (keys) => keys.map((key) => RECORDS[key].name).join("
 
 export const isCallDecision = (entry) => v.is(callDecision, entry);
 
+const amendment = v.object({ amends: text, tone: text });
+
+/** A journal line that says what later became of an earlier call's tone. */
+export const isAmendment = (line) => v.is(amendment, line);
+
 export const isRecord = (key, data) =>
   v.is(RECORDS[key].schema, { version: RECORDS[key].version, data });
 

@@ -13,7 +13,7 @@ function wentUnheard({ line, chosenAt = 0 }, activity) {
     ({ isWorkLine, tone }) =>
       isWorkLine === (line === "work") && (tone === "played" || tone === "notHeard"),
   );
-  return last?.tone === "notHeard" && last.at >= chosenAt;
+  return last?.tone === "notHeard" && last.at > chosenAt;
 }
 
 /** What the phone does that keeps the line's chosen tone from playing, or null. */

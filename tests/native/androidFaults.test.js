@@ -21,7 +21,7 @@ const HARMLESS_NULL = [
 const ONLY_FOR = {
   allow: [],
   reject: ["isEmergencyNumber"],
-  silence: ["cancelAll", "getActivePlaybackConfigurations", "getUsage"],
+  silence: ["getActiveNotifications", "getActivePlaybackConfigurations", "getUsage"],
 };
 
 const start = () => jvm.send("ring", { direction: "incoming", handle: CALLER });
@@ -97,10 +97,10 @@ describe.each([
   test("hangs, it rings at two seconds and the late result is dropped", () =>
     forEachCall(async (place) => {
       await hangAt(facts, place);
-      // A tone's player has used up to 20 ms.
-      await jvm.send("advance", { millis: 1979 });
+      // A tone's player has used up to 40 ms.
+      await jvm.send("advance", { millis: 1959 });
       expect(await answerWithin(3)).toBeNull();
-      await jvm.send("advance", { millis: 21 });
+      await jvm.send("advance", { millis: 41 });
       expect(await answerWithin(20_000)).not.toBeNull();
       return (await jvm.send("settle"))[0];
     }));
@@ -234,6 +234,6 @@ test("a private call makes these Android calls and no others", async () => {
     ...["getCallDirection", "getHandle", "getScheme", "getSchemeSpecificPart"],
     ...["getCreationTimeMillis", ...storage, "checkSelfPermission"],
     ...["getSystemService", "getActiveSubscriptionInfoList", ...sim, ...sim, ...state, ...state],
-    ...["CallResponse.Builder", "CallResponse.build", "respondToCall", ...storage],
+    ...["CallResponse.Builder", "CallResponse.build", "respondToCall"],
   ]);
 });

@@ -1,19 +1,20 @@
 import { PRIVATE_CALL, PRIVATE_TONE, WORK_TONE, simsIn } from "../support/examples";
 import { CALLER } from "../support/jvmPhone";
-import { CLOSED_HOURS, OPEN_HOURS, install, receiver, screened, withJvm } from "../support/withJvm";
+import {
+  CLOSED_HOURS,
+  OPEN_HOURS,
+  install,
+  listeningTo,
+  screened,
+  withJvm,
+} from "../support/withJvm";
 
 const jvm = withJvm();
 
+const STILL = { ...OPEN_HOURS, manualTimer: true };
 const PRIVATE = { ...CLOSED_HOURS, sims: PRIVATE_CALL };
 
-const sounds = async () => (await jvm.send("ringing")).map(({ sound }) => sound);
-
-const phoneState = (state) =>
-  jvm.send("broadcast", {
-    receiver: receiver("CallStateReceiver"),
-    action: "android.intent.action.PHONE_STATE",
-    state,
-  });
+const { sounds, phoneState } = listeningTo(jvm);
 
 beforeEach(() => install(jvm, { ringtones: [WORK_TONE] }));
 
@@ -99,8 +100,8 @@ describe("a call is never left silent", () => {
   );
 
   test("the player starts too late", async () => {
-    await expectPlainAllow({ manualTimer: true, playerDelay: 701 }, "notHeard");
-    expect((await jvm.activity())[0].answerMs).toBe(730);
+    await expectPlainAllow({ manualTimer: true, playerDelay: 1201 }, "notHeard");
+    expect((await jvm.activity())[0].answerMs).toBe(1230);
   });
 
   test("the caller hangs up during screening", () =>
@@ -144,6 +145,7 @@ describe("a call is never left silent", () => {
     await jvm.send("ring", { direction: "incoming", handle: CALLER });
     await jvm.send("awaitAnswer", { millis: 20_000 });
     expect(await jvm.send("settle")).toEqual([["allow"], ["silence"]]);
+    await jvm.send("follow");
     expect(await sounds()).toEqual([WORK_TONE.toneUri]);
   });
 });
@@ -155,7 +157,8 @@ test("a rejected call plays no tone", async () => {
 
 test.each([
   { playerDelay: 0 },
-  { playerDelay: 700 },
+  { playerDelay: 1200 },
+  { chimeUntil: 80, playerDelay: 200 },
   { usageChanged: true },
   { chimePlaying: true },
 ])("a tone that plays with %j replaces the ring", async (facts) => {
@@ -166,7 +169,7 @@ test.each([
 });
 
 describe("a playing tone", () => {
-  const simsNow = (...states) => jvm.setFacts({ ...OPEN_HOURS, sims: simsIn(...states) });
+  const simsNow = (...states) => jvm.setFacts({ ...STILL, sims: simsIn(...states) });
 
   // Each must do the job alone: broadcasts get lost, and Android freezes or kills the process.
   describe.each([
@@ -186,7 +189,7 @@ describe("a playing tone", () => {
     });
 
     test("goes on while its SIM cannot be read, and stops once it can", async () => {
-      await jvm.setFacts({ ...OPEN_HOURS, fault: "throw", faultAt: "getCallStateForSubscription" });
+      await jvm.setFacts({ ...STILL, fault: "throw", faultAt: "getCallStateForSubscription" });
       await look();
       expect(await sounds()).toHaveLength(1);
       await simsNow("idle", "idle");
@@ -196,7 +199,8 @@ describe("a playing tone", () => {
   });
 
   beforeEach(async () => {
-    await screened(jvm, OPEN_HOURS);
+    await jvm.setFacts(STILL);
+    await jvm.ring();
     expect(await sounds()).toHaveLength(1);
   });
 
@@ -207,9 +211,10 @@ describe("a playing tone", () => {
 
   test("is followed for a minute and no longer", async () => {
     await simsNow("idle", "ringing");
-    let polls = 1;
-    while (await jvm.send("follow")) polls += 1;
-    expect(polls).toBe(600);
+    await jvm.send("follow");
+    await jvm.send("advance", { millis: 59_700 });
+    expect(await jvm.send("follow")).toBe(1);
+    expect(await jvm.send("follow")).toBe(0);
   });
 
   test("that nothing stopped gives way to the next call's", async () => {
@@ -235,58 +240,3 @@ test.each([
     expect(await sounds()).toHaveLength(1);
   },
 );
-
-describe("a trial", () => {
-  const TRIED = "content://tones/3";
-
-  test("plays just as a call's tone does, and leaves the saved tone working", async () => {
-    await screened(jvm, OPEN_HOURS);
-    const [onCall] = await jvm.send("ringing");
-    await jvm.send("tapAction");
-
-    expect(await jvm.call("startToneTrial", "work", TRIED)).toBeNull();
-    expect(await jvm.send("ringing")).toEqual([
-      { ...onCall, title: "Trying your tone", sound: TRIED },
-    ]);
-    await jvm.call("stopToneTrial");
-    expect(await sounds()).toEqual([]);
-    expect(await screened(jvm, OPEN_HOURS)).toBe("silence allowed/scheduleOpen");
-  });
-
-  test("stops when a call comes", async () => {
-    await jvm.call("startToneTrial", "work", TRIED);
-    await phoneState("RINGING");
-    expect(await sounds()).toEqual([]);
-  });
-
-  test("finds a channel that comes back muted", async () => {
-    await jvm.send("muteChannels");
-    await jvm.call("setRingtone", "work", null);
-    expect(await jvm.call("startToneTrial", "work", WORK_TONE.toneUri)).toBe("channelMuted");
-    expect(await sounds()).toEqual([]);
-  });
-});
-
-test("a new tone gets a new channel, and the other line's stays", async () => {
-  await jvm.call("setRingtone", "private", PRIVATE_TONE.toneUri);
-  await jvm.call("setRingtone", "work", "content://tones/3");
-  expect(await jvm.call("getRingtone", "work")).toEqual({
-    uri: "content://tones/3",
-    problem: null,
-  });
-  expect(await jvm.send("channels")).toHaveLength(2);
-
-  await jvm.call("setRingtone", "work", null);
-  expect(await jvm.call("getRingtone", "work")).toBeNull();
-  expect(await jvm.call("getRingtone", "private")).toMatchObject({ uri: PRIVATE_TONE.toneUri });
-});
-
-test.each([
-  ["notificationsOff", "notificationsOff"],
-  ["channelSilent", "channelMuted"],
-  ["toneForbidden", "cannotOpen"],
-  ["ringerVibrate", "ringerOff"],
-])("with %s the module reports %s", async (fact, problem) => {
-  await jvm.setFacts({ [fact]: true });
-  expect(await jvm.call("getRingtone", "work")).toMatchObject({ problem });
-});

@@ -72,3 +72,12 @@ test.each([
   const entry = decisionNumbered(1, { decision, reason });
   expect(mergeJournal([], journal([entry]))).toEqual([entry]);
 });
+
+test("a later line says what became of a tone, whether or not its call is merged yet", () => {
+  const call = decisionNumbered(1, { tone: "played" });
+  const text = journal([call, { amends: "1", tone: "stopped" }]);
+  const amended = mergeJournal([call], text);
+  expect(amended).toEqual([{ ...call, tone: "stopped" }]);
+  expect(mergeJournal([], text)).toEqual(amended);
+  expect(mergeJournal(amended, text)).toBe(amended);
+});

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { requestPermissionsAsync } from "expo-notifications/build/NotificationPermissions";
 import { SIMS, TONES } from "../../src/mock/fixtures";
-import { decisionNumbered } from "../support/examples";
+import { decisionNumbered, monday } from "../support/examples";
 import { moveApp, openFromHome, pass, sees, tap } from "../support/renderApp";
 import { failOn, storedValue, world } from "../support/world";
 
@@ -55,13 +55,52 @@ describe("choosing a tone", () => {
     ["Notification settings", "Settings: Work Line notifications"],
     ["Sound settings", "Settings: Sound"],
   ])("on no keeps the earlier tone, and offers %s", async (button, title) => {
-    const phone = await open({ state: { toneMuted: true } });
+    const phone = await open();
     await pick(phone, "Marimba");
     await tap("No");
     await tap(button);
     expect(phone.ask).toHaveBeenLastCalledWith(title, expect.anything());
     expect(storedValue("ringtones")).toMatchObject([{ toneUri: BELL.uri }]);
     expect(phone.state.channels.work).toBe(BELL.uri);
+  });
+
+  test("that a call would never use is not offered for saving", async () => {
+    const phone = await open({ state: { toneMuted: true } });
+    await pick(phone, "Marimba");
+    await sees(/^The phone did not play it\. Some phones/);
+    expect(screen.queryByText("Yes, save it")).toBeNull();
+  });
+
+  test("whose file is gone says to pick another", async () => {
+    await pick(await open(), "Deleted file");
+    await sees(/Pick another tone\.$/);
+    expect(screen.queryByText("Notification settings")).toBeNull();
+  });
+
+  test("stops playing when the owner leaves the app", async () => {
+    const phone = await open();
+    await pick(phone, "Marimba");
+    await moveApp("background");
+    expect(phone.state.playing).toBeNull();
+  });
+
+  test("stops a tone whose start lands after the app gave up on it", async () => {
+    const phone = await open({ before: () => (world.takes.startToneTrial = 5000) });
+    await pick(phone, "Marimba");
+    await pass(6000);
+    expect(phone.state.playing).toBeNull();
+  });
+
+  test.each([
+    ["Fix, which tries it again", () => tap("Fix: Work tone")],
+    ["another tone", (phone) => pick(phone, "Marimba")],
+  ])("the warning of a tone that went unheard is cleared by %s", async (_, mend) => {
+    const unheard = decisionNumbered(1, { at: monday("10:00"), tone: "notHeard" });
+    const phone = await open({ values: { activity: [unheard] } });
+    expect(row("work")).toHaveTextContent(/did not play it/);
+    await mend(phone);
+    await tap("Yes, save it");
+    expect(row("work")).not.toHaveTextContent(/This tone/);
   });
 
   test("says why it could not be tried, and leaves no channel behind", async () => {

@@ -96,8 +96,8 @@ export async function tour(owner, look) {
   await at("tone-trial", "Can you hear the tone?");
   await owner.tap("Yes, save it");
   await owner.pickTone("Private", "Deleted file");
-  await at("tone-unheard", "cannot be opened");
-  await owner.tap("Not now");
+  await at("tone-unheard", "Pick another tone");
+  await owner.tap("OK");
   await owner.flip("Notifications");
   await at("ringtones", "This tone cannot play");
   await owner.tap("Back");

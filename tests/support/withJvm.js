@@ -30,3 +30,14 @@ export async function screened(jvm, facts, call) {
 }
 
 export const receiver = (name) => `app.workline.screening.${name}`;
+
+/** What can be heard of `jvm`, and Android's broadcast of a call's state to it. */
+export const listeningTo = (jvm) => ({
+  sounds: async () => (await jvm.send("ringing")).map(({ sound }) => sound),
+  phoneState: (state) =>
+    jvm.send("broadcast", {
+      receiver: receiver("CallStateReceiver"),
+      action: "android.intent.action.PHONE_STATE",
+      state,
+    }),
+});

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { HEARD_QUESTION, TONE_PROBLEMS, UNHEARD_QUESTION } from "../../constants/ringtones";
+import { pickTone } from "../../api/tones";
+import { HEARD_QUESTION, unheardQuestion } from "../../constants/ringtones";
 import { selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
 import { openSettings } from "../../redux/thunks/access";
 import { chooseTone, clearTone, syncTones } from "../../redux/thunks/ringtones";
@@ -22,17 +23,16 @@ export default function useRingtones() {
   // The ringer, Do Not Disturb and Bluetooth change without a resume.
   useEffect(() => void dispatch(syncTones()), [dispatch]);
 
-  async function choose(line, currentUri) {
+  async function choose(line, pick) {
     preview.stop();
     const { result: trial } = await run(
-      chooseTone(line, currentUri, () => ask(HEARD_QUESTION)),
+      chooseTone(line, pick, () => ask(HEARD_QUESTION)),
       {
         toast: (result) => result?.heard && "Tone saved",
       },
     );
     if (!trial || trial.heard) return;
-    const message = [TONE_PROBLEMS[trial.obstacle]?.why, UNHEARD_QUESTION.message];
-    const screen = await ask({ ...UNHEARD_QUESTION, message: message.filter(Boolean).join(" ") });
+    const screen = await ask(unheardQuestion(trial.obstacle));
     await run(screen ? openSettings(screen) : syncTones());
   }
 
@@ -48,7 +48,8 @@ export default function useRingtones() {
       previewProblem: failed?.line === line && failed.uri === toneUri ? failed.why : null,
       isPlaying: preview.playing?.line === line,
       togglePreview: () => preview.toggle(line, toneUri),
-      choose: () => choose(line, toneUri),
+      choose: () => choose(line, () => pickTone(toneUri)),
+      tryAgain: () => choose(line, () => ({ uri: toneUri, title: toneTitle })),
       clear() {
         preview.stop();
         return run(clearTone(line), { toast: "System ringtone restored" });

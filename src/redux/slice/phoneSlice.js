@@ -4,7 +4,7 @@ import { recordsRead } from "./savedSlice";
 // What the phone last reported: see api/phone.js.
 const phoneSlice = createSlice({
   name: "phone",
-  initialState: { reading: 0, tones: {}, toneOnTrial: false },
+  initialState: { reading: 0, tones: {} },
   reducers: {
     timeRead(state, { payload: { zone, now } }) {
       Object.assign(state, { zone: zone ?? state.zone, now, zoneUnread: zone === undefined });
@@ -16,9 +16,6 @@ const phoneSlice = createSlice({
     tonesRead(state, { payload }) {
       state.tones = payload;
     },
-    toneTrialChanged(state, { payload }) {
-      state.toneOnTrial = payload;
-    },
   },
   extraReducers: (builder) =>
     builder.addCase(recordsRead, (state, { payload: { now } }) => {
@@ -26,5 +23,5 @@ const phoneSlice = createSlice({
     }),
 });
 
-export const { timeRead, factsRead, tonesRead, toneTrialChanged } = phoneSlice.actions;
+export const { timeRead, factsRead, tonesRead } = phoneSlice.actions;
 export default phoneSlice.reducer;

@@ -1,16 +1,17 @@
 import { requestNotifications } from "../../api/permissions";
-import { pickTone, readChannels, setChannel, startTrial, stopTrial } from "../../api/tones";
+import { readChannels, setChannel, tryTone } from "../../api/tones";
 import { valuesInCopy } from "../../rules/nativeCopy";
 import { LINES } from "../../rules/records";
 import { toneOf } from "../../rules/tones";
 import { save } from "../commit";
-import { toneTrialChanged, tonesRead } from "../slice/phoneSlice";
+import { tonesRead } from "../slice/phoneSlice";
+import { toneTrialChanged } from "../slice/toneTrialSlice";
 
 /** Gives each line the channel of its tone in the copy and no other, and reads what stands in its way. */
 export const syncTones = () => async (dispatch, getState) => {
-  const { saved, phone } = getState();
+  const { saved, toneOnTrial } = getState();
   // Coming back from the picker is a resume, which must not delete the channel being tried.
-  if (phone.toneOnTrial) return;
+  if (toneOnTrial) return;
   if (saved.copy !== undefined) {
     const uriOf = (line) => toneOf(valuesInCopy(saved.copy).ringtones, line)?.toneUri ?? null;
     await Promise.all(LINES.map((line) => setChannel(line, uriOf(line))));
@@ -24,25 +25,16 @@ const saveTone = (line, toneUri, toneTitle) =>
     { line, toneUri, toneTitle, chosenAt },
   ]);
 
-async function tryTone(line, uri, askIfHeard) {
-  try {
-    const obstacle = await startTrial(line, uri);
-    return { obstacle, heard: !obstacle && Boolean(await askIfHeard()) };
-  } finally {
-    await stopTrial();
-  }
-}
-
 /**
- * Lets the owner pick a tone, plays it as a call would, and saves it only if `askIfHeard` says yes.
+ * Plays the tone that `pick` gives as a call would, and saves it only if `askIfHeard` says yes.
  * Resolves to `{ heard, obstacle }`, or to null when none was picked. An unheard tone's channel
  * stays until the next sync, so that the owner can find it in Android's settings.
  */
-export const chooseTone = (line, currentUri, askIfHeard) => async (dispatch) => {
+export const chooseTone = (line, pick, askIfHeard) => async (dispatch) => {
   let trial = null;
   dispatch(toneTrialChanged(true));
   try {
-    const picked = await pickTone(currentUri);
+    const picked = await pick();
     if (!picked) return null;
     await requestNotifications();
     trial = await tryTone(line, picked.uri, askIfHeard);

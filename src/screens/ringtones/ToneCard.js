@@ -9,7 +9,12 @@ import { PREVIEW_PROBLEMS, TONE_LINES, TONE_PROBLEMS } from "../../constants/rin
 
 export default function ToneCard({ row }) {
   const { label, Icon } = TONE_LINES[row.line];
-  const { title = "This tone cannot play", why, fix } = TONE_PROBLEMS[row.problem] ?? {};
+  const {
+    title = "This tone cannot play",
+    why,
+    fix,
+    fixedByTrial,
+  } = TONE_PROBLEMS[row.problem] ?? {};
   const play = row.isPlaying ? "Stop" : "Preview";
 
   return (
@@ -18,6 +23,14 @@ export default function ToneCard({ row }) {
       <View style={styles.below}>
         <Notice tint="amber" title={title} text={why}>
           {fix && <FixButton kind="outline" fix={fix} subject={`${label} tone`} />}
+          {fixedByTrial && (
+            <Button
+              kind="outline"
+              label="Fix"
+              aria-label={`Fix: ${label} tone`}
+              onPress={row.tryAgain}
+            />
+          )}
         </Notice>
         <ButtonRow>
           <Button

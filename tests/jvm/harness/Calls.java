@@ -1,5 +1,6 @@
 package harness;
 
+import android.os.Vibrator;
 import android.telecom.Call;
 import app.workline.screening.ScreeningService;
 import app.workline.screening.core.Clock;
@@ -42,6 +43,8 @@ final class Calls {
       handle
     );
     open.add(details);
+    World.rungAt = World.uptimeMillis();
+    World.hungUp = false;
     rungAtNanos = System.nanoTime();
     service.onScreenCall(details);
   }
@@ -108,5 +111,6 @@ final class Calls {
     clock.followers.kill();
     World.calls.clear();
     World.posted.clear();
+    Vibrator.fakeUntil = Long.MIN_VALUE;
   }
 }

@@ -3,6 +3,7 @@ package harness;
 import android.app.NotificationManager;
 import android.os.Build;
 import android.os.FileObserver;
+import android.os.Vibrator;
 import fake.Fault;
 import fake.World;
 import java.io.BufferedReader;
@@ -69,6 +70,7 @@ public final class Harness {
         request.containsKey("starveWatchdog")
       );
       case "broadcast" -> Notices.broadcast(request);
+      case "stopSounds" -> World.stopSounds();
       case "tapAction" -> Notices.tapAction();
       case "rewriteForever" -> app.rewriteForever(request);
       case "watch" -> app.watcher.start(app.activity);
@@ -93,6 +95,8 @@ public final class Harness {
       case "time" -> calls.time(number(request, "count"));
       case "androidCalls" -> List.copyOf(World.calls);
       case "ringing" -> Notices.ringing();
+      case "vibrating" -> Vibrator.fakeUntil > World.uptimeMillis();
+      case "posted" -> World.posted.size();
       case "channels" -> List.copyOf(World.channels.keySet());
       case "module" -> app.invoke(request);
       case "visit" -> app.visit(request);

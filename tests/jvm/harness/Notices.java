@@ -41,6 +41,7 @@ final class Notices {
     return World.posted
       .values()
       .stream()
+      .filter(posted -> !posted.fakeStopped)
       .map(posted -> describe(posted.fakeNotification))
       .toList();
   }

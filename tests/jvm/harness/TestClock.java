@@ -25,7 +25,7 @@ final class TestClock extends Clock {
   @Override
   public void sleep(long millis) throws InterruptedException {
     if (Followers.isFollower(Thread.currentThread())) followers.awaitTurn();
-    else advance(millis, false);
+    advance(millis, false);
   }
 
   @Override

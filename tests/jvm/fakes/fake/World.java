@@ -39,7 +39,16 @@ public final class World {
   /** Time that the test has let pass without waiting for it. */
   public static volatile long skippedMillis;
 
+  /** The uptime at which the latest call came. */
+  public static volatile long rungAt;
+  /** That call has been rejected, so its SIM no longer rings. */
+  public static volatile boolean hungUp;
+
   private World() {}
+
+  public static void stopSounds() {
+    for (StatusBarNotification each : new ArrayList<>(posted.values())) each.fakeStopped = true;
+  }
 
   public static long uptimeMillis() {
     return skippedMillis + (is("manualTimer") ? 0 : System.nanoTime() / 1_000_000);
@@ -56,6 +65,7 @@ public final class World {
       listed.add(new SubscriptionInfo("sims." + listed.size() + "."));
     }
     sims = listed;
+    hungUp = false;
     calls.clear();
   }
 
