@@ -4,10 +4,11 @@ import Button from "./Button";
 import Notice from "./Notice";
 
 /** `fix` is as in constants/health.js. `subject` tells a screen reader which such button this is. */
-export default function FixButton({ fix: { route, label, ...way }, subject, kind }) {
+export default function FixButton({ fix: { route, params, label, ...way }, subject, kind }) {
   const navigation = useNavigation();
   const { refused, fix, error } = useFix(way);
-  if (route) return <Button kind={kind} label={label} onPress={() => navigation.navigate(route)} />;
+  if (route)
+    return <Button kind={kind} label={label} onPress={() => navigation.navigate(route, params)} />;
 
   const action = refused ? "Open settings" : "Fix";
   return (

@@ -14,6 +14,7 @@ export const REASONS = {
   notWorkLine: "Always rings",
   unknownSim: "SIM not identified, so it rang",
   error: "Screening failed, so it rang",
+  notAsked: "Android did not ask the app, so it rang",
   emergency: "Could be emergency services, so it rang",
 };
 

@@ -13,9 +13,14 @@ export const FIXES = {
   contactsPermission: { request: "contactsPermission", settings: "app" },
   role: { request: "roleHeld", settings: "defaultApps" },
   workSim: { route: "SimPicker", label: "Choose SIM" },
-  recentCalls: { route: "Diagnostics", label: "Make a report" },
+  recentCalls: { route: "Diagnostics", params: { create: true }, label: "Make a report" },
   battery: { settings: "battery" },
   bootRecovery: { settings: "defaultApps" },
   dialler: { settings: "defaultApps" },
   tones: { route: "Ringtones", label: "See why" },
 };
+
+/** By a check's `cause`, where that calls for another button than its usual one, or for none. */
+const CAUSE_FIXES = { untested: null, notAsked: { settings: "defaultApps" } };
+
+export const fixFor = ({ key, cause }) => (cause in CAUSE_FIXES ? CAUSE_FIXES[cause] : FIXES[key]);

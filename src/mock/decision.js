@@ -17,6 +17,7 @@ export async function decide(plan, call, zone, now) {
   if (!plan.workLine || !call.hasPermission || !call.isPhoneCall) return failSafe("unknownSim");
 
   const sims = await call.activeSims();
+  if (sims.length === 0) return { ...failSafe("unknownSim"), fault: "noSims" };
   const workSim = findWorkSim(plan.workLine, sims);
   if (!workSim) return failSafe("unknownSim");
   const ringing = sims.filter((sim) => call.callState(sim) === "ringing");

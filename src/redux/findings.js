@@ -1,20 +1,24 @@
 // What the app finds out for itself, and stores without the owner asking.
 import { notedFaults, orElse } from "../api/faults";
 import { writeRecord } from "../api/storage";
-import { mergeJournal } from "../rules/activity";
+import { ACTIVITY_LIMIT, mergeJournal } from "../rules/activity";
 import { mergeFaults } from "../rules/faults";
 import { hasBeenSeen } from "../rules/labels";
 import { isOverrideExpired, withoutExpired } from "../rules/override";
+import { tallyCalls } from "../rules/recentCalls";
 import { findWorkSim, isSharedHash } from "../rules/sims";
 import { commit } from "./commit";
 import { selectHealth } from "./selectors";
 import { findingsWritten } from "./slice/savedSlice";
 
-export function withFindings(values, journal, { zone, recovery }) {
+export function withFindings(values, journal, { zone, recovery, sims }) {
   const { activity, appState, faults } = values;
+  // The tally takes in every new call, also those that Activity has no room for.
+  const calls = mergeJournal(activity, journal ?? "", Infinity);
   return {
     ...values,
-    activity: mergeJournal(activity, journal ?? ""),
+    activity: calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls,
+    recentCalls: tallyCalls(values, calls, sims),
     faults: mergeFaults(notedFaults(), faults),
     appState: {
       ...appState,
@@ -30,8 +34,14 @@ const news = (value) =>
 
 /** Writes those that differ from `stored`. The copy holds none of them. */
 export async function writeFindings(dispatch, state, stored) {
-  const { activity, appState, faults } = state.saved.values;
-  const writes = Object.entries({ activity, appState, faults, health: selectHealth(state) })
+  const { activity, recentCalls, appState, faults } = state.saved.values;
+  const writes = Object.entries({
+    activity,
+    recentCalls,
+    appState,
+    faults,
+    health: selectHealth(state),
+  })
     .filter(([key]) => !stored.unreadable.includes(key))
     .filter(
       ([key, value]) => value !== stored.values[key] && news(value) !== news(stored.values[key]),

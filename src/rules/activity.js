@@ -16,7 +16,7 @@ function parseLine(line) {
  * that of arrival, so a clock set back hides no call. Torn lines are passed over, and a line lost
  * from the journal takes nothing out of Activity.
  */
-export function mergeJournal(activity, journal) {
+export function mergeJournal(activity, journal, limit = ACTIVITY_LIMIT) {
   const known = new Set(activity.map(({ id }) => id));
   const fresh = new Map();
   const tones = new Map();
@@ -24,21 +24,20 @@ export function mergeJournal(activity, journal) {
     const entry = line && parseLine(line);
     if (isAmendment(entry)) tones.set(entry.amends, entry.tone);
     if (!isCallDecision(entry)) continue;
-    if (known.has(entry.id) || fresh.size === ACTIVITY_LIMIT) break;
+    if (known.has(entry.id) || fresh.size === limit) break;
     fresh.set(entry.id, entry);
   }
   const isOutdated = ({ id, tone }) => tones.has(id) && tones.get(id) !== tone;
   if (fresh.size === 0 && !activity.some(isOutdated)) return activity;
   return [...fresh.values(), ...activity]
-    .slice(0, ACTIVITY_LIMIT)
+    .slice(0, limit)
     .map((entry) => (isOutdated(entry) ? { ...entry, tone: tones.get(entry.id) } : entry));
 }
 
 export const RECENT_DAYS = 7;
 
-export const countRecentlyRejected = (activity, now) =>
-  activity.filter(({ decision, at }) => decision === "rejected" && now - at < RECENT_DAYS * DAY)
-    .length;
+export const countRecent = (activity, decision, now) =>
+  filterActivity(activity, decision).filter(({ at }) => now - at < RECENT_DAYS * DAY).length;
 
 export const filterActivity = (activity, decision) =>
   decision === "all" ? activity : activity.filter((entry) => entry.decision === decision);

@@ -1,13 +1,17 @@
-import { formatTimestamp, simKind, slotName } from "./labels";
-import { decodeCopy, isInStep, isResetting } from "./nativeCopy";
+import { formatPast, simKind, slotName } from "./labels";
+import { isInStep, isResetting } from "./nativeCopy";
+import { isUnscreened, workCallOutlook } from "./outlook";
 import { judgeRecentCalls } from "./recentCalls";
-import { LINES, recordNames } from "./records";
+import { LINES, blocksDecisions, recordNames } from "./records";
 import { findWorkSim } from "./sims";
 import { isLasting, toneObstacle } from "./tones";
 
 const pass = (detail) => ({ state: "pass", detail });
 const warn = (detail) => ({ state: "warn", detail });
 const fail = (detail) => ({ state: "fail", detail });
+
+/** Marks a problem that by itself lets every call ring. Whether they do is the outlook's to say. */
+const stopping = (result) => ({ ...result, stops: true });
 
 const UNCHECKED = warn("Could not check.");
 const WORST_FIRST = ["fail", "warn", "pass"];
@@ -24,27 +28,45 @@ const factCheck = (name, fact, ifTrue, ifFalse) => ({
 // Details go into the diagnostic report, so they never name a SIM.
 function checkWorkSim({ values: { workLine }, unreadable }, { phonePermission, sims }) {
   if (unreadable.includes("workLine")) return fail("Your choice of work SIM could not be read.");
-  if (!workLine) return fail("No work SIM is chosen. Every call rings.");
+  if (!workLine) return stopping(fail("No work SIM is chosen."));
   if (phonePermission === false) return fail("SIMs cannot be seen without the phone permission.");
   if (sims === undefined) return UNCHECKED;
   const sim = findWorkSim(workLine, sims);
   return sim
     ? pass(`Present: ${slotName(sim.slotIndex)}, ${simKind(sim)}.`)
-    : fail("Work SIM missing. Every call rings.");
+    : stopping(fail("Work SIM missing."));
 }
 
-function checkRecentCalls({ values }, { zone }) {
-  const { failing, identifiedAt } = judgeRecentCalls(values.activity);
-  if (failing) return fail("They rang because the app could not tell which SIM they were on.");
-  return identifiedAt === null
-    ? pass("No call has been identified yet. A test call will show that it works.")
-    : pass(`A call was last identified ${formatTimestamp(zone, identifiedAt)}.`);
+/** By the tally's cause. */
+const CALL_FAILURES = {
+  notAsked:
+    "A work call rang without Android asking the app. Check that Work Line is installed in the phone's main profile, not a work profile or second user. If it is, choose another app as your caller ID and spam app, then Work Line again.",
+  slow: "A call rang because the phone took too long to screen it.",
+  error: "A call rang because screening it ended in a fault.",
+  noSims: "A call rang because the phone listed no SIM at that moment.",
+  noneRinging: "A call rang because the phone showed no SIM as ringing.",
+  severalRinging: "A call rang because the phone showed more than one SIM as ringing.",
+};
+
+function checkRecentCalls({ values }, { zone, now }) {
+  const { failing, cause, failures, identifiedAt } = judgeRecentCalls(values);
+  if (failing) {
+    const why = CALL_FAILURES[cause] ?? CALL_FAILURES.error;
+    return { ...fail(`${why} Call your work number to test again.`), cause };
+  }
+  if (identifiedAt === null) {
+    const advice =
+      "Call both numbers from another phone, and check that each call shows in Activity.";
+    return { ...warn(`Not tested yet. ${advice}`), cause: "untested" };
+  }
+  const since = failures > 0 ? ` Since then ${failures} could not be screened.` : "";
+  return pass(`A work call was last identified ${formatPast(zone, identifiedAt, now)}.${since}`);
 }
 
-function checkRecovery(saved, { recovery, roleHeld, zone }) {
+function checkRecovery(saved, { recovery, roleHeld, zone, now }) {
   if (recovery === undefined) return UNCHECKED;
   if (recovery === null) return pass("No restart or update yet.");
-  const when = formatTimestamp(zone, recovery.at);
+  const when = formatPast(zone, recovery.at, now);
   if (recovery.roleHeld) return pass(`Recovered ${when}.`);
   const without = `Restarted ${when} with call screening off.`;
   return roleHeld ? pass(`${without} It has been turned on since.`) : warn(without);
@@ -56,30 +78,30 @@ function checkTones({ values }, phone) {
   return warn(`The ${lines.join(" and ")} tone cannot play. Calls use the system ringtone.`);
 }
 
-function checkStorage(saved, { zone }) {
+function checkStorage(saved, { zone, now }) {
   const { unreadable, copy, writeFailed, journalUnreadable } = saved;
   const { restoredAt } = saved.values.appState;
-  const effect = copy !== undefined && !decodeCopy(copy).readable ? " Every call rings." : "";
   const problems = [
     isResetting(copy) && "The reset did not finish.",
-    unreadable.length > 0 && `Could not read: ${recordNames(unreadable)}.${effect}`,
+    unreadable.length > 0 && `Could not read: ${recordNames(unreadable)}.`,
     copy === undefined && "Could not check which settings call screening is using.",
     copy !== undefined && !isInStep(saved) && "Your settings did not reach call screening.",
     writeFailed && "The phone refused a write. Its storage may be full.",
     journalUnreadable && "The latest calls could not be read, so Activity may lack some.",
     restoredAt &&
-      `The phone lost the app's saved data. Your work SIM, hours, overrides and tones were restored ${formatTimestamp(zone, restoredAt)}.`,
+      `The phone lost the app's saved data. Your work SIM, hours, overrides and tones were restored ${formatPast(zone, restoredAt, now)}.`,
   ].filter(Boolean);
-  return problems.length > 0 ? warn(problems.join(" ")) : null;
+  if (problems.length === 0) return null;
+  return { ...warn(problems.join(" ")), stops: blocksDecisions(unreadable) };
 }
 
-/** A check that gives null has no row. */
+/** Of problems in one state, the earlier comes first. A check that gives null has no row. */
 const CHECKS = {
   phonePermission: factCheck(
     "Phone permission",
     "phonePermission",
     pass("Allowed."),
-    fail("Not allowed. The app cannot tell which SIM rings, so every call rings."),
+    stopping(fail("Not allowed. Without it the app cannot tell which SIM rings.")),
   ),
   contactsPermission: factCheck(
     "Contacts permission",
@@ -91,10 +113,19 @@ const CHECKS = {
     "Call screening",
     "roleHeld",
     pass("On."),
-    fail("Off, so every call rings. Choose Work Line as your caller ID and spam app."),
+    stopping(fail("Off. Choose Work Line as your caller ID and spam app.")),
   ),
   workSim: { name: "Work SIM", run: checkWorkSim },
+  storage: { name: "Saved data", run: checkStorage },
   recentCalls: { name: "Recent calls", run: checkRecentCalls },
+  tones: { name: "Ringtones", run: checkTones },
+  bootRecovery: { name: "Last restart", run: checkRecovery },
+  dialler: factCheck(
+    "Default dialler",
+    "systemDialler",
+    pass("The phone's own."),
+    warn("Another dialler is the default. Screening should still work: make a test call."),
+  ),
   battery: factCheck(
     "Battery optimisation",
     "batteryExempt",
@@ -103,15 +134,6 @@ const CHECKS = {
       "Optional. Some phones start an optimised app late, and the call then rings. In Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
     ),
   ),
-  bootRecovery: { name: "Last restart", run: checkRecovery },
-  dialler: factCheck(
-    "Default dialler",
-    "systemDialler",
-    pass("The phone's own."),
-    warn("Another dialler is the default. Screening should still work: make a test call."),
-  ),
-  tones: { name: "Ringtones", run: checkTones },
-  storage: { name: "Saved data", run: checkStorage },
 };
 
 export const CHECK_KEYS = Object.keys(CHECKS);
@@ -120,11 +142,20 @@ export const checkName = (key) => CHECKS[key].name;
 
 /** Problems come first. */
 export function runHealthChecks(saved, phone) {
+  const effect = isUnscreened(workCallOutlook(saved, phone)) ? " Every call rings." : "";
   const checks = CHECK_KEYS.flatMap((key) => {
-    const result = CHECKS[key].run(saved, phone);
-    return result ? [{ key, ...result, checkedAt: phone.now }] : [];
+    const { stops, ...result } = CHECKS[key].run(saved, phone) ?? {};
+    if (!result.state) return [];
+    return [
+      { key, ...result, detail: result.detail + (stops ? effect : ""), checkedAt: phone.now },
+    ];
   });
   return WORST_FIRST.flatMap((state) => checks.filter((check) => check.state === state));
 }
 
 export const worstState = (checks) => checks[0].state;
+
+/** The first problem in a few words, or null when there is none. */
+export function firstProblem([{ key, state, detail }]) {
+  return state === "pass" ? null : `${checkName(key)}: ${detail.replace(/\. .*/, ".")}`;
+}

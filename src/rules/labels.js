@@ -8,7 +8,8 @@ dayjs.extend(utc);
 dayjs.extend(relativeTime);
 
 const DAY_NAMES = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
-const NEAR_DAYS = { "-1": "yesterday", 0: "", 1: "tomorrow" };
+const PAST_DAYS = { "-1": "yesterday", 0: "" };
+const NEAR_DAYS = { ...PAST_DAYS, 1: "tomorrow" };
 const REPETITIONS = { first: "(before the clocks go back)", second: "(after the clocks go back)" };
 const ISO_DATE = "YYYY-MM-DD";
 
@@ -50,9 +51,9 @@ export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format
 export const formatDate = (date, today) =>
   dayjs.utc(date).format(date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "ddd D MMM YYYY");
 
-function formatMoment(zone, at, now, beforeTime) {
+function formatMoment(zone, at, now, beforeTime, nearDays = NEAR_DAYS) {
   const daysAhead = Math.floor(wallClock(zone, at) / DAY) - Math.floor(wallClock(zone, now) / DAY);
-  const day = NEAR_DAYS[daysAhead] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
+  const day = nearDays[daysAhead] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
   const time = clockAt(zone, at).format("HH:mm");
   return [day, beforeTime, time, REPETITIONS[repetitionAt(zone, at)]].filter(Boolean).join(" ");
 }
@@ -62,6 +63,9 @@ export const formatInstant = (zone, at, now) => formatMoment(zone, at, now, "");
 
 /** The same to follow a verb: "at 17:00", "tomorrow at 09:00". */
 export const formatWhen = (zone, at, now) => formatMoment(zone, at, now, "at");
+
+/** The same for something that has happened, which a clock set back must not put "tomorrow". */
+export const formatPast = (zone, at, now) => formatMoment(zone, at, now, "at", PAST_DAYS);
 
 /** Labels have no seconds. Rounding towards closed, no call is rejected at a time shown as open. */
 export const roundEnd = (at, wasOpen) => (wasOpen ? Math.floor : Math.ceil)(at / MINUTE) * MINUTE;
@@ -87,7 +91,8 @@ export const simDetails = ({ slotIndex, carrierName, numberSuffix }) =>
     .filter(Boolean)
     .join(" · ");
 
-export function callerName({ callerMasked, reason }) {
-  if (reason === "notWorkLine") return "Number not kept";
+export function callerName({ callerMasked, reason, fault }) {
+  if (reason === "notWorkLine") return "Private call";
+  if (fault === "notAsked") return "Unscreened call";
   return /\d/.test(callerMasked) ? `Caller ${callerMasked}` : "Hidden or short number";
 }

@@ -15,17 +15,20 @@ function failSafeCause(plan, saved, phone) {
 }
 
 /** Why a call that should be rejected might ring all the same. */
-function doubt(activity, { phonePermission, roleHeld, sims, dialling }) {
-  if (judgeRecentCalls(activity).failing) return "recentCalls";
-  return [phonePermission, roleHeld, sims, dialling].includes(undefined) ? "unchecked" : null;
+function doubt(values, { phonePermission, contactsPermission, roleHeld, sims, dialling }) {
+  if (judgeRecentCalls(values).failing) return "recentCalls";
+  return [phonePermission, contactsPermission, roleHeld, sims, dialling].includes(undefined)
+    ? "unchecked"
+    : null;
 }
 
 const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt: null });
 
 /**
  * What an ordinary work call meets now: `open` is true when it rings, false when it is rejected and
- * null when the app cannot tell. `override` is the one that decides it, if any. It is worked out from the copy that the service holds and not from
- * storage, so it stays true when the two could not be brought in step.
+ * null when the app cannot tell. `override` is the one that decides it, if any, and `contactsRing` is
+ * set when saved contacts get past a closed line. It is worked out from the copy that the service
+ * holds and not from storage, so it stays true when the two could not be brought in step.
  */
 export function workCallOutlook(saved, phone) {
   const { copy, values } = saved;
@@ -40,10 +43,18 @@ export function workCallOutlook(saved, phone) {
   const nextChangeAt = nextChange(plan, phone.zone, phone.now);
   if (source === "emergency") return { open, source: "failSafe", cause: source, nextChangeAt };
 
-  const cause = doubt(values.activity, phone);
+  const cause = doubt(values, phone);
   if (cause) return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
   const override = overrideInForce(plan.overrides, phone.now);
-  return { open, source, cause, nextChangeAt, ...(override && { override }) };
+  const contactsRing = !open && !phone.contactsPermission;
+  return {
+    open,
+    source,
+    cause,
+    nextChangeAt,
+    ...(override && { override }),
+    ...(contactsRing && { contactsRing }),
+  };
 }
 
 /** The outlook once `changes` to the stored values are saved. */

@@ -1,28 +1,58 @@
-const FAILURES_IN_A_ROW = 3;
+// Whether calls show that screening works on this phone. The tally is a record of its own, so that
+// neither Clear activity nor Activity's limit wipes it.
+import { findWorkSim } from "./sims";
 
-const wasIdentified = ({ decision }) => decision !== "failSafeAllowed";
+const FAILURES_ONCE_TESTED = 3;
 
-/**
- * An emergency says nothing of the phone, and neither does a cause that Health names elsewhere.
- * For those the service stops before it reads any call state.
- */
-function counts({ reason, fault, slots }) {
-  if (reason === "unknownSim") return slots.some(({ callState }) => callState !== "unread");
-  return reason !== "emergency" && fault !== "unreadableStorage";
+const NO_CALLS = { identifiedAt: null, failures: 0, cause: null };
+
+/** By the journal's `fault`. Health names unreadable storage elsewhere, and a stamp is an emergency. */
+const ERROR_CAUSES = {
+  notAsked: "notAsked",
+  timeout: "slow",
+  late: "slow",
+  unreadableStorage: null,
+  damagedEmergencyTime: null,
+};
+
+/** Why the call counts as a failure, or null. */
+function failureOf({ reason, fault, slots }) {
+  if (reason === "error") return fault in ERROR_CAUSES ? ERROR_CAUSES[fault] : "error";
+  if (reason !== "unknownSim") return null;
+  if (fault === "noSims") return "noSims";
+  // For a cause that Health names elsewhere, the service stops before it reads any call state.
+  if (slots.every(({ callState }) => callState === "unread")) return null;
+  return slots.some(({ callState }) => callState === "ringing") ? "severalRinging" : "noneRinging";
 }
 
-const failed = ({ reason, slots }) =>
-  reason === "error" || !slots.some(({ callState }) => callState === "ringing");
+/** A tally says nothing of another work SIM. */
+const tallyFor = ({ workLine, recentCalls }) =>
+  workLine && recentCalls?.subscriptionId === workLine.subscriptionId ? recentCalls : NO_CALLS;
 
-/** Whether this phone really lets the app tell which SIM rings. `activity` is newest first. */
-export function judgeRecentCalls(activity) {
-  let inARow = 0;
-  let failing = false;
-  for (const call of activity) {
-    if (wasIdentified(call)) return { failing, identifiedAt: call.at };
-    if (!counts(call)) continue;
-    inARow = failed(call) ? inARow + 1 : 0;
-    failing ||= inARow >= FAILURES_IN_A_ROW;
-  }
-  return { failing, identifiedAt: null };
+/** The tally once it has taken in those of `calls`, newest first, that came after its last one. */
+export function tallyCalls(values, calls, sims = []) {
+  const { workLine, recentCalls } = values;
+  const seen = calls.findIndex(({ id }) => id === recentCalls?.lastCallId);
+  const fresh = seen < 0 ? calls : calls.slice(0, seen);
+  if (fresh.length === 0) return recentCalls;
+  const lastCallId = fresh[0].id;
+  if (!workLine) return { subscriptionId: null, ...NO_CALLS, ...recentCalls, lastCallId };
+
+  const workIds = [workLine, findWorkSim(workLine, sims)].map((sim) => sim?.subscriptionId);
+  const wasIdentified = ({ decision, isWorkLine, subscriptionId }) =>
+    isWorkLine && decision !== "failSafeAllowed" && workIds.includes(subscriptionId);
+
+  const { identifiedAt, failures, cause } = fresh.reduceRight((tally, call) => {
+    if (wasIdentified(call)) return { ...NO_CALLS, identifiedAt: call.at };
+    const failure = failureOf(call);
+    return failure ? { ...tally, failures: tally.failures + 1, cause: failure } : tally;
+  }, tallyFor(values));
+  return { subscriptionId: workLine.subscriptionId, identifiedAt, failures, cause, lastCallId };
+}
+
+/** The work SIM's tally, and whether it is `failing`. */
+export function judgeRecentCalls(values) {
+  const tally = tallyFor(values);
+  const limit = tally.identifiedAt === null ? 1 : FAILURES_ONCE_TESTED;
+  return { ...tally, failing: tally.failures >= limit };
 }

@@ -81,6 +81,7 @@ const healthCheck = v.object({
   key: text,
   state: v.picklist(["pass", "warn", "fail"]),
   detail: text,
+  cause: v.optional(text),
   checkedAt: instant,
 });
 
@@ -89,6 +90,14 @@ const appState = v.object({
   lastBootRecoveryAt: v.nullable(instant),
   timezone: text,
   restoredAt: v.optional(instant),
+});
+
+const recentCalls = v.object({
+  subscriptionId: v.nullable(integer),
+  identifiedAt: v.nullable(instant),
+  failures: integer,
+  cause: v.nullable(text),
+  lastCallId: text,
 });
 
 const fault = v.object({ at: instant, place: text, kind: text });
@@ -137,6 +146,7 @@ const RECORDS = {
     timezone: "",
   }),
   faults: record("list of faults", v.array(fault), []),
+  recentCalls: record("tally of recent calls", v.nullable(recentCalls), null),
 };
 
 export const KEYS = Object.keys(RECORDS);

@@ -22,10 +22,14 @@ export const CAUSES = {
   unchecked: "Could not check the phone",
 };
 
-export const describeEffect = (outlook) => EFFECTS[lineState(outlook)];
+const exception = ({ contactsRing }) => (contactsRing ? ", but saved contacts still ring" : "");
+
+const effectOf = (outlook) => EFFECTS[lineState(outlook)];
+
+export const describeEffect = (outlook) => effectOf(outlook) + exception(outlook);
 
 const describeNow = (outlook) =>
-  `${describeEffect(outlook)} for now.${outlook.cause ? ` ${CAUSES[outlook.cause]}.` : ""}`;
+  `${effectOf(outlook)} for now${exception(outlook)}.${outlook.cause ? ` ${CAUSES[outlook.cause]}.` : ""}`;
 
 const lastsUntilCancelled = ({ override }) => override?.endsAt === null;
 
@@ -43,24 +47,28 @@ export function describeChange(outlook, { zone, now }) {
 export function describePlan(outlook, { zone, now }, already) {
   const { open, cause, nextChangeAt } = outlook;
   if (cause && nextChangeAt === null) return describeNow(outlook);
-  const effect = already ? `Already ${open ? "open" : "closed"}` : describeEffect(outlook);
-  if (nextChangeAt !== null) {
-    return `${effect} until ${formatInstant(zone, roundEnd(nextChangeAt, open), now)}.`;
-  }
-  return `${effect}${lastsUntilCancelled(outlook) ? " until you cancel" : ", day and night"}.`;
+  const effect = already ? `Already ${open ? "open" : "closed"}` : effectOf(outlook);
+  const endless = lastsUntilCancelled(outlook) ? " until you cancel" : ", day and night";
+  const span =
+    nextChangeAt === null
+      ? endless
+      : ` until ${formatInstant(zone, roundEnd(nextChangeAt, open), now)}`;
+  return `${effect}${span}${exception(outlook)}.`;
 }
 
 const staysClosed = ({ open, nextChangeAt }) => open === false && nextChangeAt === null;
 
 export const describeNoHours = (outlook) =>
   staysClosed(outlook)
-    ? "No hours set — work line always closed"
+    ? `No hours set — work line always closed${exception(outlook)}`
     : `No hours set. ${describeNow(outlook)}`;
 
 /** The warning before `changes` leave `subject`, the work line, with no hours. */
 export function warnOfNoHours(subject, changes, saved, phone) {
   const after = outlookAfter({ ...changes, periods: [] }, saved, phone);
+  const contactsRing = phone.contactsPermission === false;
+  const rejected = `calls to ${subject} are rejected, day and night${exception({ contactsRing })}.`;
   return staysClosed(after)
-    ? `With no hours set, every call to ${subject} is rejected, day and night.`
-    : `${describeNow(after)} But with no hours set, ${subject} has no time at which it is sure to ring.`;
+    ? `With no hours set, ${rejected}`
+    : `${describeNow(after)} Once that changes, with no hours set, ${rejected}`;
 }

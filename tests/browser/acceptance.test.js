@@ -55,7 +55,7 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
   test("acceptance 5: a private call at 18:00 rings", async () => {
     expect(await callAt("18:00", "private")).toMatch(/^Rang with the system ringtone.*notWorkLine/);
     expect(await owner.activity()).toEqual([
-      "Number not keptAllowed18:00 · Private line · Always rings",
+      "Private callAllowed18:00 · Private line · Always rings",
     ]);
   });
 
@@ -86,7 +86,7 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
     expect(await owner.ring("work")).toMatch(/^Rejected/);
     await owner.answer("Unlock and open Work Line");
     await owner.open("Health");
-    await owner.reads("check-bootRecovery", /Pass.*Recovered 2027-01-04 18:00/);
+    await owner.reads("check-bootRecovery", /Pass.*Recovered at 18:00/);
     expect((await stored("workLine:appState")).data.lastBootRecoveryAt).toBeGreaterThan(0);
   });
 

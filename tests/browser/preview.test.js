@@ -15,8 +15,23 @@ test.each([
   ["No SIM", "unknownSim", /Fail-safe/],
 ])("the fault %s lets the call ring", async (label, reason, status) => {
   await owner.setFault(label);
-  expect(await owner.ring("work")).toContain(`failSafeAllowed/${reason}`);
   await owner.reads("status", status);
+  expect(await owner.ring("work")).toContain(`failSafeAllowed/${reason}`);
+});
+
+test("a phone that never asks the app is found out by one work call", async () => {
+  await owner.setFault("Android never asks");
+  expect(await owner.ring("work")).toMatch(/did not ask the app/);
+  await owner.reads("status", /Unknown/);
+  await owner.sees("main profile");
+});
+
+test("a clock corrected after an emergency call keeps the line open", async () => {
+  await owner.press("Dial 112");
+  await owner.panel.getByLabel("Date and time").fill("2027-01-07T18:00");
+  await owner.press("Correct it");
+  expect(await owner.ring("work")).toMatch(/^Rang.*emergency/);
+  await owner.reads("status", /emergency number.*Closes tomorrow/);
 });
 
 test("a change of zone moves Home and the call together", async () => {

@@ -234,6 +234,6 @@ test("a private call makes these Android calls and no others", async () => {
     ...["getCallDirection", "getHandle", "getScheme", "getSchemeSpecificPart"],
     ...["getCreationTimeMillis", ...storage, "checkSelfPermission"],
     ...["getSystemService", "getActiveSubscriptionInfoList", ...sim, ...sim, ...state, ...state],
-    ...["CallResponse.Builder", "CallResponse.build", "respondToCall"],
+    ...["CallResponse.Builder", "CallResponse.build", "respondToCall", "elapsedRealtime"],
   ]);
 });

@@ -1,4 +1,4 @@
-import { countRecentlyRejected, filterActivity, mergeJournal } from "../../src/rules/activity";
+import { countRecent, filterActivity, mergeJournal } from "../../src/rules/activity";
 import { DAY } from "../../src/rules/time";
 import { count, decisionNumbered } from "../support/examples";
 
@@ -50,7 +50,7 @@ test("rejected calls count for seven days", () => {
     decisionNumbered(2, { at: 1, decision: "allowed" }),
     decisionNumbered(3, { at: 0 }),
   ];
-  expect(countRecentlyRejected(activity, 7 * DAY)).toBe(1);
+  expect(countRecent(activity, "rejected", 7 * DAY)).toBe(1);
 });
 
 test("filters pick by decision", () => {

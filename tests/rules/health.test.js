@@ -1,5 +1,6 @@
 import { CHECK_KEYS, checkName, runHealthChecks, worstState } from "../../src/rules/health";
 import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
+import { tallyCalls } from "../../src/rules/recentCalls";
 import {
   ONBOARDED,
   WORK_TONE,
@@ -7,8 +8,12 @@ import {
   failedCall,
   monday,
   phoneWith,
-  savedWith,
+  savedWith as untested,
+  tested,
+  valuesWith,
 } from "../support/examples";
+
+const savedWith = (changes, more) => untested({ recentCalls: tested(), ...changes }, more);
 
 const checksOf = (saved = savedWith(), phone) => runHealthChecks(saved, phoneWith(phone));
 const checkOf = (key, ...state) => checksOf(...state).find((check) => check.key === key);
@@ -29,9 +34,9 @@ test("every check has a name of its own", () => {
 });
 
 test.each([
-  ["phonePermission", "fail", "every call rings", SOUND, { phonePermission: false }],
+  ["phonePermission", "fail", /Every call rings\.$/, SOUND, { phonePermission: false }],
   ["contactsPermission", "fail", "Saved contacts still ring", SOUND, { contactsPermission: false }],
-  ["role", "fail", "Off, so every call rings", SOUND, { roleHeld: false }],
+  ["role", "fail", /^Off.*Every call rings/, SOUND, { roleHeld: false }],
   ["role", "warn", "Could not check", SOUND, { roleHeld: undefined }],
   ["workSim", "fail", "Work SIM missing", SOUND, { sims: [] }],
   ["workSim", "warn", "Could not check", SOUND, { sims: undefined }],
@@ -49,14 +54,14 @@ test.each([
   [
     "bootRecovery",
     "pass",
-    "Recovered 2027-01-04 07:00:00",
+    "Recovered at 07:00",
     SOUND,
     { recovery: { ...RESTART, roleHeld: true } },
   ],
   [
     "bootRecovery",
     "pass",
-    /^Restarted 2027-01-04 07:00:00 with call screening off/,
+    /^Restarted at 07:00 with call screening off/,
     SOUND,
     { recovery: RESTART },
   ],
@@ -98,6 +103,11 @@ test.each([
   expect(worstState(checksOf(saved, phone))).toBe(state);
 });
 
+test("no check says that every call rings while an old copy rejects them", () => {
+  const stale = savedWith({ workLine: null }, { copy: SOUND.copy });
+  expect(checkOf("workSim", stale).detail).toBe("No work SIM is chosen.");
+});
+
 test("a phone on vibrate is not unhealthy", () => {
   expect(
     checkOf("tones", WITH_TONE, { tones: { work: { problem: "ringerOff" } } }),
@@ -121,6 +131,8 @@ describe("recent calls", () => {
   });
   const CALLS = {
     good: decisionNumbered(1),
+    private: decisionNumbered(1, { decision: "allowed", reason: "notWorkLine", isWorkLine: false }),
+    otherSim: decisionNumbered(1, { subscriptionId: 9 }),
     error: failedCall(1),
     idle: failedCall(1, unknownSim("idle", "idle")),
     both: failedCall(1, unknownSim("ringing", "ringing")),
@@ -131,20 +143,21 @@ describe("recent calls", () => {
   };
 
   test.each([
-    ["good", "pass", "last identified 2027-01-04 18:00:00"],
-    ["error idle", "pass", "A test call will show"],
-    ["error idle error good", "fail", "could not tell"],
-    ["error idle good error", "pass", "last identified"],
+    ["good", "pass", "last identified at 18:00"],
+    ["error", "fail", "took too long"],
+    ["idle error error good", "fail", "no SIM as ringing"],
+    ["both private error error good", "fail", "more than one"],
+    ["error idle good error", "pass", "Since then 2"],
     ["good error error error", "pass", "last identified"],
-    ["noLine simMissing unreadable emergency error error", "pass", "A test call"],
-    ["error noLine idle emergency unreadable error", "fail", "could not tell"],
-    ["error both error error", "pass", "A test call"],
-    ["both error error error", "fail", "could not tell"],
+    ["noLine simMissing unreadable emergency private otherSim", "warn", "Not tested yet"],
   ])("newest first, %s: %s", (names, state, detail) => {
-    const activity = names.split(" ").map((name) => CALLS[name]);
-    expect(checkOf("recentCalls", savedWith({ activity }))).toMatchObject({
+    const calls = names.split(" ").map((name, id) => ({ ...CALLS[name], id: String(id) }));
+    const recentCalls = tallyCalls(valuesWith(), calls);
+    expect(checkOf("recentCalls", savedWith({ recentCalls }))).toMatchObject({
       state,
       detail: expect.stringMatching(detail),
     });
+    // No call is counted twice.
+    expect(tallyCalls(valuesWith({ recentCalls }), calls)).toBe(recentCalls);
   });
 });

@@ -27,7 +27,7 @@ test.each([
 test.each([
   ["•••142", "scheduleClosed", "Caller •••142"],
   ["•••", "scheduleClosed", "Hidden or short number"],
-  ["•••", "notWorkLine", "Number not kept"],
+  ["•••", "notWorkLine", "Private call"],
 ])("the caller %s of a %s call is %s", (callerMasked, reason, name) => {
   expect(callerName({ callerMasked, reason })).toBe(name);
 });

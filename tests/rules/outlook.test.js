@@ -4,9 +4,8 @@ import {
   WORK_LINE,
   berlin,
   copyWith,
-  count,
   dialledAt,
-  failedCall,
+  tested,
   monday,
   phoneWith,
   savedWith,
@@ -20,13 +19,12 @@ const CLOSED = {
   nextChangeAt: berlin("2027-01-11T09:00"),
 };
 
-const FAILING = { values: valuesWith({ activity: count(3).map((id) => failedCall(id)) }) };
+const FAILING = { values: valuesWith({ recentCalls: tested(3) }) };
 
 const outlook = (held, phone) => workCallOutlook(savedWith({}, held), phoneWith(phone));
 
 test.each([
   ["all is well", {}, {}],
-  ["only contacts are missing", {}, { contactsPermission: false }],
   ["only the work SIM is active", {}, { sims: [WORK_LINE] }],
   ["an old copy could not be taken away", { values: valuesWith({ periods: [] }) }, {}],
   [
@@ -57,7 +55,7 @@ test.each([
 test.each([
   ["unchecked", { copy: undefined }, {}],
   ["unchecked", {}, { zoneUnread: true, now: monday("10:00") }],
-  ...["phonePermission", "roleHeld", "sims", "dialling"].map((fact) => [
+  ...["phonePermission", "contactsPermission", "roleHeld", "sims", "dialling"].map((fact) => [
     "unchecked",
     {},
     { [fact]: undefined },
@@ -70,6 +68,10 @@ test.each([
     cause,
     nextChangeAt: null,
   });
+});
+
+test("with only contacts missing the line is closed, and saved contacts ring", () => {
+  expect(outlook({}, { contactsPermission: false })).toEqual({ ...CLOSED, contactsRing: true });
 });
 
 test("in open hours a doubt leaves the line open, and promises no closing", () => {

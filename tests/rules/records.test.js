@@ -7,10 +7,13 @@ import {
   serialiseRecord,
   storageKey,
 } from "../../src/rules/records";
-import { MONDAY_HOURS, WORK_LINE, keyOf } from "../support/examples";
+import { MONDAY_HOURS, WORK_LINE, keyOf, tested } from "../support/examples";
 
 const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));
-const released = sample("storage-1.1.json");
+const released = {
+  ...sample("storage-1.1.json"),
+  "workLine:recentCalls": { version: 1, data: tested() },
+};
 
 const stored = (data, version = 1) => JSON.stringify({ version, data });
 

@@ -28,7 +28,7 @@ test.each([
 });
 
 test.each([
-  [{}, "No hours set — work line always closed", /every call to it is rejected/],
+  [{}, "No hours set — work line always closed", /^With no hours set, calls to it are rejected/],
   [
     { workLine: null },
     "No hours set. Every call rings for now. No work SIM is chosen.",

@@ -3,7 +3,7 @@ import { PermissionsAndroid } from "react-native";
 import { SIMS } from "../../src/mock/fixtures";
 import * as activityRules from "../../src/rules/activity";
 import { DAY, HOUR, MINUTE } from "../../src/rules/time";
-import { count, decisionNumbered, failedCall, period } from "../support/examples";
+import { ONBOARDED, count, decisionNumbered, failedCall, period } from "../support/examples";
 import { expectStatus, moveApp, pass, renderApp, sees, tap } from "../support/renderApp";
 import { storeText, storedText, world } from "../support/world";
 
@@ -39,8 +39,7 @@ test("in the background the app does nothing, and on resume it sees what changed
 
 test("without contacts, Home says that saved contacts still ring", async () => {
   await renderApp({ state: { contactsPermission: false } });
-  expectStatus(/Closed/);
-  await sees(/Saved contacts still ring/);
+  expectStatus(/Closed.*but saved contacts still ring/);
   const request = jest.spyOn(PermissionsAndroid, "requestMultiple").mockResolvedValue({});
   await tap("Fix: Contacts permission");
   expect(request).toHaveBeenCalledWith(["android.permission.READ_CONTACTS"]);
@@ -78,14 +77,29 @@ test("a call back's day ends on the second", async () => {
   expectStatus(/Closed/);
 });
 
-test("calls that could not be screened show on Home, with a way to Diagnostics", async () => {
+test("calls that could not be screened show on Home with their cause, and lead to a new report", async () => {
+  const report = { id: "old", createdAt: 1, body: "Recent calls: pass", sharedAt: null };
   await renderApp({
-    values: { activity: [...count(3).map((id) => failedCall(id)), decisionNumbered(9)] },
+    values: { report, activity: [...count(3).map((id) => failedCall(id)), decisionNumbered(9)] },
   });
   expectStatus(/Unknown.*Work calls may ring.*Recent calls could not be screened/);
-  await sees("1 work call rejected in 7 days");
-  await tap("Open Diagnostics");
-  await sees("No report");
+  await sees(/^A call rang because the phone took too long/);
+  await sees("1 work call rejected in 7 days, and 3 calls rang by fail-safe");
+  await tap("Make a report");
+  await sees(/Recent calls: fail/);
+});
+
+test.each([
+  ["Recent calls: Not tested yet.", {}],
+  ["Battery optimisation: Optional.", { values: { activity: [decisionNumbered(1)] } }],
+  [
+    "Saved data: The phone lost the app's saved data.",
+    { values: { appState: { ...ONBOARDED, restoredAt: 1 } } },
+  ],
+  ["Call screening: Off.", { state: { roleHeld: false } }],
+])("Home's Health row names its first problem: %s", async (problem, options) => {
+  await renderApp(options);
+  await sees(problem);
 });
 
 test("a fault in a reload is not called a fault of the time", async () => {

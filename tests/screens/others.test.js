@@ -12,7 +12,7 @@ import { failOn, storeText, storedValue, world } from "../support/world";
 
 describe("Health", () => {
   test("every check but saved data, which has its own notice, has a fix", () => {
-    expect([...Object.keys(FIXES), "storage"]).toEqual(CHECK_KEYS);
+    expect([...Object.keys(FIXES), "storage"].sort()).toEqual([...CHECK_KEYS].sort());
   });
 
   test.each([
@@ -29,6 +29,7 @@ describe("Health", () => {
     const request = jest.spyOn(PermissionsAndroid, "requestMultiple").mockResolvedValue({});
     const phone = await open("Health", {
       state: { contactsPermission: false, batteryExempt: true },
+      values: { activity: [decisionNumbered(1)] },
     });
     await tap("Fix: Contacts permission");
     expect(request).toHaveBeenCalledWith(["android.permission.READ_CONTACTS"]);

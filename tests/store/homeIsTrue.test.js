@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import * as fc from "fast-check";
 import { SIMS } from "../../src/mock/fixtures";
-import { selectShifts } from "../../src/redux/selectors";
+import { selectHealth, selectShifts } from "../../src/redux/selectors";
 import { discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
 import {
   cancelOverride,
@@ -25,7 +25,7 @@ import { HOUR, MINUTE } from "../../src/rules/time";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE } from "../support/examples";
 import { seeded } from "../support/model";
-import { failOn, killAfter, storeText, world } from "../support/world";
+import { eraseStorage, failOn, killAfter, storeText } from "../support/world";
 
 const app = appOnJvm();
 
@@ -72,6 +72,7 @@ const FAILURES = [
   KEYS.map((key) => `setItem ${key}`),
   ["getItem periods"],
   ["readCopy"],
+  ["getItem workLine", "publishCopy"],
   ["getItem overrides", "publishCopy"],
 ];
 
@@ -85,10 +86,13 @@ const EVENTS = {
     }),
   travel: (a) => app.change({ timeZone: pick(["Asia/Tokyo", "America/St_Johns", "UTC"], a) }),
   swapSims: (a) => app.change({ sims: pick([[SIMS[0]], [SIMS[1]], [], [...SIMS].reverse()], a) }),
-  revoke: (a) => app.change({ [pick(["phoneDenied", "roleLost"], a)]: true }),
+  revoke: (a) =>
+    app.change({
+      [pick(["phoneDenied", "roleLost", "contactsDenied", "contactsDenied"], a)]: true,
+    }),
   breakTelephony: () => app.change({ fault: "throw", faultAt: "getActiveSubscriptionInfoList" }),
   dialEmergency: (a) => a % 2 === 0 && app.dial("tel:112"),
-  eraseStorage: () => world.storage.items.clear(),
+  eraseStorage,
   breakWrites: (a) => failOn(...pick(FAILURES, a)),
   damageStorage: (a) => storeText(pick(KEYS, a), "{"),
   damageCopy: () => fs.writeFileSync(app.jvm.copyFile, "version=1\n"),
@@ -99,7 +103,13 @@ const EVENTS = {
   },
   async mendAll() {
     failOn();
-    await app.change({ sims: SIMS, phoneDenied: false, roleLost: false, faultAt: null });
+    await app.change({
+      sims: SIMS,
+      phoneDenied: false,
+      roleLost: false,
+      contactsDenied: false,
+      faultAt: null,
+    });
   },
 };
 
@@ -120,6 +130,9 @@ async function perform([name, a, b]) {
   });
 }
 
+/** What the run has come across, which shows that it tests what it is meant to. */
+const seen = new Set();
+
 const SAYS_CLOSED = /closed|rejected|Opens/i;
 const SAYS_OPEN = /Every call rings|Work calls ring|Already open|Closes/i;
 
@@ -129,7 +142,16 @@ async function expectTrue(sentences) {
   const answer = await app.ring(workId);
   expect(await app.ring(3 - workId)).toBe("allow");
   const wrong = answer === "reject" ? SAYS_OPEN : SAYS_CLOSED;
-  expect(sentences.filter((text) => text && wrong.test(text))).toEqual([]);
+  // What follows "Once" is about a time when things have changed.
+  const claims = sentences.filter(Boolean).map((text) => text.replace(/ Once .*/, ""));
+  expect(claims.filter((text) => wrong.test(text))).toEqual([]);
+
+  if (answer === "reject" && (await app.ring(workId, undefined, { isContact: true })) === "allow") {
+    const silentOnContacts = (text) =>
+      /closed|rejected/i.test(text) && !/saved contacts|call back/i.test(text);
+    expect(claims.filter(silentOnContacts)).toEqual([]);
+    seen.add("a contact rang");
+  }
   return answer;
 }
 
@@ -183,7 +205,6 @@ async function keepPromise(name, a, b) {
 }
 
 test("after each resume, all that the screens say is what the service does with a work call", async () => {
-  const seen = new Set();
   const anyStep = fc.tuple(fc.constantFrom(...NAMES), fc.nat(999), fc.nat(999), fc.boolean());
 
   async function holds(steps) {
@@ -203,7 +224,7 @@ test("after each resume, all that the screens say is what the service does with 
         describeEffect(outlook),
         describeChange(outlook, phone),
         periods.length === 0 && describeNoHours(outlook),
-        app.health("storage")?.detail,
+        ...selectHealth(app.state()).map(({ detail }) => detail),
       ]);
       if (outlook.open !== null) expect(answer).toBe(outlook.open ? "allow" : "reject");
       seen.add(outlook.cause ?? `${outlook.source} ${outlook.open}`);
@@ -221,7 +242,7 @@ test("after each resume, all that the screens say is what the service does with 
   expect([...seen]).toEqual(
     expect.arrayContaining([
       ...["schedule true", "schedule false", "override true", "override false"],
-      ...["2 overrides", "3 overrides", ...Object.keys(SEQUELS)],
+      ...["a contact rang", "2 overrides", "3 overrides", ...Object.keys(SEQUELS)],
       ...Object.keys(CAUSES),
       ...Object.keys(PROMISES).flatMap((name) => [`${name} allow`, `${name} reject`]),
     ]),

@@ -45,7 +45,7 @@ export function appOnJvm() {
       await jvm.wipe();
       resetWorld({
         module: new Proxy({}, { get: (_, name) => jvm.call.bind(null, name) }),
-        granted: (name) => !(name.includes("PHONE") && facts.phoneDenied),
+        granted: (name) => !(name.includes("PHONE") ? facts.phoneDenied : facts.contactsDenied),
       });
       facts = { now: monday("18:00"), sims: SIMS };
       await app.change({});
@@ -61,9 +61,9 @@ export function appOnJvm() {
       world.writes = [];
     },
 
-    /** What the service answers. Without the role, Android asks nobody and rings. */
-    async ring(subscriptionId = 2, handle) {
-      if (facts.roleLost) return "allow";
+    /** What the service answers. Without the role, or a contact's permission, Android asks nobody. */
+    async ring(subscriptionId = 2, handle, { isContact } = {}) {
+      if (facts.roleLost || (isContact && facts.contactsDenied)) return "allow";
       const callState = (sim) => (sim.subscriptionId === subscriptionId ? "ringing" : "idle");
       await jvm.setFacts({
         ...facts,

@@ -154,6 +154,15 @@ export const savedWith = (changes, more) => ({
   ...more,
 });
 
+/** The tally of a work SIM on which a call has been identified, and so many have failed since. */
+export const tested = (failures = 0) => ({
+  subscriptionId: 2,
+  identifiedAt: monday("10:00"),
+  failures,
+  cause: failures > 0 ? "slow" : null,
+  lastCallId: "last",
+});
+
 /** A call that rang because of a fault. */
 export const failedCall = (id, changes) =>
   decisionNumbered(id, {

@@ -119,6 +119,9 @@ export async function tour(owner, look) {
   await owner.setFault("No SIM reads ringing");
   for (const line of ["work", "private", "work"]) await owner.ring(line);
   await at("home-unknown", "Recent calls could not be screened");
+  await owner.setFault("Android never asks");
+  await owner.ring("work");
+  await at("home-never-asked", "main profile");
   await owner.setFault("None");
   await owner.ring("work");
 

@@ -1,13 +1,20 @@
+import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone, selectValue } from "../../redux/selectors";
 import { createReport, deleteReport, shareReport } from "../../redux/thunks/report";
 import { formatAge, formatWhen } from "../../rules/labels";
 import useAction from "../app/useAction";
 
-export default function useDiagnostics() {
-  const report = useSelector(selectValue("report"));
+/** With `create`, a new report is made at once, and the earlier one is never shown in its place. */
+export default function useDiagnostics({ create } = {}) {
+  const stored = useSelector(selectValue("report"));
+  const [outdatedId] = useState(create ? stored?.id : null);
+  const report = stored?.id === outdatedId ? null : stored;
   const { zone, now } = useSelector(selectPhone);
   const { run, busy, error } = useAction();
+  const [createOnOpening] = useState(() => () => create && run(createReport()));
+  useEffect(() => void createOnOpening(), [createOnOpening]);
+
   return {
     report: report && {
       id: report.id,

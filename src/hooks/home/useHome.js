@@ -8,8 +8,8 @@ import {
   selectWorkSim,
 } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
-import { countRecentlyRejected } from "../../rules/activity";
-import { worstState } from "../../rules/health";
+import { countRecent } from "../../rules/activity";
+import { firstProblem, worstState } from "../../rules/health";
 import { flippingMode, isUnscreened } from "../../rules/outlook";
 import { describeOverrides } from "../../rules/overrideSentences";
 import { blocksDecisions } from "../../rules/records";
@@ -26,6 +26,7 @@ export default function useHome() {
 
   const { workLine, overrides, activity } = saved.values;
   const { run, busy, error } = useAction(overrides[0]?.id);
+  const recentCalls = checks.find(({ key }) => key === "recentCalls");
   const isSetUp = workLine !== null && !blocksDecisions(saved.unreadable);
 
   return {
@@ -34,15 +35,19 @@ export default function useHome() {
     outlook,
     change: describeChange(outlook, phone),
     needsFixing: isSetUp && (isUnscreened(outlook) || outlook.cause === "unchecked"),
-    recentCallsFail: checks.some(({ key, state }) => key === "recentCalls" && state === "fail"),
+    failedCalls: recentCalls.state === "fail" ? recentCalls : null,
+    untested: outlook.open === false && recentCalls.cause === "untested",
     canOverride: isSetUp,
     flippingMode: flippingMode(outlook),
     overrides: describeOverrides(saved, phone),
     cancelOverride: (id) => run(cancelOverride(id), { toast: "Override cancelled" }),
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
-    contactsStillRing: outlook.open !== true && phone.contactsPermission === false,
-    rejectedLately: countRecentlyRejected(activity, phone.now),
-    health: worstState(checks),
+    menu: {
+      rejected: countRecent(activity, "rejected", phone.now),
+      failSafe: countRecent(activity, "failSafeAllowed", phone.now),
+      health: worstState(checks),
+      problem: firstProblem(checks),
+    },
     busy,
     error,
   };

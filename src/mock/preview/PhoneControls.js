@@ -21,6 +21,7 @@ const FAULTS = {
   delay: "Delay over 2 s",
   noSim: "No SIM",
   neverRinging: "No SIM reads ringing",
+  notAsked: "Android never asks",
   slowSave: "Slow saves",
 };
 

@@ -1,5 +1,5 @@
 import { noteFault } from "../../api/faults";
-import { clearJournal, markReset } from "../../api/serviceFiles";
+import { clearJournal, markReset, readJournal } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
 import { removeRecord, writeRecord } from "../../api/storage";
 import { isResetting } from "../../rules/nativeCopy";
@@ -7,6 +7,7 @@ import { OwnerMessage } from "../../rules/ownerMessage";
 import { KEYS } from "../../rules/records";
 import { requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
+import { withFindings } from "../findings";
 import { loadRecords } from "../load";
 import { selectIsOnboarded } from "../selectors";
 import { exclusive } from "../turns";
@@ -38,11 +39,22 @@ const erasing = (what, steps, isDone) => async (dispatch, getState) => {
 
 /** The report goes too, as it lists calls. Records are removed, which a full store still allows. */
 export const clearActivity = () =>
-  erasing("Clearing activity", async () => {
+  erasing("Clearing activity", async (dispatch, getState) => {
     const keys = ["report", "activity"];
-    requireWritable(await loadRecords(keys), keys);
+    const [stored, journal] = await Promise.all([
+      loadRecords([...keys, "recentCalls"]),
+      readJournal(),
+    ]);
+    requireWritable(stored, keys);
     await deleteReportFile();
     for (const key of keys) await removeRecord(key);
+    // What the calls showed of the phone stays. It is written now that there is room for it.
+    const { recentCalls } = withFindings(
+      { ...getState().saved.values, ...stored.values },
+      journal.text,
+      getState().phone,
+    );
+    if (!stored.unreadable.includes("recentCalls")) await writeRecord("recentCalls", recentCalls);
     // Last, because it may hold calls that a full store never took.
     await clearJournal();
     return true;

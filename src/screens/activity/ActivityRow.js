@@ -8,13 +8,14 @@ import { callerName } from "../../rules/labels";
 
 function ActivityRow({ entry, time }) {
   const { label, tint, Icon } = DECISIONS[entry.decision];
+  const reason = REASONS[entry.fault === "notAsked" ? entry.fault : entry.reason];
   return (
     <MenuGroup testID="call" style={styles.row}>
       <MenuRow
         Icon={Icon}
         tint={tint}
         label={callerName(entry)}
-        description={`${time} · ${CALL_LINES[entry.isWorkLine]} · ${REASONS[entry.reason]}`}
+        description={`${time} · ${CALL_LINES[entry.isWorkLine]} · ${reason}`}
         badges={<Badge tint={tint} label={label} />}
       />
     </MenuGroup>

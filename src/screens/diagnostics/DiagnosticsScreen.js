@@ -10,8 +10,8 @@ import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import useDiagnostics from "../../hooks/diagnostics/useDiagnostics";
 
-export default function DiagnosticsScreen() {
-  const { report, create, share, remove, busy, error } = useDiagnostics();
+export default function DiagnosticsScreen({ route }) {
+  const { report, create, share, remove, busy, error } = useDiagnostics(route.params);
 
   const footer = (
     <Footer error={error}>

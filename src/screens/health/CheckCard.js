@@ -1,16 +1,18 @@
 import { StyleSheet } from "react-native";
 import Card from "../../components/Card";
 import FixButton from "../../components/FixButton";
-import { FIXES } from "../../constants/health";
+import { fixFor } from "../../constants/health";
 import CheckWords from "./CheckWords";
 
 /** A check that warns or fails, with what mends it. */
-export default function CheckCard({ check: { key, name, state, detail } }) {
+export default function CheckCard({ check }) {
+  const { key, name, state, detail } = check;
+  const fix = fixFor(check);
   const kind = state === "fail" ? "primary" : "outline";
   return (
     <Card testID={`check-${key}`} style={styles.card}>
       <CheckWords name={name} state={state} detail={detail} />
-      <FixButton kind={kind} fix={FIXES[key]} subject={name} />
+      {fix && <FixButton kind={kind} fix={fix} subject={name} />}
     </Card>
   );
 }

@@ -7,12 +7,13 @@ import MenuRow from "../../components/MenuRow";
 import { HEALTH_STATES } from "../../constants/health";
 import { RECENT_DAYS } from "../../rules/activity";
 
-const countOfCalls = (count) => (count === 1 ? "1 work call" : `${count || "No"} work calls`);
+const counted = (count, thing) => `${count || "No"} ${thing}${count === 1 ? "" : "s"}`;
 
-function HomeMenu({ health, rejectedLately }) {
+function HomeMenu({ rejected, failSafe, health, problem }) {
   const navigation = useNavigation();
   const { tint, summary } = HEALTH_STATES[health];
-  const rejected = `${countOfCalls(rejectedLately)} rejected in ${RECENT_DAYS} days`;
+  const rang = failSafe > 0 ? `, and ${counted(failSafe, "call")} rang by fail-safe` : "";
+  const lately = `${counted(rejected, "work call")} rejected in ${RECENT_DAYS} days${rang}`;
 
   const link = (route, Icon, description, badges) => (
     <MenuRow
@@ -27,11 +28,11 @@ function HomeMenu({ health, rejectedLately }) {
   return (
     <MenuGroup>
       {link("Schedule", ScheduleIcon, "Your weekly working hours")}
-      {link("Activity", ActivityIcon, rejected)}
+      {link("Activity", ActivityIcon, lately)}
       {link(
         "Health",
         HealthIcon,
-        "Permissions, SIM and screening",
+        problem ?? "Permissions, SIM and screening",
         <Badge dot tint={tint} label={summary} />,
       )}
       {link("Ringtones", ToneIcon, "A tone for each line")}

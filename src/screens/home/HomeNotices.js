@@ -3,7 +3,7 @@ import Button from "../../components/Button";
 import FixButton from "../../components/FixButton";
 import Notice from "../../components/Notice";
 import StorageNotice from "../../components/StorageNotice";
-import { FIXES } from "../../constants/health";
+import { FIXES, fixFor } from "../../constants/health";
 
 /** Whatever stands between the owner's hours and what calls really meet. */
 export default function HomeNotices({ home }) {
@@ -14,25 +14,18 @@ export default function HomeNotices({ home }) {
       {home.needsFixing && (
         <Button label="Fix in Health" onPress={() => navigation.navigate("Health")} />
       )}
-      {home.recentCallsFail && (
-        <Notice
-          tint="amber"
-          text="The app could not tell which SIM your last calls were on, so they rang."
-        >
-          <Button
-            kind="outline"
-            label="Open Diagnostics"
-            onPress={() => navigation.navigate("Diagnostics")}
-          />
+      {home.failedCalls && (
+        <Notice tint="amber" text={home.failedCalls.detail}>
+          <FixButton kind="outline" fix={fixFor(home.failedCalls)} subject="Recent calls" />
         </Notice>
       )}
       <Notice tint="amber" text={home.noHours}>
         <Button kind="outline" label="Add hours" onPress={() => navigation.navigate("Schedule")} />
       </Notice>
-      {home.contactsStillRing && (
+      {home.outlook.contactsRing && (
         <Notice
           tint="amber"
-          text="Saved contacts still ring, because the contacts permission is off."
+          text="Android screens saved contacts only with the contacts permission, which is off."
         >
           <FixButton kind="outline" fix={FIXES.contactsPermission} subject="Contacts permission" />
         </Notice>

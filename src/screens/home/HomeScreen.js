@@ -35,7 +35,12 @@ export default function HomeScreen({ navigation }) {
           <Button label="Choose work SIM" onPress={() => navigation.navigate("SimPicker")} />
         </EmptyState>
       ) : (
-        <StatusCard outlook={home.outlook} change={home.change} sim={home.sim} />
+        <StatusCard
+          outlook={home.outlook}
+          change={home.change}
+          sim={home.sim}
+          untested={home.untested}
+        />
       )}
       <HomeNotices home={home} />
       {home.overrides.map(({ id, name, text }) => (
@@ -46,7 +51,7 @@ export default function HomeScreen({ navigation }) {
           onCancel={() => home.cancelOverride(id)}
         />
       ))}
-      <HomeMenu health={home.health} rejectedLately={home.rejectedLately} />
+      <HomeMenu {...home.menu} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { lineState } from "../../rules/outlook";
 import { CAUSES, describeEffect } from "../../rules/sentences";
 
 /** Will a work call ring now, why, and until when. */
-export default function StatusCard({ outlook, change, sim }) {
+export default function StatusCard({ outlook, change, sim, untested }) {
   const { word, Icon, ink, gradient } = LINE_STATES[lineState(outlook)];
 
   return (
@@ -43,6 +43,11 @@ export default function StatusCard({ outlook, change, sim }) {
             {line}
           </AppText>
         ))}
+        {untested && (
+          <AppText type="small" color={ink}>
+            Not tested with a call yet
+          </AppText>
+        )}
       </View>
       {sim && (
         <View style={styles.sim}>

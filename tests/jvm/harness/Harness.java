@@ -69,7 +69,7 @@ public final class Harness {
         number(request, "millis"),
         request.containsKey("starveWatchdog")
       );
-      case "broadcast" -> Notices.broadcast(request);
+      case "broadcast" -> Notices.broadcast(request, calls.clock);
       case "stopSounds" -> World.stopSounds();
       case "tapAction" -> Notices.tapAction();
       case "rewriteForever" -> app.rewriteForever(request);
@@ -96,6 +96,8 @@ public final class Harness {
       case "androidCalls" -> List.copyOf(World.calls);
       case "ringing" -> Notices.ringing();
       case "vibrating" -> Vibrator.fakeUntil > World.uptimeMillis();
+      case "awaitReceivers" -> Notices.awaitReceivers();
+      case "skippedMillis" -> World.skippedMillis;
       case "posted" -> World.posted.size();
       case "channels" -> List.copyOf(World.channels.keySet());
       case "module" -> app.invoke(request);

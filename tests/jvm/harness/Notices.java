@@ -6,6 +6,8 @@ import android.content.BroadcastReceiver;
 import android.content.Context;
 import android.content.Intent;
 import android.media.AudioAttributes;
+import app.workline.screening.CallStateReceiver;
+import app.workline.screening.core.Clock;
 import fake.World;
 import java.util.List;
 import java.util.Map;
@@ -14,13 +16,32 @@ import java.util.Map;
 final class Notices {
 
   /** `receiver` names a class from the manifest. Without it, registered receivers get the intent. */
-  static void broadcast(Map<String, String> request) throws ReflectiveOperationException {
+  static void broadcast(Map<String, String> request, Clock clock) throws Exception {
     Intent intent = new Intent(request.get("action"));
     intent.fakeExtras.put("state", request.get("state"));
-    if (request.containsKey("receiver")) deliver(Class.forName(request.get("receiver")), intent);
+    if (CallStateReceiver.class.getName().equals(request.get("receiver"))) {
+      new CallStateReceiver() {
+        @Override
+        protected Clock clock() {
+          return clock;
+        }
+      }.onReceive(new Context(), intent);
+      if (!World.is("holdReceiver")) awaitReceivers();
+    } else if (request.containsKey("receiver")) deliver(
+      Class.forName(request.get("receiver")),
+      intent
+    );
     else World.receivers.forEach((receiver, filter) -> {
       if (filter.hasAction(intent.getAction())) receiver.onReceive(new Context(), intent);
     });
+  }
+
+  /** Returns how many broadcasts are still kept open once the receivers' threads have ended. */
+  static int awaitReceivers() throws InterruptedException {
+    for (Thread thread : Followers.liveThreads()) {
+      if (thread.getName().equals("unasked-call")) thread.join();
+    }
+    return BroadcastReceiver.fakeUnfinished.get();
   }
 
   static void tapAction() throws ReflectiveOperationException {

@@ -21,10 +21,12 @@ final class TestClock extends Clock {
     return World.uptimeMillis();
   }
 
-  /** The wait for a tone's player passes at once, for the service and the fakes alike. */
+  /** A wait passes at once, for the service and the fakes alike, unless the test holds it. */
   @Override
   public void sleep(long millis) throws InterruptedException {
     if (Followers.isFollower(Thread.currentThread())) followers.awaitTurn();
+    while (Thread.currentThread().getName().equals("unasked-call") && World.is("holdReceiver"))
+      Thread.sleep(1);
     advance(millis, false);
   }
 
