@@ -70,6 +70,12 @@ beforeAll(async () => {
   libraries = await readLibraries();
 });
 
+test.each(["package.json", "app.json"])("prebuild leaves %s as it is", (name) => {
+  expect(fs.readFileSync(path.join(project, name), "utf8")).toBe(
+    fs.readFileSync(inProject(name), "utf8"),
+  );
+});
+
 const removed = (nodes) => nodes.filter((node) => node.$["tools:node"] === "remove").map(nameOf);
 
 test("the service and receivers are declared as Android needs, in their own process", () => {
