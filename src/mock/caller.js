@@ -15,7 +15,7 @@ export function readHandle(handle, emergencyNumbers) {
 /** What may be stored of a caller. */
 export function maskCaller(number, reason) {
   if (reason === "notWorkLine") return MASK;
-  // An extension or a SIP host is no part of the number.
-  const digits = number.split(/[;@]/)[0].replace(/\D/g, "");
+  // An extension, digits after a pause or a SIP host is no part of the number.
+  const digits = number.split(/[;,@]/)[0].replace(/\D/g, "");
   return digits.length > KEPT_DIGITS ? MASK + digits.slice(-KEPT_DIGITS) : MASK;
 }
