@@ -6,7 +6,7 @@ const jvm = withJvm();
 
 // Android never gives null for these: they return numbers, booleans or nothing.
 const NEVER_NULL =
-  /^(is|are|check|notify|close)|Direction|SubscriptionId$|SlotIndex|CallState|Builder$|Filter|Mode|Volume|Type|Importance|Millis|Usage|cancel/;
+  /^(is|are|check|notify|close)|Direction|SubscriptionId$|SlotIndex|CallState|Builder$|Filter|Mode|Volume|Type|Importance|Millis|Usage|cancel|getInt|elapsed/;
 // A null from these is a normal answer, or is a builder's echo of itself that nothing reads.
 const HARMLESS_NULL = [
   "getHandle",
@@ -35,6 +35,12 @@ async function hangAt(facts, faultAt) {
 
 describe.each([
   ["a closed work line", CLOSED_HOURS, [], "reject"],
+  [
+    "a closed work line, days after an emergency call",
+    { ...CLOSED_HOURS, dialledAt: 0 },
+    [],
+    "reject",
+  ],
   ["a private call", { ...CLOSED_HOURS, sims: PRIVATE_CALL }, [], "allow"],
   ["a work call with a tone", { ...OPEN_HOURS, playerDelay: 20 }, [WORK_TONE], "silence"],
   [
@@ -48,11 +54,16 @@ describe.each([
 
   beforeEach(async () => {
     await install(jvm, { ringtones });
+    if ("dialledAt" in facts) {
+      await jvm.setFacts({ now: facts.dialledAt });
+      await jvm.ring({ direction: "outgoing", handle: "tel:112" });
+    }
     await jvm.setFacts({ ...facts, manualTimer: true });
     expect(await jvm.ring()).toEqual([usual]);
     const all = await jvm.send("androidCalls");
     calls = all.slice(0, all.indexOf("respondToCall"));
     expect(calls.length).toBeGreaterThan(20);
+    expect(calls.includes("Global.getInt")).toBe("dialledAt" in facts);
     expect(calls).toEqual(expect.arrayContaining(["getCreationTimeMillis", ...ONLY_FOR[usual]]));
   });
 

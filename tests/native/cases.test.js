@@ -15,9 +15,10 @@ import {
   seeded,
 } from "../support/model";
 import { playCase } from "../support/playCase";
-import { withJvm } from "../support/withJvm";
+import { listeningTo, withJvm } from "../support/withJvm";
 
 const jvm = withJvm();
+const { phoneState, sounds } = listeningTo(jvm);
 
 test.each(projectCases())("the service: $name", async (each) => {
   const { decision, reason, callerMasked, response } = each.expect;
@@ -80,6 +81,14 @@ describe("on any phone", () => {
       const rings = heard ? "silence" : "allow";
       const incoming = phone.direction === "incoming";
       expect(native.response).toBe(incoming ? (closed && !emergency ? "reject" : rings) : null);
+      if (incoming) {
+        // Android's broadcast of the ring neither stops a tone nor counts the call again.
+        await phoneState("RINGING");
+        expect([(await jvm.activity()).length, (await sounds()).length]).toEqual([
+          1,
+          heard ? 1 : 0,
+        ]);
+      }
       for (const seenAs of [native.response, native.reason]) if (seenAs in seen) seen[seenAs] += 1;
     };
     await fc.assert(fc.asyncProperty(anyTiming, anyPhone, holds), seeded(1500));
