@@ -24,8 +24,9 @@ export default function App() {
         <FontScaleContext value={fontScale}>
           <TapGuardProvider>
             <DialogProvider>
-              <RootNavigator />
-              <ToastHost />
+              <ToastHost>
+                <RootNavigator />
+              </ToastHost>
             </DialogProvider>
           </TapGuardProvider>
         </FontScaleContext>

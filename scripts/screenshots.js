@@ -2,7 +2,16 @@ import { startBrowser } from "../tests/support/browser";
 import { PHONES, tour } from "../tests/support/tour";
 import { inProject } from "./lib/project";
 
-const IN_DOCS = ["home-closed", "override", "schedule", "activity", "editor-night", "health"];
+const IN_DOCS = [
+  "home-closed",
+  "override",
+  "schedule",
+  "activity",
+  "editor-night",
+  "editor-week",
+  "home-paused",
+  "health",
+];
 
 const scrollToTop = (phone) =>
   phone.querySelectorAll("div").forEach((each) => (each.scrollTop = 0));

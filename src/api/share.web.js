@@ -2,7 +2,9 @@ import { previewPhone } from "../mock/previewPhone";
 
 export async function openShareSheet(body) {
   previewPhone.change({ sharedFile: body });
-  await previewPhone.ask("Share work-line-report.txt", ["Send", "Cancel"]);
+  previewPhone.ask("Share work-line-report.txt", ["Send", "Cancel"]);
 }
 
-export const deleteReportFile = async () => previewPhone.change({ sharedFile: null });
+export async function deleteReportFile() {
+  if (previewPhone.state.sharedFile) previewPhone.change({ sharedFile: null });
+}

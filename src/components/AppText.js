@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 import { COLORS } from "../assets/theme/colors";
 import { TYPE } from "../assets/theme/fonts";
-import { SPARE_WIDTH } from "../assets/theme/textSize";
+import { SPARE_WIDTH, spacingFor } from "../assets/theme/textSize";
 import useFontScale from "../hooks/app/useFontScale";
 
 /** `snug` is for a label whose box takes its width from it, as in a button or badge. */
@@ -14,11 +14,16 @@ export default function AppText({
   children,
   ...props
 }) {
+  const letterSpacing = (TYPE[type].letterSpacing ?? 0) + spacingFor(useFontScale());
   return (
     <Text
-      // React Native 0.81 keeps a text's old size after the phone's font size changes.
-      key={useFontScale()}
-      style={[styles.text, TYPE[type], { color }, centered && styles.centered, style]}
+      style={[
+        styles.text,
+        TYPE[type],
+        { color, letterSpacing },
+        centered && styles.centered,
+        style,
+      ]}
       {...props}
     >
       {children}

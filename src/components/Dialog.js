@@ -26,7 +26,7 @@ export default function Dialog({ title, message, actions, onAnswer }) {
       />
       <Card role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView persistentScrollbar contentContainerStyle={styles.words}>
-          <AppText ref={titleRef} role="heading" type="title">
+          <AppText ref={titleRef} accessible role="heading" type="title">
             {title}
           </AppText>
           <AppText color={COLORS.textSoft}>{message}</AppText>

@@ -5,6 +5,7 @@ import { PAGE_PADDING } from "../assets/theme/metrics";
 import { BusyContext } from "../hooks/app/useBusy";
 import useReveal from "../hooks/app/useReveal";
 import useTapGuard from "../hooks/app/useTapGuard";
+import useToastFloor from "../hooks/app/useToastFloor";
 import Header from "./Header";
 
 /**
@@ -26,6 +27,7 @@ export default function Screen({
   const Body = List ?? ScrollView;
   const paddingBottom = PAGE_PADDING + (footer ? 0 : bottom);
   const scroll = useReveal(reveal);
+  const onFooterLayout = useToastFloor();
   useTapGuard();
   return (
     <View style={styles.page}>
@@ -36,7 +38,7 @@ export default function Screen({
           contentContainerStyle={[styles.content, !List && styles.spaced, { paddingBottom }]}
           {...props}
         />
-        {footer}
+        <View onLayout={onFooterLayout}>{footer}</View>
       </BusyContext>
     </View>
   );

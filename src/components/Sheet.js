@@ -31,7 +31,7 @@ export default function Sheet({ title, busy, reveal, footer, children }) {
       <View onLayout={guard} style={styles.sheet}>
         <View style={styles.handle} />
         <View style={styles.heading}>
-          <AppText ref={titleRef} role="heading" type="title" style={styles.title}>
+          <AppText ref={titleRef} accessible role="heading" type="title" style={styles.title}>
             {title}
           </AppText>
           {busy && <BusyMark />}

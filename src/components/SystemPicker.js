@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { dateAt } from "../rules/labels";
 import { nearestStep } from "../rules/periods";
-import { MINUTE } from "../rules/time";
+import { MINUTE, middayOn } from "../rules/time";
 import Touchable from "./Touchable";
 
 // Android's pickers deal in instants. Each of these gives a picker's options, and how to read its result.
@@ -11,15 +12,16 @@ const MODES = {
     options: { value: new Date(value * MINUTE), timeZoneName: "UTC" },
     read: (date) => nearestStep(date.getUTCHours() * 60 + date.getUTCMinutes(), isEnd),
   }),
-  date: ({ value, today, last }) => ({
-    options: {
-      value: new Date(value),
-      minimumDate: new Date(today),
-      maximumDate: new Date(last),
-      timeZoneName: "UTC",
-    },
-    read: (date) => date.toISOString().slice(0, 10),
-  }),
+  // Android shows the bounds in the phone's zone whatever zone is asked for, so dates use that one.
+  date: ({ value, today, last, zone }) => {
+    const [opensOn, minimumDate, maximumDate] = [value, today, last].map(
+      (date) => new Date(middayOn(zone, date)),
+    );
+    return {
+      options: { value: opensOn, minimumDate, maximumDate },
+      read: (date) => dateAt(zone, date.getTime()),
+    };
+  },
 };
 
 export default function SystemPicker({ mode, label, text, onChange, children, ...field }) {

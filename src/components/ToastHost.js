@@ -1,28 +1,40 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { COLORS } from "../assets/theme/colors";
-import { RADIUS, TOUCH_SIZE } from "../assets/theme/metrics";
+import { PAGE_PADDING, RADIUS, TOUCH_SIZE } from "../assets/theme/metrics";
+import { ToastFloorContext } from "../hooks/app/useToastFloor";
 import AppText from "./AppText";
 
 const CONFIG = {
   success: ({ text1, isVisible }) =>
     isVisible && (
       <View role="status" style={styles.toast}>
-        <AppText type="toast" color={COLORS.card} centered>
+        <AppText type="label" color={COLORS.card} centered>
           {text1}
         </AppText>
       </View>
     ),
 };
 
-/** A toast lies over the header's title, the one place on every screen that has no button. */
-export default function ToastHost() {
-  const { top } = useSafeAreaInsets();
+/** Shows toasts over `children`, clear of the title and the footer's buttons. Taps pass through them. */
+export default function ToastHost({ children }) {
+  const { bottom } = useSafeAreaInsets();
+  const [floor, setFloor] = useState(0);
   return (
-    <View style={styles.layer}>
-      <Toast config={CONFIG} topOffset={top + 4} visibilityTime={2000} swipeable={false} />
-    </View>
+    <ToastFloorContext value={setFloor}>
+      {children}
+      <View style={[styles.layer, { bottom: Math.max(floor, bottom) }]}>
+        <Toast
+          config={CONFIG}
+          position="bottom"
+          bottomOffset={12}
+          visibilityTime={2000}
+          swipeable={false}
+        />
+      </View>
+    </ToastFloorContext>
   );
 }
 
@@ -32,9 +44,9 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     justifyContent: "center",
     minHeight: TOUCH_SIZE,
-    marginHorizontal: TOUCH_SIZE + 6,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+    marginHorizontal: PAGE_PADDING,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
     borderRadius: RADIUS.row,
     backgroundColor: COLORS.text,
     pointerEvents: "none",

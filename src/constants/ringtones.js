@@ -33,7 +33,8 @@ export const TONE_PROBLEMS = {
 };
 
 export const PREVIEW_PROBLEMS = {
-  notPlaying: "The preview did not play. If it will not, close the app and open it again.",
+  notPlaying:
+    "The preview did not play. Another app may be using the sound, so try again in a moment.",
   mediaMuted: "The preview follows the media volume, which is off. Turn it up and try again.",
 };
 

@@ -1,5 +1,6 @@
 // What the app finds out for itself, and stores without the owner asking.
 import { notedFaults, orElse } from "../api/faults";
+import { deleteReportFile } from "../api/share";
 import { writeRecord } from "../api/storage";
 import { ACTIVITY_LIMIT, mergeJournal } from "../rules/activity";
 import { mergeFaults } from "../rules/faults";
@@ -66,12 +67,15 @@ function mended(workLine, sims) {
   return sim && hasBeenSeen(sim) ? { ...sim, subscriptionId, iccIdHash, chosenAt } : workLine;
 }
 
-/** Deletes expired overrides, and mends the work line. */
+/** Deletes expired overrides and a report's file that outlived it, and mends the work line. */
 export async function tidyUp(dispatch, { saved, phone }) {
   if (saved.values.overrides.some((override) => isOverrideExpired(override, phone.now))) {
     await commitQuietly(dispatch, "overrides", ({ overrides }, now) =>
       withoutExpired(overrides, now),
     );
+  }
+  if (saved.values.report === null && !saved.unreadable.includes("report")) {
+    await orElse("deleting the report file", deleteReportFile());
   }
   const sims = phone.sims ?? [];
   if (mended(saved.values.workLine, sims) !== saved.values.workLine) {

@@ -82,15 +82,16 @@ export function describeDraft(shifts, draft) {
   const having = tickedOriginals(shifts, draft).map(({ weekday }) => weekday);
   const lacking = weekdays.filter((weekday) => !having.includes(weekday));
   const hours = formatShift(draft);
+  const on = isNight(draft) ? ", starting on" : " on";
   const old = original && formatShift(original);
   const moves = original && weekdays.length > 0 && !weekdays.includes(original.weekday);
   return {
     moves: moves ? `This moves the hours: ${formatDays([original.weekday])} loses ${old}.` : null,
     changes:
       having.length > 0 && !sameHours(draft, original)
-        ? `Save changes ${old} to ${hours} on ${formatDays(having)}.`
+        ? `Save changes ${old} to ${hours}${on} ${formatDays(having)}.`
         : null,
-    adds: lacking.length > 0 ? `Save adds ${hours} on ${formatDays(lacking)}.` : null,
+    adds: lacking.length > 0 ? `Save adds ${hours}${on} ${formatDays(lacking)}.` : null,
     deletes: having.length > 0 ? `Delete removes ${old} from ${formatDays(having)}.` : null,
   };
 }

@@ -129,9 +129,9 @@ const CHECKS = {
   battery: factCheck(
     "Battery optimisation",
     "batteryExempt",
-    pass("Not optimised."),
+    pass("Off."),
     warn(
-      "Optional. Some phones start an optimised app late, and the call then rings. In Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
+      "On, which can slow screening. Some phones then let a call ring. Turning it off is optional: in Android's list, show All apps, tap Work Line and choose Don't optimise or Unrestricted.",
     ),
   ),
 };

@@ -1,11 +1,9 @@
 import dayjs from "dayjs";
-import relativeTime from "dayjs/plugin/relativeTime";
 import utc from "dayjs/plugin/utc";
-import { isNight } from "./shifts";
+import { isNight, nightInto, startingOn } from "./shifts";
 import { DAY, MINUTE, repetitionAt, wallClock } from "./time";
 
 dayjs.extend(utc);
-dayjs.extend(relativeTime);
 
 const DAY_NAMES = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
 const PAST_DAYS = { "-1": "yesterday", 0: "" };
@@ -33,6 +31,14 @@ export const formatRange = ({ startMinute, endMinute }) =>
 export const formatShift = (shift) => formatRange(shift) + (isNight(shift) ? " next day" : "");
 
 export const formatShifts = (shifts) => shifts.map(formatShift).join(", ") || "No hours";
+
+/** All of a day's hours, with the end of a night that began the day before. */
+export function formatToday(shifts, weekday) {
+  const night = nightInto(shifts, weekday);
+  const own = startingOn(shifts, weekday).map(formatShift);
+  const hours = night ? [`until ${formatMinute(night.endMinute)}`, ...own] : own;
+  return hours.length > 0 ? `Today ${hours.join(", ")}` : "No hours today";
+}
 
 /** "17 hours", or "20 hours 30 minutes". */
 export const formatLength = (minutes) =>
@@ -70,8 +76,6 @@ export const formatPast = (zone, at, now) => formatMoment(zone, at, now, "at", P
 /** Labels have no seconds. Rounding towards closed, no call is rejected at a time shown as open. */
 export const roundEnd = (at, wasOpen) => (wasOpen ? Math.floor : Math.ceil)(at / MINUTE) * MINUTE;
 
-export const formatAge = (at, now) => dayjs(at).from(now);
-
 export const formatTimestamp = (zone, at) => clockAt(zone, at).format("YYYY-MM-DD HH:mm:ss");
 
 export const zoneName = ({ id }) => id.replaceAll("_", " ");
@@ -82,7 +86,10 @@ export const hasBeenSeen = ({ slotIndex }) => slotIndex >= 0;
 export const slotName = (slotIndex) =>
   hasBeenSeen({ slotIndex }) ? `Slot ${slotIndex + 1}` : "Unknown slot";
 
-export const simName = (sim) => sim.displayName || sim.carrierName || slotName(sim.slotIndex);
+export const simName = (sim) =>
+  sim.displayName ||
+  sim.carrierName ||
+  (hasBeenSeen(sim) ? slotName(sim.slotIndex) : "Your work SIM");
 
 export const simKind = (sim) => (sim.isEsim ? "eSIM" : "Physical SIM");
 

@@ -11,12 +11,14 @@ function safeCarrier(name) {
   return (line.match(digits) ?? []).length > 2 ? line.replace(digits, "•") : line;
 }
 
-function describeSims(workLine, sims) {
+function describeSims(workLine, { phonePermission, sims }) {
+  if (phonePermission === false) return ["Cannot be seen without the phone permission"];
   if (sims === undefined) return ["Could not check"];
   const workSim = workLine && findWorkSim(workLine, sims);
   return sims.map((sim) => {
-    const line = sim === workSim ? "work" : "private";
-    return `${slotName(sim.slotIndex)}: ${simKind(sim)}, ${safeCarrier(sim.carrierName)}, ${line}`;
+    const line = workLine && (sim === workSim ? "work" : "private");
+    const facts = [simKind(sim), safeCarrier(sim.carrierName), line].filter(Boolean);
+    return `${slotName(sim.slotIndex)}: ${facts.join(", ")}`;
   });
 }
 
@@ -33,10 +35,11 @@ function describeDecision(call, zone) {
     .join(", ");
 }
 
-const section = (title, lines) => [title, ...(lines.length > 0 ? lines : ["None"])].join("\n");
+const section = (title, lines, separator = "\n") => `${title}\n${lines.join(separator) || "None"}`;
 
 /** Holds no ICCID or hash, subscription id, own number, SIM display name or error message. */
-export function buildReport({ device, checks, workLine, activity, faults, phone }) {
+export function buildReport({ device, checks, workLine, activity, faults, unreadable, phone }) {
+  const caveat = (key) => (unreadable.includes(key) ? ["Could not all be read"] : []);
   return [
     section("WORK LINE DIAGNOSTIC REPORT", [
       `Created: ${formatTimestamp(phone.zone, phone.now)} (${phone.zone.id})`,
@@ -48,14 +51,23 @@ export function buildReport({ device, checks, workLine, activity, faults, phone 
       "HEALTH",
       checks.map(({ key, state, detail }) => `${checkName(key)}: ${state}. ${detail}`),
     ),
-    section("SIMS", describeSims(workLine, phone.sims)),
-    section(
-      "FAULTS IN THE APP (newest first)",
-      faults.map(({ at, place, kind }) => `${formatTimestamp(phone.zone, at)} ${place}: ${kind}`),
-    ),
+    section("SIMS", describeSims(workLine, phone)),
+    section("FAULTS IN THE APP (newest first)", [
+      ...caveat("faults"),
+      ...faults.map(
+        ({ at, place, kind }) => `${formatTimestamp(phone.zone, at)} ${place}: ${kind}`,
+      ),
+    ]),
     section(
       `DECISIONS (last ${REPORTED_DECISIONS}, newest first)`,
-      activity.slice(0, REPORTED_DECISIONS).map((entry) => describeDecision(entry, phone.zone)),
+      [
+        ...caveat("activity"),
+        ...activity
+          .slice(0, REPORTED_DECISIONS)
+          .map((entry) => describeDecision(entry, phone.zone)),
+      ],
+      // A call wraps onto several lines on a phone.
+      "\n\n",
     ),
   ].join("\n\n");
 }

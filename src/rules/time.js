@@ -61,3 +61,9 @@ export function repetitionAt(zone, at) {
   if (at < shift.at - back || at >= shift.at + back) return null;
   return at < shift.at ? "first" : "second";
 }
+
+/** An instant around noon on `date`, written as 2027-01-25, by the phone's clock. */
+export function middayOn(zone, date) {
+  const wall = Date.parse(date) + 12 * HOUR;
+  return wall - (wallClock(zone, wall) - wall);
+}

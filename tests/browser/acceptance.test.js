@@ -20,7 +20,7 @@ test("acceptance 2: picking slot 2 shows the eSIM badge on Home", async () => {
   await owner.onboard();
   await owner.sees("Slot 1 · Home Mobile · ends in 0117");
   await owner.tap(/Slot 2/);
-  await owner.tap("Keep it closed");
+  await owner.tap("Go on without hours");
   await owner.reads("status", /Business.*eSIM.*Slot 2/);
   expect((await stored("workLine:workLine")).data).toMatchObject({ isEsim: true, iccIdHash: null });
 });

@@ -1,5 +1,5 @@
 import { SIMS } from "../../src/mock/fixtures";
-import { WORK_LINE, decisionNumbered, period } from "../support/examples";
+import { PRIVATE_TONE, WORK_LINE, decisionNumbered, override, period } from "../support/examples";
 import { withOwner } from "../support/withOwner";
 
 const owner = withOwner();
@@ -87,6 +87,20 @@ describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
     await owner.tap("Close now");
     await doubleTap("Until a chosen time", "For 1 hour", "radio");
     await isShown("End date");
+  });
+
+  test("on what moves up as a tone's warning goes", async () => {
+    await owner.startSetUp({ ringtones: [PRIVATE_TONE] });
+    await owner.open("Ringtones");
+    await owner.sees("This tone cannot play");
+    await doubleTap("Default: Private", "Work");
+    expect(await owner.page.getByRole("dialog", { name: "Android" }).count()).toBe(0);
+  });
+
+  test("on what moves up as an override goes", async () => {
+    await owner.startSetUp({ overrides: [override("closed")] });
+    await doubleTap("Cancel override", "Schedule");
+    expect(await owner.shown("time zone").count()).toBe(0);
   });
 
   test("on the private SIM, from Health", async () => {

@@ -164,6 +164,6 @@ test("a slow save shows that it is busy, and leaves the owner where they went", 
   await owner.tap("Back");
   await owner.sees("Hours saved");
   await owner.settled();
-  expect(await owner.shown("Your weekly working hours").count()).toBe(1);
+  expect(await owner.shown("A tone for each line").count()).toBe(1);
   expect(await storedHours()).toContain("6 09:00–17:00");
 });

@@ -1,5 +1,5 @@
 import { COLORS, HERO, TINTS } from "../../src/assets/theme/colors";
-import { WORKING_WEEK, period } from "../support/examples";
+import { READY_PHONE, WORKING_WEEK, WORK_LINE, period } from "../support/examples";
 import { PHONES, tour } from "../support/tour";
 import { withOwner } from "../support/withOwner";
 
@@ -42,44 +42,32 @@ function findFaults(phone) {
   return faults;
 }
 
-/** Runs in the page: from now on, notes each toast and any button that can be tapped beneath it. */
-function watchToasts() {
-  window.toasts = { seen: new Set(), covered: new Set() };
-  setInterval(() => {
-    const toast = document.querySelector("[role=status]");
-    if (!toast) return;
-    window.toasts.seen.add(toast.textContent);
-    const { left, right, top, bottom } = toast.getBoundingClientRect();
-    const headerEnd = document.querySelector(".phone").getBoundingClientRect().top + 57 + 16;
-    if (bottom > headerEnd) window.toasts.covered.add(`${toast.textContent} reaches the content`);
-    for (const x of [left, right]) {
-      const button = document.elementFromPoint(x, (top + bottom) / 2)?.closest(".phone button");
-      if (button?.offsetWidth < 100) window.toasts.covered.add(button.ariaLabel);
-    }
-  }, 50);
-}
-
 describe.each(Object.entries(PHONES))("on the %s phone", (_, options) => {
   const owner = withOwner(options);
 
   test("nothing is cut off or covered, and every control is named and 48 px or more", async () => {
     const faults = [];
-    await owner.page.evaluate(watchToasts);
-    let toasts;
     await tour(owner, async (screen) => {
       await owner.settled();
       faults.push(
         ...(await owner.phone.evaluate(findFaults)).map((fault) => `${screen}: ${fault}`),
       );
-      // The tour's last step reloads the page.
-      toasts =
-        (await owner.page.evaluate(
-          () => window.toasts && [window.toasts.seen.size, [...window.toasts.covered]],
-        )) ?? toasts;
     });
     expect(faults).toEqual([]);
-    expect(toasts[0]).toBeGreaterThan(3);
-    expect(toasts[1]).toEqual([]);
+  });
+
+  test("a toast comes to rest between the title and the footer", async () => {
+    await owner.sees("Step 1 of 4");
+    await owner.plant({ workLine: WORK_LINE, periods: WORKING_WEEK }, READY_PHONE);
+    await owner.tap("Open now");
+    await owner.tap("Confirm");
+    const found = await owner.page.waitForFunction(() => {
+      const box = (selector) =>
+        document.querySelector(`.phone ${selector}`)?.getBoundingClientRect();
+      const [title, toast, footer] = ["h1", "[role=status]", "[data-testid=footer]"].map(box);
+      return toast && Math.abs(footer.top - toast.bottom - 12) < 1 && toast.top - title.bottom;
+    });
+    expect(await found.jsonValue()).toBeGreaterThan(100);
   });
 });
 
@@ -123,4 +111,39 @@ test("every text colour has a contrast of 4.5 on its grounds", () => {
     return (light + 0.05) / (dark + 0.05) < 4.5;
   });
   expect(tooFaint).toEqual([]);
+});
+
+describe("with 200% text on a short phone", () => {
+  const owner = withOwner(PHONES.large);
+
+  /** Waits until all of the message stands above the footer, and returns where it starts. */
+  async function inView(text) {
+    const message = await owner.shown(text).elementHandle();
+    const isAbove = (element) =>
+      element.getBoundingClientRect().bottom <
+      [...document.querySelectorAll("[data-testid=footer]")].at(-1).getBoundingClientRect().top;
+    await owner.page.waitForFunction(isAbove, message);
+    return (await message.boundingBox()).y;
+  }
+
+  test("a refused save shows its error and the field to correct together", async () => {
+    await owner.startSetUp();
+    await owner.open("Schedule");
+    await owner.tap("Add hours on Monday");
+    await owner.enterHours("10:00", "11:00");
+    const top = await inView("Overlaps");
+    const field = await owner.control("End", "combobox").boundingBox();
+    expect(field.y).toBeGreaterThan(90);
+    expect(field.y + field.height).toBeLessThan(top);
+  });
+
+  test("onboarding shows why both permissions are needed", async () => {
+    await owner.tap("Continue");
+    await owner.tap("Allow access");
+    await owner.answer("Don't allow");
+    await owner.answer("Don't allow");
+    await inView("Without the phone permission");
+    const footer = await owner.phone.getByTestId("footer").boundingBox();
+    expect(footer.y).toBeGreaterThan(380);
+  });
 });

@@ -91,15 +91,24 @@ test("erased storage comes back from the copy, and Health says so", async () => 
   await owner.seesNo("were restored");
 });
 
-/** Runs in the page: the numbers of the callers in view, or null while rows are still to be drawn. */
-function callersInView(phone) {
+/** Runs in the page: the numbers of the callers in view, once the list has drawn them past `last`. */
+function callersInView([phone, last]) {
   const frame = phone.getBoundingClientRect();
   const rows = [...phone.querySelectorAll("[data-testid=call]")].filter((row) => {
     const { top, bottom } = row.getBoundingClientRect();
     return bottom > frame.top && top < frame.bottom;
   });
-  const isFull = rows.at(-1)?.getBoundingClientRect().bottom > frame.bottom - 30;
-  return isFull ? rows.map((row) => Number(/•••(\d+)/.exec(row.textContent)[1])) : null;
+  const numbers = rows.map((row) => Number(/•••(\d+)/.exec(row.textContent)[1]));
+  const isFull =
+    rows[0]?.getBoundingClientRect().top < frame.top + 250 &&
+    rows.at(-1).getBoundingClientRect().bottom > frame.bottom - 30;
+  return isFull && numbers.at(-1) > last ? numbers : null;
+}
+
+/** Runs in the page: brings a caller's row to the top. */
+function scrollToCaller(phone, number) {
+  const rows = [...phone.querySelectorAll("[data-testid=call]")];
+  rows.find((row) => row.textContent.includes(`•••${number}`)).scrollIntoView();
 }
 
 test("scrolling Activity shows each of 500 calls", async () => {
@@ -113,15 +122,22 @@ test("scrolling Activity shows each of 500 calls", async () => {
   await owner.open("Activity");
   await owner.sees("•••100");
   await owner.settled();
-  await owner.phone.hover();
 
   const seen = new Set();
   const phone = await owner.phone.elementHandle();
-  for (let turns = 0; turns < 400 && !seen.has(599); turns += 1) {
-    const inView = await owner.page.waitForFunction(callersInView, phone);
+  for (let last = 0; last < 599; last = Math.max(...seen)) {
+    if (last > 0) await phone.evaluate(scrollToCaller, last);
+    const inView = await owner.page.waitForFunction(callersInView, [phone, last]);
     for (const number of await inView.jsonValue()) seen.add(number);
-    await owner.page.mouse.wheel(0, 600);
-    await owner.page.waitForTimeout(30);
   }
   expect(seen.size).toBe(500);
+});
+
+test("one preview after another plays", async () => {
+  await owner.open("Ringtones");
+  await owner.tap("Preview: Work");
+  await owner.tap("Preview: Private");
+  await owner.control("Stop: Private").waitFor();
+  await owner.settled();
+  expect(await owner.panel.getByText("Playing the system ringtone").count()).toBe(1);
 });

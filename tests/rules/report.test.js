@@ -8,6 +8,7 @@ const report = (changes) =>
     workLine: WORK_LINE,
     activity: [],
     faults: [],
+    unreadable: [],
     phone: phoneWith(),
     ...changes,
   });
@@ -46,7 +47,9 @@ FAULTS IN THE APP (newest first)
 
 DECISIONS (last 50, newest first)
 2027-01-04 18:00:00 rejected/scheduleClosed •••142 (Slot 1 idle, Slot 2 ringing), answer time unknown
+
 2027-01-04 18:00:00 failSafeAllowed/error •••142 (no SIM read), answered in 2031 ms, fault: timeout
+
 2027-01-04 18:00:00 allowed/scheduleOpen •••142 (Slot 1 idle, Slot 2 ringing), answered in 180 ms, tone: played`,
   );
 });
@@ -69,7 +72,14 @@ test.each([
 
 test("it can be made with no work line, SIM list or call", () => {
   expect(report({ workLine: null })).toMatch(
-    /Trade Telecom, private\n\nFAULTS.*\nNone\n\nDECISIONS.*\nNone$/,
+    /O2\n.*Trade Telecom\n\nFAULTS.*\nNone\n\nDECISIONS.*\nNone$/,
   );
   expect(report({ phone: phoneWith({ sims: undefined }) })).toContain("SIMS\nCould not check");
+});
+
+test("it does not say None of what it could not look at", () => {
+  const phone = phoneWith({ phonePermission: false, sims: [] });
+  expect(report({ phone, unreadable: ["faults", "activity"] })).toMatch(
+    /SIMS\nCannot be seen without the phone permission\n\nFAULTS.*\nCould not all be read\n\nDECISIONS.*\nCould not all be read$/,
+  );
 });

@@ -1,9 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Dimensions, Text } from "react-native";
+import { AccessibilityInfo, Dimensions, StyleSheet, Text } from "react-native";
 import { openFromHome, pass, renderApp, tap } from "../support/renderApp";
 import { failOn } from "../support/world";
 
 const said = () => AccessibilityInfo.announceForAccessibility.mock.lastCall?.[0];
+
+/** On Android, text takes the focus only when it is marked accessible. */
+function focused() {
+  const [{ props }, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  return event === "focus" && props.accessible && props.children[0];
+}
 
 test("TalkBack is told the override's end as it changes, an error, and a toast", async () => {
   await renderApp();
@@ -22,8 +28,7 @@ test("TalkBack starts on a dialog's title, and cannot reach what is behind it", 
   await openFromHome("Settings");
   await tap(/^Reset app/);
   await pass(100);
-  const [view, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
-  expect([view.props.children[0], event]).toEqual(["Reset the app?", "focus"]);
+  expect(focused()).toBe("Reset the app?");
   expect(screen.queryByText("Clear activity")).toBeNull();
 });
 
@@ -33,12 +38,34 @@ test("labels in buttons and badges have spare width", async () => {
     expect(screen.getByText(label).children).toEqual([label, " "]);
 });
 
-test("all text is measured anew when the font size changes", async () => {
+// What React Native's cache of measurements tells two texts apart by, to within 0.005.
+const MEASURED = ["fontSize", "lineHeight", "letterSpacing"];
+
+test("all text is measured anew at each font size", async () => {
   await renderApp();
-  const texts = () => screen.UNSAFE_getAllByType(Text).map(({ instance }) => instance);
-  const before = texts();
-  const window = Dimensions.get("window");
-  act(() => Dimensions.set({ window: { ...window, fontScale: window.fontScale + 0.5 } }));
-  expect(texts()).toHaveLength(before.length);
-  expect(texts().filter((text) => before.includes(text))).toHaveLength(0);
+  const styles = () =>
+    screen.UNSAFE_getAllByType(Text).map(({ props }) => StyleSheet.flatten(props.style));
+  for (const fontScale of [0.85, 1, 1.1, 1.15]) {
+    const before = styles();
+    act(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } }));
+    const isCached = (style, at) =>
+      MEASURED.every((name) => Math.abs((style[name] ?? 0) - (before[at][name] ?? 0)) < 0.005);
+    expect([before.length > 10, styles().filter(isCached)]).toEqual([true, []]);
+  }
+});
+
+test("TalkBack starts on a sheet's title", async () => {
+  await renderApp();
+  await tap("Open now");
+  await pass(100);
+  expect(focused()).toBe("Override");
+});
+
+test("TalkBack is told each step of onboarding", async () => {
+  await renderApp({ fresh: true });
+  await tap("Continue");
+  expect(said()).toBe("Step 2 of 4. Allow phone and contacts");
+  await tap("Skip");
+  await tap("Skip");
+  expect(said()).toBe("Last step. Which SIM is for work?");
 });

@@ -91,7 +91,10 @@ test("calls that could not be screened show on Home with their cause, and lead t
 
 test.each([
   ["Recent calls: Not tested yet.", {}],
-  ["Battery optimisation: Optional.", { values: { activity: [decisionNumbered(1)] } }],
+  [
+    "Battery optimisation: On, which can slow screening.",
+    { values: { activity: [decisionNumbered(1)] } },
+  ],
   [
     "Saved data: The phone lost the app's saved data.",
     { values: { appState: { ...ONBOARDED, restoredAt: 1 } } },

@@ -7,7 +7,7 @@ import { SIMS } from "../../src/mock/fixtures";
 import { CHECK_KEYS } from "../../src/rules/health";
 import { DAY } from "../../src/rules/time";
 import { decisionNumbered, monday } from "../support/examples";
-import { openFromHome as open, sees, tap } from "../support/renderApp";
+import { openFromHome as open, pass, sees, tap } from "../support/renderApp";
 import { failOn, storeText, storedValue, world } from "../support/world";
 
 describe("Health", () => {
@@ -53,12 +53,21 @@ test("Diagnostics writes the file only on Share, and Delete removes it", async (
   expect(world.files.size).toBe(0);
   expect(Share.open).not.toHaveBeenCalled();
 
+  failOn("share");
+  await tap("Share");
+  await sees(/^That did not work/);
+  expect(storedValue("report").sharedAt).toBeNull();
   failOn("setItem report");
   await tap("Share");
+  await pass(1000);
   await sees(/^The share sheet was opened, but/);
   failOn();
+  const opened = Date.now();
   await tap("Share");
+  await pass(1000);
+  expect(storedValue("report").sharedAt).toBe(opened);
   await sees(/You opened the share sheet at 18:00\./);
+  expect(screen.queryByRole("progressbar")).toBeNull();
   expect(world.files.get(Share.open.mock.lastCall[0].url)).toBe(storedValue("report").body);
 
   await tap("Delete");
@@ -80,13 +89,27 @@ test("Activity filters by decision", async () => {
   await sees("No fail-safe calls");
 });
 
-test("an old report shows its age, and can be made afresh", async () => {
+test("a report from before the clock was set back is not said to be made tomorrow", async () => {
+  const report = { id: "old", createdAt: monday("18:00") + DAY, body: "Old", sharedAt: null };
+  await open("Health", { values: { report } });
+  await tap(/^Diagnostics/);
+  await sees("Made Tue 5 Jan at 18:00");
+});
+
+test("a report's file that erased storage left behind is deleted", async () => {
+  await open("Health", {
+    before: () => world.files.set("file:///cache/work-line-report.txt", "Old"),
+  });
+  expect(world.files.size).toBe(0);
+});
+
+test("an old report says when it was made, and can be made afresh", async () => {
   const report = { id: "old", createdAt: monday("18:00") - 3 * DAY, body: "Old", sharedAt: null };
   await open("Health", { values: { report } });
   await tap(/^Diagnostics/);
-  await sees("Made 3 days ago");
+  await sees("Made Fri 1 Jan at 18:00");
   await tap("Renew");
-  await sees("Made a few seconds ago");
+  await sees("Made at 18:00");
   await sees(/DIAGNOSTIC REPORT/);
 });
 

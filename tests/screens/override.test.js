@@ -1,9 +1,17 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { HOUR, MINUTE } from "../../src/rules/time";
 import { berlin, monday, override, period } from "../support/examples";
-import { expectStatus, pass, pickDate, pickTime, renderApp, sees, tap } from "../support/renderApp";
+import {
+  daysOffered,
+  expectStatus,
+  pass,
+  pickDate,
+  pickTime,
+  renderApp,
+  sees,
+  tap,
+} from "../support/renderApp";
 import { failOn, storedValue } from "../support/world";
 
 const endRow = (name) => screen.getByRole("radio", { name });
@@ -53,12 +61,6 @@ test("an hour's closing is never shown to end before it does", async () => {
 test("a holiday ends at the start of its date, unless a time is picked", async () => {
   await closeUntilChosen();
   await pickDate("End date", "2027-01-25");
-  expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
-    mode: "date",
-    timeZoneName: "UTC",
-    minimumDate: new Date("2027-01-04"),
-    maximumDate: new Date("2028-01-04"),
-  });
   await sees("Work calls are rejected until Mon 25 Jan 09:00.");
   await pickTime("End time", 13, 0);
   await tap("Confirm");
@@ -154,4 +156,16 @@ test("the sheet never says that the override just confirmed ends itself", async 
   await tap("Open now");
   await tap("Confirm");
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.join()).not.toContain("It ends");
+});
+
+test.each([
+  ["America/Los_Angeles", "2027-01-04", "2028-01-04"],
+  ["Europe/Berlin", "2027-01-04", "2028-01-04"],
+  ["Pacific/Kiritimati", "2027-01-05", "2028-01-05"],
+  ["Pacific/Pago_Pago", "2027-01-04", "2028-01-04"],
+])("in %s the date picker offers %s to %s, and gives the day picked", async (timeZone, ...days) => {
+  await closeUntilChosen({ state: { timeZone } });
+  await pickDate("End date", "2027-07-25");
+  expect(await daysOffered()).toEqual(days);
+  await sees("Sun 25 Jul");
 });

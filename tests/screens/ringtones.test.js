@@ -142,6 +142,12 @@ describe("a preview", () => {
     expect(world.sounds).toEqual([]);
   });
 
+  test("plays after Android has destroyed and remade the activity", async () => {
+    await open({ before: () => (world.activityWasDestroyed = true) });
+    await tap("Preview: Work");
+    expect(world.sounds).toEqual([{ uri: BELL.uri }]);
+  });
+
   test("plays the system's ringtone, and stops on leaving the app", async () => {
     await open();
     await tap("Preview: Private");

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { nightsOn, period } from "../support/examples";
 import { pass, pickTime, renderApp, sees, tap } from "../support/renderApp";
-import { storedValue, world } from "../support/world";
+import { storeText, storedValue, world } from "../support/world";
 
 const stored = () =>
   storedValue("periods").map((each) => `${each.weekday} ${each.startMinute}-${each.endMinute}`);
@@ -43,6 +43,7 @@ test("a double tap on Save adds one period", async () => {
   fireEvent.press(save);
   await pass(0);
   expect(stored()).toEqual(["1 540-1020", "2 540-1020"]);
+  expect(screen.queryByText(/Overlaps/)).toBeNull();
 });
 
 test("only deleting the last period asks first", async () => {
@@ -122,4 +123,21 @@ test("hours reopened during a slow save cannot undo it", async () => {
   await pass(7000);
   await sees(/changed or deleted since you opened them/);
   expect(stored()).toEqual(["1 540-720"]);
+});
+
+test("an unreadable schedule is not shown as seven days without hours", async () => {
+  await renderApp({ before: () => storeText("periods", "{") });
+  await sees("Could not be read");
+  await tap(/^Schedule/);
+  await sees(/Could not read: schedule/);
+  expect(screen.queryByText("No hours")).toBeNull();
+});
+
+test.each([
+  ["Today 09:00–12:00, 13:00–17:00", [period(1, "09:00", "12:00"), period(1, "13:00", "17:00")]],
+  ["Today until 06:00, 22:00–06:00 next day", nightsOn(7, 1)],
+  ["No hours today", [period(2, "09:00", "12:00")]],
+])("Home's Schedule row says: %s", async (hours, periods) => {
+  await renderApp({ values: { periods } });
+  await sees(hours);
 });

@@ -79,6 +79,21 @@ test("changing the work SIM asks first, naming both slots and the override that 
   expect(storedValue("workLine").subscriptionId).toBe(1);
 });
 
+test("with the old work SIM gone, the question names only the new one", async () => {
+  await openFromHome("Settings", { state: { sims: [SIMS[0], { ...SIMS[1], subscriptionId: 9 }] } });
+  await tap(/^Change work SIM/);
+  await tap(/Slot 2/);
+  await sees(
+    "Your hours will apply to Slot 2 (Business), in place of the work SIM that is missing.",
+  );
+});
+
+test("a work line that was restored while its SIM is out is given no slot", async () => {
+  await renderApp({ fresh: true, state: { ...READY_PHONE, sims: [SIMS[0]], copy: copyWith() } });
+  await sees("Work SIM missing");
+  expect(screen.getByTestId("status")).not.toHaveTextContent(/slot/i);
+});
+
 test("these tests run the phone's branch", () => {
   expect(Platform.OS).toBe("android");
 });
@@ -158,7 +173,7 @@ describe("picking a SIM with no hours", () => {
 
   test("keeps it closed when told to, and Home says so", async () => {
     await pick();
-    await tap("Keep it closed");
+    await tap("Go on without hours");
     await sees("No hours set — work line always closed");
     expect(screen.getByTestId("status")).toHaveTextContent(/Closed.*No change ahead/);
   });

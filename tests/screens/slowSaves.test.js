@@ -60,3 +60,35 @@ test("a fault of our own is not blamed on the phone's storage, and reaches the r
   await moveApp("active");
   expect(storedValue("faults")).toMatchObject([{ place: "on CopyDay", kind: "ValiError" }]);
 });
+
+test("a failure that comes while a question is up waits behind it", async () => {
+  await saveSlowly();
+  failOn("publishCopy");
+  await tap("Back");
+  await tap("Back");
+  await tap(/^Settings/);
+  await tap(/^Reset app/);
+  await pass(6000);
+  await sees("Reset the app?");
+  await tap("Cancel");
+  await sees("Your last change failed");
+});
+
+test("a disk that never answers holds the app up for five seconds, and no longer", async () => {
+  await renderApp({ before: () => (world.takes["getItem periods"] = Infinity) });
+  await pass(4999);
+  expect(screen.queryByTestId("status")).toBeNull();
+  await pass(1);
+  await sees("Saved data could not be read");
+});
+
+test("a slow reading of the phone does not replace a later one", async () => {
+  const phone = await renderApp();
+  world.takes.isBatteryExempt = 1500;
+  await moveApp("active");
+  delete world.takes.isBatteryExempt;
+  phone.change({ roleHeld: false });
+  await moveApp("active");
+  await pass(1500);
+  await sees("Call screening is off");
+});

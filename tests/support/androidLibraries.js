@@ -70,22 +70,31 @@ jest.mock("expo-av", () => {
       world.sounds.push(loaded);
       const unloadAsync = async () =>
         (world.sounds = world.sounds.filter((each) => each !== loaded));
-      // Without the audio focus the load still succeeds.
+      // Without the audio focus the load still succeeds. Once its activity has been destroyed, the
+      // library takes the app to be in the background for good, and will not ask for the focus.
+      const mayPlay = !world.activityWasDestroyed || world.audioMode.staysActiveInBackground;
       return {
         sound: { unloadAsync },
-        status: { isLoaded: true, isPlaying: shouldPlay && world.hasAudioFocus },
+        status: { isLoaded: true, isPlaying: shouldPlay && mayPlay && world.hasAudioFocus },
       };
     });
-  return { Audio: { Sound: { createAsync } } };
+  return { Audio: { Sound: { createAsync } }, InterruptionModeAndroid: { DuckOthers: 2 } };
 });
+
+jest.mock("expo-av/build/ExponentAV", () => ({
+  async setAudioMode(mode) {
+    if ("playThroughEarpieceAndroid" in mode) throw new Error("This switches the speakerphone");
+    require("./world").world.audioMode = mode;
+  },
+}));
 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
 jest.mock("expo-notifications/build/NotificationPermissions", () => ({
   requestPermissionsAsync: jest.fn(),
 }));
-// Most targets report this even when they sent the file.
+// It settles only when the owner comes back, and then only for two of Android's result codes.
 jest.mock("react-native-share", () => ({
-  open: jest.fn(async () => ({ success: false, dismissedAction: true, message: "CANCELED" })),
+  open: jest.fn(() => require("./world").step("share", () => new Promise(() => {}))),
 }));
 jest.mock(
   "react-native-safe-area-context",

@@ -3,12 +3,14 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { createStandInPhone } from "../../src/mock/standInPhone";
+import { zoneTable } from "../../src/mock/zoneTable";
 import Root from "../../src/Root";
+import { dateAt } from "../../src/rules/labels";
 import { serialiseRecord } from "../../src/rules/records";
-import { MINUTE } from "../../src/rules/time";
+import { DAY, MINUTE, modulo, wallClock } from "../../src/rules/time";
 import { ONBOARDED, READY_PHONE, monday, valuesWith } from "./examples";
 import { sha256 } from "./playCase";
-import { resetWorld, storeText } from "./world";
+import { resetWorld, storeText, world } from "./world";
 
 // The default is too short while Babel's cache is cold.
 configure({ asyncUtilTimeout: 10_000 });
@@ -66,17 +68,38 @@ export async function moveApp(state) {
   await pass(0);
 }
 
-async function pick(field, date) {
+async function pick(field, instantFor) {
   await tap(new RegExp(`^${field},`));
-  const { onChange } = DateTimePickerAndroid.open.mock.lastCall[0];
-  act(() => onChange({ type: "set" }, date));
+  const options = DateTimePickerAndroid.open.mock.lastCall[0];
+  const instant = new Date(await instantFor(options));
+  act(() => options.onChange({ type: "set" }, instant));
 }
 
 /** Opens Android's time picker from a field, and confirms the hour and minute in it. */
 export const pickTime = (field, hour, minute) =>
-  pick(field, new Date(Date.UTC(1970, 0, 1, hour, minute)));
+  pick(field, () => Date.UTC(1970, 0, 1, hour, minute));
 
-export const pickDate = (field, date) => pick(field, new Date(date));
+/** The date picker works out instants in `timeZoneName`, or else in the phone's zone. */
+async function zonesOf({ timeZoneName }) {
+  const phoneZone = await world.module.getTimeZone(Date.now() - 400 * DAY, Date.now() + 800 * DAY);
+  return { phoneZone, zone: timeZoneName ? zoneTable(timeZoneName, 0, 0) : phoneZone };
+}
+
+/** It keeps the time of day of the value that it opened with. */
+export const pickDate = (field, date) =>
+  pick(field, async (options) => {
+    const opensOn = dateAt((await zonesOf(options)).zone, Number(options.value));
+    return Number(options.value) + Date.parse(date) - Date.parse(opensOn);
+  });
+
+/** The first and last day that the latest date picker offered. Android shows its bounds in the phone's zone. */
+export async function daysOffered() {
+  const options = DateTimePickerAndroid.open.mock.lastCall[0];
+  const { zone, phoneZone } = await zonesOf(options);
+  const startOfDay = (date) => Number(date) - modulo(wallClock(zone, Number(date)), DAY);
+  const bounds = [startOfDay(options.minimumDate), startOfDay(options.maximumDate) + DAY - 1];
+  return bounds.map((at) => dateAt(phoneZone, at));
+}
 
 export const expectStatus = (pattern) =>
   expect(screen.getByTestId("status")).toHaveTextContent(pattern);

@@ -25,6 +25,8 @@ export function resetWorld({ module, granted }) {
     fails: () => false,
     takes: {},
     hasAudioFocus: true,
+    activityWasDestroyed: false,
+    audioMode: {},
     sounds: [],
   });
   restartProcess();

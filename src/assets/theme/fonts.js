@@ -15,8 +15,6 @@ export const TYPE = {
   strong: type("Inter_600SemiBold", 15),
   body: type("Inter_400Regular", 15),
   label: type("Inter_600SemiBold", 14),
-  // Two lines of it fit over the header at 200%.
-  toast: type("Inter_600SemiBold", 13, 1.15),
   small: type("Inter_400Regular", 13),
   caption: type("Inter_400Regular", 12),
   badge: type("Inter_700Bold", 12),

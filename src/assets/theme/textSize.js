@@ -6,3 +6,9 @@ export const textSize = (size) => size;
  * word. A trailing space is measured and need not be drawn, where padding would not widen the line.
  */
 export const SPARE_WIDTH = " ";
+
+/**
+ * React Native 0.81 caches a text's measurements by its style, and would keep them after the phone's
+ * font size changes. This spacing is too small to see, and makes the style differ at each size.
+ */
+export const spacingFor = (fontScale) => (fontScale - 1) / 5;

@@ -2,3 +2,5 @@
 export const textSize = (size) => `${size / 16}rem`;
 
 export const SPARE_WIDTH = null;
+
+export const spacingFor = () => 0;

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import Toast from "react-native-toast-message";
 import { useSelector, useStore } from "react-redux";
 import { noteFault } from "../../api/faults";
@@ -7,8 +7,9 @@ import { announce } from "../../api/screenReader";
 import { selectHasStorageTrouble } from "../../redux/selectors";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import useDialog from "./useDialog";
+import { TapGuardContext } from "./useTapGuard";
 
-// Sooner than an owner can reach for anything else, and later than a usual save, which would flicker.
+// A usual save ends before this, and shows no spinner.
 const BUSY_AFTER_MS = 150;
 
 const UNEXPECTED = "That did not work. Try again, and if it goes on, make a report under Health.";
@@ -25,6 +26,7 @@ export default function useAction(subject) {
   const store = useStore();
   const navigation = useNavigation();
   const route = useRoute();
+  const guard = useContext(TapGuardContext);
   const ask = useDialog();
   const hasTrouble = useSelector(selectHasStorageTrouble);
   const running = useRef(false);
@@ -50,6 +52,8 @@ export default function useAction(subject) {
   async function run(thunk, { toast, onDone } = {}) {
     if (running.current) return { done: false };
     running.current = true;
+    // What an action changes can move something else under the finger.
+    guard();
     setFailure(null);
     const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     try {

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone, selectValue } from "../../redux/selectors";
 import { createReport, deleteReport, shareReport } from "../../redux/thunks/report";
-import { formatAge, formatWhen } from "../../rules/labels";
+import { formatPast } from "../../rules/labels";
 import useAction from "../app/useAction";
 
 /** With `create`, a new report is made at once, and the earlier one is never shown in its place. */
@@ -19,8 +19,8 @@ export default function useDiagnostics({ create } = {}) {
     report: report && {
       id: report.id,
       body: report.body,
-      age: formatAge(report.createdAt, now),
-      sheetOpened: report.sharedAt && formatWhen(zone, report.sharedAt, now),
+      made: formatPast(zone, report.createdAt, now),
+      sheetOpened: report.sharedAt && formatPast(zone, report.sharedAt, now),
     },
     create: () => run(createReport()),
     share: () => run(shareReport()),

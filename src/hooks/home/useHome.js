@@ -5,15 +5,18 @@ import {
   selectOutlook,
   selectPhone,
   selectSaved,
+  selectShifts,
   selectWorkSim,
 } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
 import { countRecent } from "../../rules/activity";
 import { firstProblem, worstState } from "../../rules/health";
+import { formatToday } from "../../rules/labels";
 import { flippingMode, isUnscreened } from "../../rules/outlook";
 import { describeOverrides } from "../../rules/overrideSentences";
 import { blocksDecisions } from "../../rules/records";
 import { describeChange, describeNoHours } from "../../rules/sentences";
+import { weekdayAt } from "../../rules/time";
 import useAction from "../app/useAction";
 
 export default function useHome() {
@@ -22,6 +25,7 @@ export default function useHome() {
   const outlook = useSelector(selectOutlook);
   const sim = useSelector(selectWorkSim);
   const hasNoHours = useSelector(selectHasNoHours);
+  const shifts = useSelector(selectShifts);
   const checks = useSelector(selectHealth);
 
   const { workLine, overrides, activity } = saved.values;
@@ -43,6 +47,9 @@ export default function useHome() {
     cancelOverride: (id) => run(cancelOverride(id), { toast: "Override cancelled" }),
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
     menu: {
+      today: saved.unreadable.includes("periods")
+        ? "Could not be read"
+        : formatToday(shifts, weekdayAt(phone.zone, phone.now)),
       rejected: countRecent(activity, "rejected", phone.now),
       failSafe: countRecent(activity, "failSafeAllowed", phone.now),
       health: worstState(checks),

@@ -52,6 +52,7 @@ export default function useOverrideSheet(mode, onDone) {
     },
     ends: END_KINDS.map((endKind) => ({ endKind, time: timeOf(endKind) })),
     choose: (changes) => setChoice({ ...choice, ...changes, chosenAt: now }),
+    zone,
     today: dateAt(zone, now),
     lastDate: yearAhead(zone, now),
     preview: problem ? null : previewOverride(override, saved, phone),

@@ -21,7 +21,7 @@ export default function useTonePreview() {
     if (!playing) return undefined;
     let current = true;
     const timer = setTimeout(() => setPlaying(null), PREVIEW_MS);
-    // expo-av would only pause it, and go on when the owner came back.
+    // It would otherwise play on after the owner has left the app.
     const unwatch = watchForeground((front) => front || setPlaying(null));
     const started = playTone(playing.uri);
     whySilent(started).then((why) => {

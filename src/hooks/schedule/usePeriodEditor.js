@@ -12,7 +12,7 @@ import {
   withEnd,
   withStart,
 } from "../../rules/draft";
-import { formatLength, formatShift } from "../../rules/labels";
+import { formatLength, formatMinute } from "../../rules/labels";
 import { OwnerMessage } from "../../rules/ownerMessage";
 import { warnOfNoHours } from "../../rules/sentences";
 import { joinShifts, lengthOf } from "../../rules/shifts";
@@ -39,7 +39,7 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
   const askAboutLongNight = () =>
     ask({
       title: `Save a night of ${formatLength(lengthOf(draft))}?`,
-      message: `${formatShift(draft)} runs past midnight. If you meant an End in the afternoon or evening, pick it again.`,
+      message: `It runs from ${formatMinute(draft.startMinute)} until ${formatMinute(draft.endMinute)} the next day. If you meant the same day, pick the End again.`,
       actions: [
         { label: "Change the times", value: null, kind: "primary" },
         { label: "Save the night", value: true, kind: "outline" },

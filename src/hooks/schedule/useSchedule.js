@@ -1,5 +1,11 @@
 import { useSelector } from "react-redux";
-import { selectHasNoHours, selectOutlook, selectPhone, selectShifts } from "../../redux/selectors";
+import {
+  selectHasNoHours,
+  selectOutlook,
+  selectPhone,
+  selectSaved,
+  selectShifts,
+} from "../../redux/selectors";
 import { zoneName } from "../../rules/labels";
 import { describeNoHours } from "../../rules/sentences";
 import { nightInto, startingOn } from "../../rules/shifts";
@@ -8,6 +14,7 @@ import { WEEKDAYS, weekdayAt } from "../../rules/time";
 export default function useSchedule() {
   const shifts = useSelector(selectShifts);
   const isEmpty = useSelector(selectHasNoHours);
+  const isUnreadable = useSelector((state) => selectSaved(state).unreadable.includes("periods"));
   const outlook = useSelector(selectOutlook);
   const { zone, now } = useSelector(selectPhone);
   return {
@@ -16,6 +23,7 @@ export default function useSchedule() {
       shifts: startingOn(shifts, weekday),
       night: nightInto(shifts, weekday),
     })),
+    isUnreadable,
     today: weekdayAt(zone, now),
     zone: zoneName(zone),
     noHours: isEmpty ? describeNoHours(outlook) : null,

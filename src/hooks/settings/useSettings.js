@@ -16,7 +16,7 @@ export default function useSettings() {
     const confirmed = await ask({
       title: "Clear activity?",
       message:
-        "This deletes the list of screened calls, and any diagnostic report, which lists them too. The phone's own call log stays.",
+        "This deletes the list of screened calls, and any diagnostic report, which lists them too. It does not touch the phone's own call log.",
       actions: dangerous("Clear"),
     });
     if (confirmed) await run(clearActivity(), { toast: "Activity cleared" });

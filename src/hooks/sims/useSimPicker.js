@@ -26,7 +26,10 @@ export default function useSimPicker({ onChosen, onAddHours }) {
   function askToChange(sim) {
     const named = (each) => `${slotName(each.slotIndex)} (${simName(each)})`;
     const overrides = describeOverrides(saved, phone).map(({ name }) => ` Your ${name} moves too.`);
-    const move = `Your hours will apply to ${named(sim)}, and ${named(workSim)} will always ring.`;
+    const old = sims.includes(workSim)
+      ? `and ${named(workSim)} will always ring`
+      : "in place of the work SIM that is missing";
+    const move = `Your hours will apply to ${named(sim)}, ${old}.`;
     return ask({
       title: "Change the work SIM?",
       message: move + overrides.join(""),
@@ -40,7 +43,7 @@ export default function useSimPicker({ onChosen, onAddHours }) {
       message: warnOfNoHours(simName(sim), { workLine: sim }, saved, phone),
       actions: [
         { label: "Add hours", value: "addHours", kind: "primary" },
-        { label: "Keep it closed", value: "save", kind: "quiet" },
+        { label: "Go on without hours", value: "save", kind: "quiet" },
       ],
     });
 

@@ -1,3 +1,4 @@
+import { now } from "../../api/clock";
 import { newId } from "../../api/crypto";
 import { appVersion, describeDevice } from "../../api/device";
 import { notedFaults, succeeds } from "../../api/faults";
@@ -10,13 +11,15 @@ import { selectHealth } from "../selectors";
 import { refresh } from "./lifecycle";
 
 function reportOf(state, createdAt) {
-  const { workLine, activity, faults } = state.saved.values;
+  const { values, unreadable, journalUnreadable } = state.saved;
+  const { workLine, activity, faults } = values;
   const body = buildReport({
     device: { appVersion: appVersion(), ...describeDevice() },
     checks: selectHealth(state),
     workLine,
     activity,
     faults: mergeFaults(notedFaults(), faults),
+    unreadable: journalUnreadable ? [...unreadable, "activity"] : unreadable,
     phone: state.phone,
   });
   return { id: newId(), createdAt, body, sharedAt: null };
@@ -25,13 +28,14 @@ function reportOf(state, createdAt) {
 /** Replaces any earlier report. */
 export const createReport = () => async (dispatch, getState) => {
   await dispatch(refresh());
-  await dispatch(save("report", (values, now) => reportOf(getState(), now)));
+  await dispatch(save("report", (values, at) => reportOf(getState(), at)));
 };
 
 /** `sharedAt` is when the share sheet was opened. Android does not tell whether anything was sent. */
 export const shareReport = () => async (dispatch, getState) => {
+  const sharedAt = now();
   await openShareSheet(getState().saved.values.report.body);
-  const stamp = save("report", ({ report }, now) => report && { ...report, sharedAt: now });
+  const stamp = save("report", ({ report }) => report && { ...report, sharedAt });
   if (await succeeds("noting a share", dispatch(stamp))) return;
   throw new OwnerMessage("The share sheet was opened, but the app could not make a note of it.");
 };

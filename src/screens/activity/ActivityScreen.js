@@ -23,7 +23,7 @@ export default function ActivityScreen() {
         <View style={styles.header}>
           <Choices label="Show" options={FILTERS} chosen={[filter]} onPress={setFilter} />
           <AppText type="small" color={COLORS.textSoft}>
-            Full numbers are in your Phone app&apos;s call log.
+            For a full number, try your Phone app&apos;s call log. Some hide rejected calls.
           </AppText>
         </View>
       }

@@ -31,7 +31,7 @@ export default function DiagnosticsScreen({ route }) {
       {report ? (
         <>
           <Row spread>
-            <AppText type="strong">{`Made ${report.age}`}</AppText>
+            <AppText type="strong">{`Made ${report.made}`}</AppText>
             <Button kind="outline" label="Renew" onPress={create} />
           </Row>
           <AppText type="small" color={COLORS.textSoft}>

@@ -9,7 +9,7 @@ import { RECENT_DAYS } from "../../rules/activity";
 
 const counted = (count, thing) => `${count || "No"} ${thing}${count === 1 ? "" : "s"}`;
 
-function HomeMenu({ rejected, failSafe, health, problem }) {
+function HomeMenu({ today, rejected, failSafe, health, problem }) {
   const navigation = useNavigation();
   const { tint, summary } = HEALTH_STATES[health];
   const rang = failSafe > 0 ? `, and ${counted(failSafe, "call")} rang by fail-safe` : "";
@@ -27,7 +27,7 @@ function HomeMenu({ rejected, failSafe, health, problem }) {
 
   return (
     <MenuGroup>
-      {link("Schedule", ScheduleIcon, "Your weekly working hours")}
+      {link("Schedule", ScheduleIcon, today)}
       {link("Activity", ActivityIcon, lately)}
       {link(
         "Health",

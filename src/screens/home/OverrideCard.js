@@ -4,12 +4,9 @@ import { RADIUS } from "../../assets/theme/metrics";
 import AppText from "../../components/AppText";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
-import useTapGuard from "../../hooks/app/useTapGuard";
 
 /** `name` tells a screen reader which of several this one cancels. */
 export default function OverrideCard({ text, name, onCancel }) {
-  // The menu moves up into its place when it goes.
-  useTapGuard();
   return (
     <Card testID="override" style={styles.card}>
       <AppText type="small">{text}</AppText>

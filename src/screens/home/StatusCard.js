@@ -58,9 +58,11 @@ export default function StatusCard({ outlook, change, sim, untested }) {
             </AppText>
             {hasBeenSeen(sim) && <Badge tint="white" label={simKind(sim)} />}
           </Row>
-          <AppText type="caption" color={ink}>
-            {simDetails(sim)}
-          </AppText>
+          {hasBeenSeen(sim) && (
+            <AppText type="caption" color={ink}>
+              {simDetails(sim)}
+            </AppText>
+          )}
           <AppText type="caption" color={ink}>
             Your private SIM always rings.
           </AppText>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { COLORS } from "../../assets/theme/colors";
 import AppText from "../../components/AppText";
@@ -10,6 +11,7 @@ import Screen from "../../components/Screen";
 import SectionLabel from "../../components/SectionLabel";
 import StorageNotice from "../../components/StorageNotice";
 import { ONBOARDING_STEPS } from "../../constants/onboarding";
+import useAnnouncement from "../../hooks/app/useAnnouncement";
 import useOnboarding from "../../hooks/onboarding/useOnboarding";
 
 export default function OnboardingScreen({ navigation }) {
@@ -17,6 +19,9 @@ export default function OnboardingScreen({ navigation }) {
     useOnboarding(() => navigation.navigate("SimPicker", { onboarding: true }));
 
   const refused = refusals.join(" ") || null;
+
+  const place = `Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`;
+  useAnnouncement(useIsFocused() && `${place}. ${step.title}`);
 
   const footer = (
     <Footer>
@@ -44,7 +49,7 @@ export default function OnboardingScreen({ navigation }) {
       <StorageNotice />
       <View style={styles.lead}>
         <IconTile Icon={step.Icon} size={72} />
-        <SectionLabel>{`Step ${index + 1} of ${ONBOARDING_STEPS.length + 1}`}</SectionLabel>
+        <SectionLabel>{place}</SectionLabel>
         <AppText role="heading" type="headline" centered>
           {step.title}
         </AppText>

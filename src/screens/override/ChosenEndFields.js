@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
 
-export default function ChosenEndFields({ choice, choose, today, lastDate }) {
+export default function ChosenEndFields({ choice, choose, today, lastDate, zone }) {
   return (
     <Row style={styles.fields}>
       <PickerField
@@ -10,6 +10,7 @@ export default function ChosenEndFields({ choice, choose, today, lastDate }) {
         label="End date"
         value={choice.untilDate}
         today={today}
+        zone={zone}
         last={lastDate}
         onChange={(untilDate) => choose({ untilDate })}
       />

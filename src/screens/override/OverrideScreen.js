@@ -3,6 +3,7 @@ import Button from "../../components/Button";
 import Choices from "../../components/Choices";
 import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
+import Notice from "../../components/Notice";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import { END_LABELS, MODE_LABELS } from "../../constants/lineStatus";
@@ -31,6 +32,8 @@ export default function OverrideScreen({ navigation, route }) {
         chosen={[choice.mode]}
         onPress={(mode) => choose({ mode })}
       />
+      {/* Above the options, so that large text never pushes it out of view. */}
+      <Notice tint="amber" spoken text={preview?.callBack} />
       <View role="radiogroup" aria-label="End point">
         {sheet.ends.map(({ endKind, time }) => (
           <View key={endKind}>

@@ -27,7 +27,7 @@ export default function DayChoices({ editor: { draft, alike, toggleDay, tickAlik
       {alike.length > 1 && (
         <Button
           kind="outline"
-          label={`Tick all ${alike.length} days ${likeness}`}
+          label={`Tick ${alike.length === 2 ? "both" : `all ${alike.length}`} days ${likeness}`}
           disabled={alike.every((day) => draft.weekdays.includes(day))}
           onPress={tickAlike}
         />

@@ -8,25 +8,27 @@ import useSchedule from "../../hooks/schedule/useSchedule";
 import DayRow from "./DayRow";
 
 export default function ScheduleScreen({ navigation }) {
-  const { days, today, zone, noHours } = useSchedule();
+  const { days, isUnreadable, today, zone, noHours } = useSchedule();
   return (
     <Screen title="Schedule">
       <StorageNotice />
       {noHours && <Notice tint="amber" title={noHours} text="Tap + to add hours." />}
-      <MenuGroup inset={12}>
-        {days.map(({ weekday, shifts, night }) => (
-          <DayRow
-            key={weekday}
-            weekday={weekday}
-            shifts={shifts}
-            night={night}
-            isToday={weekday === today}
-            onAdd={() => navigation.navigate("PeriodEditor", { weekday })}
-            onEdit={(shift) => navigation.navigate("PeriodEditor", { shift })}
-            onCopy={() => navigation.navigate("CopyDay", { weekday })}
-          />
-        ))}
-      </MenuGroup>
+      {!isUnreadable && (
+        <MenuGroup inset={12}>
+          {days.map(({ weekday, shifts, night }) => (
+            <DayRow
+              key={weekday}
+              weekday={weekday}
+              shifts={shifts}
+              night={night}
+              isToday={weekday === today}
+              onAdd={() => navigation.navigate("PeriodEditor", { weekday })}
+              onEdit={(shift) => navigation.navigate("PeriodEditor", { shift })}
+              onCopy={() => navigation.navigate("CopyDay", { weekday })}
+            />
+          ))}
+        </MenuGroup>
+      )}
       <AppText type="caption" color={COLORS.textSoft} centered>
         {`Hours follow the phone's time zone: ${zone}`}
       </AppText>

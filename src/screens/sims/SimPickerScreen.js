@@ -13,9 +13,12 @@ import Screen from "../../components/Screen";
 import SectionLabel from "../../components/SectionLabel";
 import StorageNotice from "../../components/StorageNotice";
 import { PICKER_OBSTACLES } from "../../constants/simPicker";
+import useAnnouncement from "../../hooks/app/useAnnouncement";
 import useGoHome from "../../hooks/app/useGoHome";
 import useSimPicker from "../../hooks/sims/useSimPicker";
 import { simDetails, simKind, simName } from "../../rules/labels";
+
+const QUESTION = "Which SIM is for work?";
 
 export default function SimPickerScreen({ navigation, route }) {
   const onboarding = route.params?.onboarding;
@@ -24,6 +27,7 @@ export default function SimPickerScreen({ navigation, route }) {
     onChosen: goHome,
     onAddHours: (pendingSim) => navigation.navigate("PeriodEditor", { weekday: 1, pendingSim }),
   });
+  useAnnouncement(onboarding && `Last step. ${QUESTION}`);
   const blocked = PICKER_OBSTACLES[obstacle];
 
   const footer = (onboarding || error) && (
@@ -35,7 +39,7 @@ export default function SimPickerScreen({ navigation, route }) {
   return (
     <Screen title="Work SIM" busy={busy} footer={footer}>
       {onboarding && <SectionLabel>Last step</SectionLabel>}
-      <AppText type="headline">Which SIM is for work?</AppText>
+      <AppText type="headline">{QUESTION}</AppText>
       <AppText color={COLORS.textSoft}>
         Your hours apply to this SIM only. The other rings as usual.
       </AppText>
