@@ -167,3 +167,24 @@ test("a slow save shows that it is busy, and leaves the owner where they went", 
   expect(await owner.shown("A tone for each line").count()).toBe(1);
   expect(await storedHours()).toContain("6 09:00–17:00");
 });
+
+test("a form that has saved never describes its own change as a clash, even for a moment", async () => {
+  await owner.startSetUp();
+  await owner.phone.evaluate((phone) => {
+    window.drawn = "";
+    const observer = new MutationObserver((changes) => {
+      for (const { addedNodes } of changes)
+        addedNodes.forEach((node) => (window.drawn += node.textContent));
+    });
+    observer.observe(phone, { subtree: true, childList: true });
+  });
+  await owner.tap("Open now");
+  await owner.tap("Confirm");
+  await owner.open("Schedule");
+  await owner.tap("Add hours on Saturday");
+  await owner.tap("Save");
+  await owner.sees("time zone");
+  const drawn = await owner.page.evaluate(() => window.drawn);
+  expect(drawn).toContain("Save adds");
+  expect(drawn).not.toMatch(/It ends|Overlaps/);
+});
