@@ -19,7 +19,8 @@ async function finishReset(mark) {
 async function withAbsentRestored(stored) {
   const { values, unreadable, copy } = stored;
   const texts = { ...stored.texts };
-  const lost = Object.entries(recordsInCopy(copy, now())).filter(([key]) => texts[key] === null);
+  const absent = COPIED_KEYS.filter((key) => texts[key] === null);
+  const lost = Object.entries(recordsInCopy(copy, now(), absent));
   if (lost.length === 0) return stored;
 
   const appState = { ...values.appState, onboardingDone: true, restoredAt: now() };

@@ -1,6 +1,6 @@
 // The native copy is a flat map of strings, which the module stores and the service reads.
 // docs/storage.md lists the fields; Plan.java is the other reader.
-import { LINES, blocksDecisions, isRecord } from "./records";
+import { COPIED_KEYS, LINES, blocksDecisions, isRecord } from "./records";
 import { startingOn } from "./shifts";
 import { WEEKDAYS } from "./time";
 
@@ -110,8 +110,8 @@ export function isInStep(records) {
   return Object.keys({ ...held, ...wanted }).every((name) => held[name] === wanted[name]);
 }
 
-/** As whole records, those of which the copy holds anything. Their ids are the same each time. */
-export function recordsInCopy(copy, now) {
+/** As whole records, those of `keys` of which the copy holds anything. Their ids are the same each time. */
+export function recordsInCopy(copy, now, keys = COPIED_KEYS) {
   const { workLine, periods, overrides, ringtones } = valuesInCopy(copy);
   const unseen = {
     slotIndex: -1,
@@ -131,6 +131,8 @@ export function recordsInCopy(copy, now) {
     workLine: workLine && { ...unseen, ...workLine, chosenAt: now },
   };
   return Object.fromEntries(
-    Object.entries(records).filter(([key, value]) => value && isRecord(key, value)),
+    Object.entries(records).filter(
+      ([key, value]) => keys.includes(key) && value && isRecord(key, value),
+    ),
   );
 }

@@ -1,9 +1,9 @@
 // A shift is hours as the owner thinks of them: `{ weekday, startMinute, endMinute }`. One that ends
 // before it starts is a night. Storage and the copy hold a night as two periods, and only this file
 // joins and splits them.
-import { DAY_MINUTES, modulo } from "./time";
+import { DAY_MINUTES } from "./time";
 
-export const dayAfter = (weekday, days = 1) => modulo(weekday - 1 + days, 7) + 1;
+export const dayAfter = (weekday) => (weekday % 7) + 1;
 
 export const isNight = ({ startMinute, endMinute }) => endMinute < startMinute;
 
@@ -39,11 +39,15 @@ const makeANight = (evening, morning) =>
   morning.weekday === dayAfter(evening.weekday) &&
   morning.endMinute < evening.startMinute;
 
-export const joinShifts = (periods) =>
-  periods
-    .filter((period) => !periods.some((evening) => makeANight(evening, period)))
+export function joinShifts(periods) {
+  const atMidnight = periods.filter(
+    (each) => each.startMinute === 0 || each.endMinute === DAY_MINUTES,
+  );
+  return periods
+    .filter((period) => !atMidnight.some((evening) => makeANight(evening, period)))
     .map((period) => ({
       weekday: period.weekday,
       startMinute: period.startMinute,
-      endMinute: (periods.find((morning) => makeANight(period, morning)) ?? period).endMinute,
+      endMinute: (atMidnight.find((morning) => makeANight(period, morning)) ?? period).endMinute,
     }));
+}
