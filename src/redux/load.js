@@ -44,9 +44,9 @@ export async function loadRecords(keys) {
   const [stored, copy] = await Promise.all([readRecords(wanted), readCopy()]);
   if (isResetting(copy)) return finishReset(copy);
 
-  // A work line is never stored without a schedule, even an empty one.
+  const records = await withAbsentRestored({ ...stored, copy });
+  // A work line is never stored without a schedule, even an empty one. So this one is lost.
   const hoursLost =
-    stored.values.workLine && stored.texts.periods === null && !recordsInCopy(copy, 0).periods;
-  const unreadable = hoursLost ? [...stored.unreadable, "periods"] : stored.unreadable;
-  return withAbsentRestored({ ...stored, unreadable, copy });
+    records.values.workLine && records.texts.periods === null && !recordsInCopy(copy, 0).periods;
+  return hoursLost ? { ...records, unreadable: [...records.unreadable, "periods"] } : records;
 }

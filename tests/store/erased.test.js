@@ -200,6 +200,14 @@ test("a fresh install whose copy cannot be read once still starts with onboardin
   });
 });
 
+test("a work line is not restored into a closed line when the copy's hours make no sense", async () => {
+  await app.jvm.call("publishCopy", { ...copy, day1: "nine-five" });
+  eraseStorage();
+  await app.start();
+  await app.change({ now: monday("10:00") });
+  expect(await app.outcome()).toBe("allow error");
+});
+
 test("a damaged copy is replaced", async () => {
   fs.writeFileSync(app.jvm.copyFile, "version=1");
   await app.resume();
