@@ -4,18 +4,19 @@ import ExponentAV from "expo-av/build/ExponentAV";
 // Settings.System.DEFAULT_RINGTONE_URI
 const SYSTEM_RINGTONE = "content://settings/system/ringtone";
 
-// That address only stands for a tone, and the default player, ExoPlayer, does not look it up.
+// The default player, ExoPlayer, cannot open the address above.
 const PLAY = { shouldPlay: true, androidImplementation: "MediaPlayer" };
 
 // Once Android has destroyed the activity, expo-av takes the app to be in the background until the
-// process dies, and plays only in this mode. Audio.setAudioModeAsync would also switch the speakerphone.
+// process dies, and then plays only in this mode. It is set on the native module directly, because
+// Audio.setAudioModeAsync also switches the speakerphone.
 const MODE = {
   staysActiveInBackground: true,
   shouldDuckAndroid: true,
   interruptionModeAndroid: InterruptionModeAndroid.DuckOthers,
 };
 
-/** Plays a tone, or the phone's own for null. Resolves to what stops it, or rejects if it is not playing. */
+/** Plays a tone, or the phone's own for null. Resolves to its stop function once it is playing. */
 export async function playTone(uri) {
   await ExponentAV.setAudioMode(MODE);
   const source = { uri: uri ?? SYSTEM_RINGTONE };

@@ -6,7 +6,7 @@ import AppText from "./AppText";
 import Row from "./Row";
 import Touchable from "./Touchable";
 
-/** A few short options side by side, of which those in `chosen` are on. With `several`, each is ticked. */
+/** Short options side by side. Those in `chosen` are on, and with `several` they show a tick. */
 export default function Choices({ label, options, chosen, several, onPress, choiceStyle }) {
   return (
     <Row role={several ? "group" : "radiogroup"} aria-label={label} style={styles.group}>

@@ -12,7 +12,7 @@ import AppText from "./AppText";
 import BusyMark from "./BusyMark";
 import Touchable from "./Touchable";
 
-/** The frame of a screen that the navigator presents as a transparent modal. `reveal` is as in Screen. */
+/** The frame of a screen that is presented as a transparent modal. `reveal` is as in Screen. */
 export default function Sheet({ title, busy, reveal, footer, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();

@@ -4,7 +4,7 @@ import { nearestStep } from "../rules/periods";
 import { MINUTE, middayOn } from "../rules/time";
 import Touchable from "./Touchable";
 
-// Android's pickers deal in instants. Each of these gives a picker's options, and how to read its result.
+// Android's pickers deal in instants. Each mode gives its options, and how to read the result.
 const MODES = {
   // In UTC no zone can move a time. The library's own minute steps reach into Android's private
   // views unchecked, so any minute can be picked, and is then rounded.

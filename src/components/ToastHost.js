@@ -18,7 +18,7 @@ const CONFIG = {
     ),
 };
 
-/** Shows toasts over `children`, clear of the title and the footer's buttons. Taps pass through them. */
+/** Shows toasts over `children`, just above the footer. Taps pass through them. */
 export default function ToastHost({ children }) {
   const { bottom } = useSafeAreaInsets();
   const [floor, setFloor] = useState(0);

@@ -13,7 +13,7 @@ async function removeAll() {
   await removeCopy();
 }
 
-/** The steps of a reset that follow its mark. They can be run again. Resolves to whether all went through. */
+/** The steps of a reset after its mark. They can be run again. Resolves to whether all worked. */
 export function eraseEverything() {
   forgetFaults();
   return succeeds("resetting", removeAll());

@@ -29,7 +29,7 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
   };
 }
 
-// A check that was only run again is no news.
+// Ignores `checkedAt`, so that running the same checks again causes no write.
 const news = (value) =>
   JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
 

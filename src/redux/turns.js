@@ -1,4 +1,4 @@
-/** Returns what runs tasks one at a time, so that no save or reload sees another half done. */
+/** A queue that runs tasks one at a time, so that no save or reload sees another half done. */
 export function createTurns() {
   let last = Promise.resolve();
   return (task) => {

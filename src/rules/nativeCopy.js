@@ -97,7 +97,8 @@ export function copyFor({ values, unreadable, copy }) {
   const carried = Object.entries(held).filter(([key]) => unreadable.includes(key));
   const all = { ...values, ...Object.fromEntries(carried) };
   if (!blocksDecisions(unreadable)) return encodeCopy(all);
-  // A work line vouches for the hours beside it, so none goes in unless one was there before.
+  // With no earlier copy to carry from, the hours may be unknown. Leaving the work line out stops
+  // a later restore from taking that for "no hours".
   return { ...encodeCopy({ ...all, workLine: held.workLine && all.workLine }), ...UNREADABLE_COPY };
 }
 
@@ -110,7 +111,7 @@ export function isInStep(records) {
   return Object.keys({ ...held, ...wanted }).every((name) => held[name] === wanted[name]);
 }
 
-/** As whole records, those of `keys` of which the copy holds anything. Their ids are the same each time. */
+/** Builds whole records, with stable ids, for those of `keys` that the copy holds anything for. */
 export function recordsInCopy(copy, now, keys = COPIED_KEYS) {
   const { workLine, periods, overrides, ringtones } = valuesInCopy(copy);
   const unseen = {

@@ -37,7 +37,7 @@ export function startOverride(choice, context) {
   return { mode, startsAt: context.now, endsAt, endKind: endsAt === null ? "manual" : endKind };
 }
 
-/** An override that was drawn up earlier, as confirmed now. An hour is counted afresh; any other end stays. */
+/** Starts the override at `now`. An hour is counted from then, and any other end stays as shown. */
 export const confirmedAt = (override, now) => ({
   ...override,
   startsAt: now,

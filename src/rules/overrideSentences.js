@@ -78,7 +78,7 @@ function warnOfCallBack({ open }, { dialling, now }) {
   return `You called an emergency number. A call back to the work SIM ${fate}.`;
 }
 
-/** What confirming `override` would do: its `effect`, and if any apply, to `older` ones and a `callBack`. */
+/** What confirming `override` would do to calls, to `older` overrides and to a `callBack`. */
 export function previewOverride(override, saved, phone) {
   const older = withoutExpired(saved.values.overrides, phone.now);
   const after = outlookAfter({ overrides: withOverride(older, override) }, saved, phone);

@@ -6,7 +6,7 @@ const FAILURES_ONCE_TESTED = 3;
 
 const NO_CALLS = { identifiedAt: null, failures: 0, cause: null };
 
-/** By the journal's `fault`. Health names unreadable storage elsewhere, and a stamp is an emergency. */
+/** By the journal's `fault`. Null is a fault that says nothing about the phone. */
 const ERROR_CAUSES = {
   notAsked: "notAsked",
   timeout: "slow",

@@ -2,7 +2,10 @@ import { createContext, useContext, useLayoutEffect } from "react";
 
 export const TapGuardContext = createContext(null);
 
-/** For whatever appears under a finger. As it comes and as it goes, the app briefly ignores presses. Returns what does so at any other time. */
+/**
+ * Makes the app ignore presses for a moment when the component appears and when it goes. Returns a
+ * function that does the same on demand.
+ */
 export default function useTapGuard() {
   const guard = useContext(TapGuardContext);
   useLayoutEffect(() => {

@@ -14,7 +14,7 @@ import { syncTones } from "./ringtones";
 
 let readings = 0;
 
-/** Takes no turn, so a phone that is slow to answer holds up no save. */
+/** Runs outside the queue of saves, so that a slow phone holds none up. */
 function readPhone(dispatch) {
   const reading = (readings += 1);
   return Promise.all([
@@ -36,7 +36,7 @@ const reload = (journal) =>
     dispatch(recordsRead({ ...stored, copy, values, journalUnreadable, now: now() }));
 
     if (isStale || !selectIsReady(getState())) return;
-    // The screens are true by now, so a fault from here on is only noted.
+    // The screens are already up to date, so a fault from here on is only noted for the report.
     await orElse("storing findings", writeFindings(dispatch, getState(), stored));
     await tidyUp(dispatch, getState());
   });

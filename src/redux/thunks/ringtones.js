@@ -7,7 +7,7 @@ import { save } from "../commit";
 import { tonesRead } from "../slice/phoneSlice";
 import { toneTrialChanged } from "../slice/toneTrialSlice";
 
-/** Gives each line the channel of its tone in the copy and no other, and reads what stands in its way. */
+/** Makes the channels match the tones in the copy, then reads why any of them cannot play. */
 export const syncTones = () => async (dispatch, getState) => {
   const { saved, toneOnTrial } = getState();
   // Coming back from the picker is a resume, which must not delete the channel being tried.

@@ -29,7 +29,7 @@ export const chooseWorkSim = (sim, { hours = { remove: [], add: [] }, noHoursAgr
   exclusive((dispatch, getState) => {
     const { sims } = getState().phone;
     refuseIf(!canPickFrom(sims) && SECOND_SIM_NEEDED);
-    // The schedule is stored even when empty, so that one which later goes missing is not taken for none.
+    // An empty schedule is stored too, so that load.js can tell it from a lost one.
     return commitAll(dispatch, ["periods", "workLine"], ({ periods }, now) => ({
       periods: changed(periods, hours, now, noHoursAgreed),
       workLine: { ...identityOf(sim, sims), chosenAt: now },
