@@ -7,13 +7,10 @@ import {
   serialiseRecord,
   storageKey,
 } from "../../src/rules/records";
-import { MONDAY_HOURS, WORK_LINE, keyOf, tested } from "../support/examples";
+import { MONDAY_HOURS, WORK_LINE, keyOf } from "../support/examples";
 
 const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));
-const released = {
-  ...sample("storage-1.1.json"),
-  "workLine:recentCalls": { version: 1, data: tested() },
-};
+const released = sample("storage-1.2.json");
 
 const stored = (data, version = 1) => JSON.stringify({ version, data });
 
@@ -23,13 +20,12 @@ test("the stored keys are those of the released format", () => {
   expect(KEYS.map(storageKey)).toEqual(Object.keys(released));
 });
 
-test.each(Object.entries(sample("storage-1.json")))(
-  "%s of the first release reads whole",
-  (key, record) => {
-    const whole = key === "workLine:override" ? [record.data] : record.data;
+describe.each(["storage-1.json", "storage-1.1.json", "storage-1.2.json"])("in %s", (name) => {
+  test.each(Object.entries(sample(name)))("%s reads whole", (key, record) => {
+    const whole = key === "workLine:override" ? [record.data].flat() : record.data;
     expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);
-  },
-);
+  });
+});
 
 test.each(KEYS)("%s reads back as written, and as empty when absent", (key) => {
   const data = parseRecord(key, JSON.stringify(released[storageKey(key)]));
