@@ -157,5 +157,7 @@ export const worstState = (checks) => checks[0].state;
 
 /** The first problem in a few words, or null when there is none. */
 export function firstProblem([{ key, state, detail }]) {
-  return state === "pass" ? null : `${checkName(key)}: ${detail.replace(/\. .*/, ".")}`;
+  if (state === "pass") return null;
+  const [name, sentence] = [checkName(key), detail.replace(/\. .*/, ".")];
+  return sentence.toLowerCase().includes(name.toLowerCase()) ? sentence : `${name}: ${sentence}`;
 }

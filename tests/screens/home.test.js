@@ -96,7 +96,7 @@ test.each([
     { values: { activity: [decisionNumbered(1)] } },
   ],
   [
-    "Saved data: The phone lost the app's saved data.",
+    "The phone lost the app's saved data.",
     { values: { appState: { ...ONBOARDED, restoredAt: 1 } } },
   ],
   ["Call screening: Off.", { state: { roleHeld: false } }],

@@ -12,7 +12,8 @@ const DAYS = WEEKDAYS.map((value) => ({
 }));
 
 export default function DayChoices({ editor: { draft, alike, toggleDay, tickAlike } }) {
-  const likeness = draft.original ? "with these hours" : "like this one";
+  const likeness = draft.original ? " with these hours" : " like this one";
+  const days = `${alike.length === 2 ? "both" : `all ${alike.length}`} days`;
   return (
     <>
       <SectionLabel>Days</SectionLabel>
@@ -27,7 +28,7 @@ export default function DayChoices({ editor: { draft, alike, toggleDay, tickAlik
       {alike.length > 1 && (
         <Button
           kind="outline"
-          label={`Tick ${alike.length === 2 ? "both" : `all ${alike.length}`} days ${likeness}`}
+          label={`Tick ${days}${alike.length < WEEKDAYS.length ? likeness : ""}`}
           disabled={alike.every((day) => draft.weekdays.includes(day))}
           onPress={tickAlike}
         />
