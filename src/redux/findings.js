@@ -2,7 +2,7 @@
 import { notedFaults, orElse } from "../api/faults";
 import { deleteReportFile } from "../api/share";
 import { writeRecord } from "../api/storage";
-import { ACTIVITY_LIMIT, mergeJournal } from "../rules/activity";
+import { mergeJournal, withinLimit } from "../rules/activity";
 import { mergeFaults } from "../rules/faults";
 import { hasBeenSeen } from "../rules/labels";
 import { isOverrideExpired, withoutExpired } from "../rules/override";
@@ -15,10 +15,10 @@ import { findingsWritten } from "./slice/savedSlice";
 export function withFindings(values, journal, { zone, recovery, sims }) {
   const { activity, appState, faults } = values;
   // The tally takes in every new call, also those that Activity has no room for.
-  const calls = mergeJournal(activity, journal ?? "", Infinity);
+  const calls = mergeJournal(activity, journal ?? "");
   return {
     ...values,
-    activity: calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls,
+    activity: withinLimit(calls),
     recentCalls: tallyCalls(values, calls, sims),
     faults: mergeFaults(notedFaults(), faults),
     appState: {
@@ -67,15 +67,18 @@ function mended(workLine, sims) {
   return sim && hasBeenSeen(sim) ? { ...sim, subscriptionId, iccIdHash, chosenAt } : workLine;
 }
 
-/** Deletes expired overrides and a report's file that outlived it, and mends the work line. */
+/** Erased storage takes the report with it, and leaves the file that was shared. */
+export async function deleteStrayReportFile({ values, unreadable }) {
+  if (values.report !== null || unreadable.includes("report")) return;
+  await orElse("deleting the report file", deleteReportFile());
+}
+
+/** Deletes expired overrides, and mends the work line. */
 export async function tidyUp(dispatch, { saved, phone }) {
   if (saved.values.overrides.some((override) => isOverrideExpired(override, phone.now))) {
     await commitQuietly(dispatch, "overrides", ({ overrides }, now) =>
       withoutExpired(overrides, now),
     );
-  }
-  if (saved.values.report === null && !saved.unreadable.includes("report")) {
-    await orElse("deleting the report file", deleteReportFile());
   }
   const sims = phone.sims ?? [];
   if (mended(saved.values.workLine, sims) !== saved.values.workLine) {

@@ -13,9 +13,11 @@ export const selectValue = (key) => (state) => state.saved.values[key];
 
 export const selectIsReady = ({ saved, phone }) => saved.loaded && phone.zone !== undefined;
 
-/** An unreadable schedule is shown as empty, and is not. */
-export const selectHasNoHours = ({ saved }) =>
-  saved.values.periods.length === 0 && !saved.unreadable.includes("periods");
+export const selectAreHoursUnreadable = ({ saved }) => saved.unreadable.includes("periods");
+
+/** An unreadable schedule is held as empty, and is not. */
+export const selectHasNoHours = (state) =>
+  state.saved.values.periods.length === 0 && !selectAreHoursUnreadable(state);
 
 /** Whether the service may be acting on something other than what the owner saved. */
 export const selectIsPlanInDoubt = createSelector(

@@ -16,7 +16,7 @@ function parseLine(line) {
  * that of arrival, so a clock set back hides no call. Torn lines are passed over, and a line lost
  * from the journal takes nothing out of Activity.
  */
-export function mergeJournal(activity, journal, limit = ACTIVITY_LIMIT) {
+export function mergeJournal(activity, journal) {
   const known = new Set(activity.map(({ id }) => id));
   const fresh = new Map();
   const tones = new Map();
@@ -24,15 +24,19 @@ export function mergeJournal(activity, journal, limit = ACTIVITY_LIMIT) {
     const entry = line && parseLine(line);
     if (isAmendment(entry)) tones.set(entry.amends, entry.tone);
     if (!isCallDecision(entry)) continue;
-    if (known.has(entry.id) || fresh.size === limit) break;
+    if (known.has(entry.id)) break;
     fresh.set(entry.id, entry);
   }
   const isOutdated = ({ id, tone }) => tones.has(id) && tones.get(id) !== tone;
   if (fresh.size === 0 && !activity.some(isOutdated)) return activity;
-  return [...fresh.values(), ...activity]
-    .slice(0, limit)
-    .map((entry) => (isOutdated(entry) ? { ...entry, tone: tones.get(entry.id) } : entry));
+  return [...fresh.values(), ...activity].map((entry) =>
+    isOutdated(entry) ? { ...entry, tone: tones.get(entry.id) } : entry,
+  );
 }
+
+/** What Activity keeps of `calls`: the same list, unless it is too long. */
+export const withinLimit = (calls) =>
+  calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls;
 
 export const RECENT_DAYS = 7;
 

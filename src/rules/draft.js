@@ -1,6 +1,6 @@
 // What the Period Editor holds: `{ weekdays, startMinute, endMinute, original, opening }`. `original`
 // is the shift being edited, if any. `opening` is the hours it opened with, until an End is picked.
-import { formatDays, formatShift, formatShifts } from "./labels";
+import { dayName, formatDays, formatShift, formatShifts } from "./labels";
 import { MINUTE_STEP, changeProblem } from "./periods";
 import { holds, isNight, joinShifts, lengthOf, sameHours, startingOn } from "./shifts";
 import { suggestHours } from "./suggestion";
@@ -86,7 +86,7 @@ export function describeDraft(shifts, draft) {
   const old = original && formatShift(original);
   const moves = original && weekdays.length > 0 && !weekdays.includes(original.weekday);
   return {
-    moves: moves ? `This moves the hours: ${formatDays([original.weekday])} loses ${old}.` : null,
+    moves: moves ? `This moves the hours: ${dayName(original.weekday)} loses ${old}.` : null,
     changes:
       having.length > 0 && !sameHours(draft, original)
         ? `Save changes ${old} to ${hours}${on} ${formatDays(having)}.`

@@ -1,4 +1,4 @@
-import { countRecent, filterActivity, mergeJournal } from "../../src/rules/activity";
+import { countRecent, filterActivity, mergeJournal, withinLimit } from "../../src/rules/activity";
 import { DAY } from "../../src/rules/time";
 import { count, decisionNumbered } from "../support/examples";
 
@@ -17,7 +17,10 @@ test("a journal with nothing new gives back the same list", () => {
 test("the oldest are dropped beyond 500, even when the clock was set back", () => {
   const activity = entries(...count(500).reverse());
   const early = decisionNumbered("early", { at: 0 });
-  expect(mergeJournal(activity, journal([early]))).toEqual([early, ...activity.slice(0, 499)]);
+  expect(withinLimit(mergeJournal(activity, journal([early])))).toEqual([
+    early,
+    ...activity.slice(0, 499),
+  ]);
 });
 
 test("torn lines, strange entries and unmasked numbers are passed over", () => {
@@ -35,10 +38,10 @@ test("torn lines, strange entries and unmasked numbers are passed over", () => {
 
 test("a journal whose last line is cut takes nothing out of Activity", () => {
   const whole = journal(entries(...count(600)));
-  const activity = mergeJournal([], whole);
+  const activity = withinLimit(mergeJournal([], whole));
   const cut = whole.slice(0, -20);
-  expect(mergeJournal(activity, cut)).toBe(activity);
-  expect(mergeJournal(activity, cut + journal(entries("next")))).toEqual([
+  expect(withinLimit(mergeJournal(activity, cut))).toBe(activity);
+  expect(withinLimit(mergeJournal(activity, cut + journal(entries("next"))))).toEqual([
     ...entries("next"),
     ...activity.slice(0, 499),
   ]);

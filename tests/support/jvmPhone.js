@@ -5,7 +5,7 @@ import os from "node:os";
 import path from "node:path";
 import readline from "node:readline";
 import { buildJvm } from "../../scripts/lib/jvmBuild";
-import { mergeJournal } from "../../src/rules/activity";
+import { mergeJournal, withinLimit } from "../../src/rules/activity";
 
 export const CALLER = "tel:+12025550142";
 
@@ -68,7 +68,7 @@ export async function startJvmPhone({ storage: shared, fileBlocks } = {}) {
       await phone.setFacts({});
     },
 
-    activity: async () => mergeJournal([], await phone.call("readJournal")),
+    activity: async () => withinLimit(mergeJournal([], await phone.call("readJournal"))),
 
     /** Screens one call to its end, and returns every answer that the system was given. */
     async ring({ direction = "incoming", handle = CALLER } = {}) {

@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 import {
+  selectAreHoursUnreadable,
   selectHasNoHours,
   selectHealth,
   selectOutlook,
@@ -25,6 +26,7 @@ export default function useHome() {
   const outlook = useSelector(selectOutlook);
   const sim = useSelector(selectWorkSim);
   const hasNoHours = useSelector(selectHasNoHours);
+  const hoursUnreadable = useSelector(selectAreHoursUnreadable);
   const shifts = useSelector(selectShifts);
   const checks = useSelector(selectHealth);
 
@@ -47,7 +49,7 @@ export default function useHome() {
     cancelOverride: (id) => run(cancelOverride(id), { toast: "Override cancelled" }),
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
     menu: {
-      today: saved.unreadable.includes("periods")
+      today: hoursUnreadable
         ? "Could not be read"
         : formatToday(shifts, weekdayAt(phone.zone, phone.now)),
       rejected: countRecent(activity, "rejected", phone.now),

@@ -1,9 +1,9 @@
 import { useSelector } from "react-redux";
 import {
+  selectAreHoursUnreadable,
   selectHasNoHours,
   selectOutlook,
   selectPhone,
-  selectSaved,
   selectShifts,
 } from "../../redux/selectors";
 import { zoneName } from "../../rules/labels";
@@ -14,7 +14,7 @@ import { WEEKDAYS, weekdayAt } from "../../rules/time";
 export default function useSchedule() {
   const shifts = useSelector(selectShifts);
   const isEmpty = useSelector(selectHasNoHours);
-  const isUnreadable = useSelector((state) => selectSaved(state).unreadable.includes("periods"));
+  const isUnreadable = useSelector(selectAreHoursUnreadable);
   const outlook = useSelector(selectOutlook);
   const { zone, now } = useSelector(selectPhone);
   return {

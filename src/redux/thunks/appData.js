@@ -2,12 +2,13 @@ import { noteFault } from "../../api/faults";
 import { clearJournal, markReset, readJournal } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
 import { removeRecord, writeRecord } from "../../api/storage";
+import { mergeJournal } from "../../rules/activity";
 import { isResetting } from "../../rules/nativeCopy";
 import { OwnerMessage } from "../../rules/ownerMessage";
+import { tallyCalls } from "../../rules/recentCalls";
 import { KEYS } from "../../rules/records";
 import { requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
-import { withFindings } from "../findings";
 import { loadRecords } from "../load";
 import { selectIsOnboarded } from "../selectors";
 import { exclusive } from "../turns";
@@ -49,11 +50,8 @@ export const clearActivity = () =>
     await deleteReportFile();
     for (const key of keys) await removeRecord(key);
     // What the calls showed of the phone stays. It is written now that there is room for it.
-    const { recentCalls } = withFindings(
-      { ...getState().saved.values, ...stored.values },
-      journal.text,
-      getState().phone,
-    );
+    const calls = mergeJournal(stored.values.activity, journal.text ?? "");
+    const recentCalls = tallyCalls(stored.values, calls, getState().phone.sims);
     if (!stored.unreadable.includes("recentCalls")) await writeRecord("recentCalls", recentCalls);
     // Last, because it may hold calls that a full store never took.
     await clearJournal();

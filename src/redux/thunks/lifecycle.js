@@ -3,7 +3,7 @@ import { orElse } from "../../api/faults";
 import { readFacts, readTime } from "../../api/phone";
 import { readJournal } from "../../api/serviceFiles";
 import { KEYS } from "../../rules/records";
-import { tidyUp, withFindings, writeFindings } from "../findings";
+import { deleteStrayReportFile, tidyUp, withFindings, writeFindings } from "../findings";
 import { loadRecords } from "../load";
 import { republish } from "../publish";
 import { selectIsReady } from "../selectors";
@@ -38,6 +38,7 @@ const reload = (journal) =>
     if (isStale || !selectIsReady(getState())) return;
     // The screens are already up to date, so a fault from here on is only noted for the report.
     await orElse("storing findings", writeFindings(dispatch, getState(), stored));
+    await deleteStrayReportFile(stored);
     await tidyUp(dispatch, getState());
   });
 

@@ -13,7 +13,8 @@ export const syncTones = () => async (dispatch, getState) => {
   // Coming back from the picker is a resume, which must not delete the channel being tried.
   if (toneOnTrial) return;
   if (saved.copy !== undefined) {
-    const uriOf = (line) => toneOf(valuesInCopy(saved.copy).ringtones, line)?.toneUri ?? null;
+    const { ringtones } = valuesInCopy(saved.copy);
+    const uriOf = (line) => toneOf(ringtones, line)?.toneUri ?? null;
     await Promise.all(LINES.map((line) => setChannel(line, uriOf(line))));
   }
   dispatch(tonesRead(await readChannels()));

@@ -22,9 +22,7 @@ export default function CopyDayScreen({ navigation, route }) {
 
   return (
     <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} reveal={error} footer={footer}>
-      <AppText testID="copied" type="strong">
-        {hours}
-      </AppText>
+      <AppText type="strong">{hours}</AppText>
       <View style={styles.days}>
         {days.map(({ weekday, hours: own, chosen }) => (
           <OptionRow

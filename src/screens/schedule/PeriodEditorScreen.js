@@ -63,7 +63,7 @@ export default function PeriodEditorScreen({ navigation, route }) {
           onChange={editor.setEnd}
         />
       </Row>
-      <View testID="account" style={styles.account}>
+      <View style={styles.account}>
         <Notice tint="amber" spoken text={account.moves} />
         {said.filter(Boolean).map((sentence) => (
           <AppText key={sentence} type="small">
