@@ -1,5 +1,5 @@
 // The one place that faults go to. Each reload stores them, and the report prints them.
-import { faultKind, mergeFaults } from "../rules/faults";
+import { faultKind, mergeFaults } from "../rules/diagnostics/faults";
 import { now } from "./clock";
 
 let noted = [];

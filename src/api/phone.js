@@ -1,7 +1,7 @@
 // What the phone says of itself. A fact that it would not give in time is undefined.
-import { withIccIdHash } from "../rules/sims";
-import { diallingOf } from "../rules/status";
-import { DAY } from "../rules/time";
+import { withIccIdHash } from "../rules/sims/identity";
+import { diallingOf } from "../rules/status/lineStatus";
+import { DAY } from "../rules/time/clock";
 import { now } from "./clock";
 import { sha256 } from "./crypto";
 import { orElse } from "./faults";

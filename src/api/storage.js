@@ -1,5 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { SHOWN_WHEN_UNREADABLE, parseRecord, serialiseRecord, storageKey } from "../rules/records";
+import {
+  SHOWN_WHEN_UNREADABLE,
+  parseRecord,
+  serialiseRecord,
+  storageKey,
+} from "../rules/storage/records";
 import { noteFault, orElse, succeeds } from "./faults";
 import { DISK_LIMIT_MS, limited } from "./limit";
 

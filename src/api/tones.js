@@ -1,4 +1,4 @@
-import { LINES } from "../rules/records";
+import { LINES } from "../rules/storage/records";
 import { orElse } from "./faults";
 import { watchForeground } from "./foreground";
 import { limited } from "./limit";

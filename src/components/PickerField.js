@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { ClockIcon, DateIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
-import { formatDate, formatMinute } from "../rules/labels";
+import { formatDate, formatMinute } from "../rules/time/labels";
 import AppText from "./AppText";
 import SectionLabel from "./SectionLabel";
 import SystemPicker from "./SystemPicker";

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { dateAt } from "../rules/labels";
-import { nearestStep } from "../rules/periods";
-import { MINUTE, middayOn } from "../rules/time";
+import { nearestStep } from "../rules/schedule/changes";
+import { MINUTE, middayOn } from "../rules/time/clock";
+import { dateAt } from "../rules/time/labels";
 import Touchable from "./Touchable";
 
 // Android's pickers deal in instants. Each mode gives its options, and how to read the result.

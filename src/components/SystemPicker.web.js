@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import useBusy from "../hooks/app/useBusy";
-import { formatMinute } from "../rules/labels";
-import { MINUTE_STEP } from "../rules/periods";
-import { DAY_MINUTES } from "../rules/time";
+import { MINUTE_STEP } from "../rules/schedule/changes";
+import { DAY_MINUTES } from "../rules/time/clock";
+import { formatMinute } from "../rules/time/labels";
 
 const COVER = {
   position: "absolute",

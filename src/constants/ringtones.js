@@ -1,5 +1,5 @@
 import { PrivateIcon, WorkIcon } from "../assets/icons";
-import { CAUSES } from "../rules/sentences";
+import { CAUSES } from "../rules/status/sentences";
 import { FIXES } from "./health";
 
 export const TONE_LINES = {

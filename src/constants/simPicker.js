@@ -1,4 +1,4 @@
-import { SECOND_SIM_NEEDED } from "../rules/sims";
+import { SECOND_SIM_NEEDED } from "../rules/sims/identity";
 import { FIXES } from "./health";
 
 export const PICKER_OBSTACLES = {

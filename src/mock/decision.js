@@ -1,6 +1,6 @@
 // The twin of Decider.java. The screening cases hold the two together.
-import { findWorkSim } from "../rules/sims";
-import { awaitsCallBack, plannedStatus } from "../rules/status";
+import { findWorkSim } from "../rules/sims/identity";
+import { awaitsCallBack, plannedStatus } from "../rules/status/lineStatus";
 
 export const failSafe = (reason) => ({
   decision: "failSafeAllowed",

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../rules/time";
+import { DAY, MINUTE } from "../rules/time/clock";
 
 const SECOND = 1000;
 const SPAN = 365 * DAY;

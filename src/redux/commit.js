@@ -1,8 +1,8 @@
 import { now } from "../api/clock";
 import { restoreText, writeRecord } from "../api/storage";
-import { isResetting } from "../rules/nativeCopy";
-import { OwnerMessage } from "../rules/ownerMessage";
-import { COPIED_KEYS, recordNames } from "../rules/records";
+import { OwnerMessage } from "../rules/app/ownerMessage";
+import { isResetting } from "../rules/storage/nativeCopy";
+import { COPIED_KEYS, recordNames } from "../rules/storage/records";
 import { loadRecords } from "./load";
 import { publish, publishOrWithdraw, republish, withdraw } from "./publish";
 import { recordsRead } from "./slice/savedSlice";

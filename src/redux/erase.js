@@ -2,7 +2,7 @@ import { forgetFaults, succeeds } from "../api/faults";
 import { clearJournal, clearRecovery, removeCopy } from "../api/serviceFiles";
 import { deleteReportFile } from "../api/share";
 import { removeRecord } from "../api/storage";
-import { KEYS } from "../rules/records";
+import { KEYS } from "../rules/storage/records";
 
 async function removeAll() {
   await clearJournal();

@@ -2,12 +2,12 @@
 import { notedFaults, orElse } from "../api/faults";
 import { deleteReportFile } from "../api/share";
 import { writeRecord } from "../api/storage";
-import { mergeJournal, withinLimit } from "../rules/activity";
-import { mergeFaults } from "../rules/faults";
-import { hasBeenSeen } from "../rules/labels";
-import { isOverrideExpired, withoutExpired } from "../rules/override";
-import { tallyCalls } from "../rules/recentCalls";
-import { findWorkSim, isSharedHash } from "../rules/sims";
+import { mergeJournal, withinLimit } from "../rules/activity/activity";
+import { mergeFaults } from "../rules/diagnostics/faults";
+import { tallyCalls } from "../rules/health/recentCalls";
+import { isOverrideExpired, withoutExpired } from "../rules/override/overrides";
+import { findWorkSim, isSharedHash } from "../rules/sims/identity";
+import { hasBeenSeen } from "../rules/sims/labels";
 import { commit } from "./commit";
 import { selectHealth } from "./selectors";
 import { findingsWritten } from "./slice/savedSlice";

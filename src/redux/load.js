@@ -3,8 +3,8 @@
 import { now } from "../api/clock";
 import { readCopy } from "../api/serviceFiles";
 import { readRecords, writeRecord } from "../api/storage";
-import { isResetting, recordsInCopy } from "../rules/nativeCopy";
-import { COPIED_KEYS, EMPTY, KEYS, serialiseRecord } from "../rules/records";
+import { isResetting, recordsInCopy } from "../rules/storage/nativeCopy";
+import { COPIED_KEYS, EMPTY, KEYS, serialiseRecord } from "../rules/storage/records";
 import { eraseEverything } from "./erase";
 
 async function finishReset(mark) {

@@ -3,7 +3,7 @@
 import { succeeds } from "../api/faults";
 import { readCopy, removeCopy, writeCopy } from "../api/serviceFiles";
 import { readRecords } from "../api/storage";
-import { copyFor, isInStep, recordsInCopy } from "../rules/nativeCopy";
+import { copyFor, isInStep, recordsInCopy } from "../rules/storage/nativeCopy";
 
 /** Resolves to false when the write fails. */
 export async function publish(records) {

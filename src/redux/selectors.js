@@ -1,10 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { runHealthChecks } from "../rules/health";
-import { isInStep, isResetting } from "../rules/nativeCopy";
-import { workCallOutlook } from "../rules/outlook";
-import { blocksDecisions } from "../rules/records";
-import { joinShifts } from "../rules/shifts";
-import { findWorkSim } from "../rules/sims";
+import { runHealthChecks } from "../rules/health/checks";
+import { joinShifts } from "../rules/schedule/shifts";
+import { findWorkSim } from "../rules/sims/identity";
+import { workCallOutlook } from "../rules/status/outlook";
+import { isInStep, isResetting } from "../rules/storage/nativeCopy";
+import { blocksDecisions } from "../rules/storage/records";
 
 export const selectPhone = (state) => state.phone;
 export const selectSaved = (state) => state.saved;

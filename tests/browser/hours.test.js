@@ -1,4 +1,4 @@
-import { formatRange } from "../../src/rules/labels";
+import { formatRange } from "../../src/rules/schedule/labels";
 import { nightsOn, period } from "../support/examples";
 import { withOwner } from "../support/withOwner";
 

@@ -11,7 +11,7 @@ const refuses = (file, code) =>
 
 // One real file of each place.
 const FILES = {
-  rules: "rules/time",
+  rules: "rules/time/clock",
   api: "api/clock",
   storage: "api/storage",
   redux: "redux/store",

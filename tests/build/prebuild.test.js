@@ -101,7 +101,7 @@ test("the service and receivers are declared as Android needs, in their own proc
       actions: intents("LOCKED_BOOT_COMPLETED", "BOOT_COMPLETED", "MY_PACKAGE_REPLACED"),
     }),
     component("CallStateReceiver", true, { actions: intents("PHONE_STATE") }),
-    component("SilenceReceiver", false),
+    component("tone.SilenceReceiver", false),
   ]);
 });
 

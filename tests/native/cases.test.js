@@ -3,9 +3,9 @@ import fs from "node:fs";
 import path from "node:path";
 import * as fc from "fast-check";
 import { ROOT } from "../../scripts/lib/project";
-import { HOUR } from "../../src/rules/time";
-import { ORDINARY_CALL } from "../support/examples";
+import { HOUR } from "../../src/rules/time/clock";
 import { projectCases } from "../support/caseFile";
+import { ORDINARY_CALL } from "../support/examples";
 import {
   anyHistory,
   anyTiming,

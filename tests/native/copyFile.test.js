@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { crc32 } from "node:zlib";
-import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
+import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
 import { PRIVATE_CALL, WORK_LINE, WORK_TONE, copyWith, count, period } from "../support/examples";
 import { startJvmPhone } from "../support/jvmPhone";
 import { CLOSED_HOURS, OPEN_HOURS, install, screened, withJvm } from "../support/withJvm";

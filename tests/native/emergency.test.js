@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import { DAY } from "../../src/rules/time";
+import { DAY } from "../../src/rules/time/clock";
 import { startJvmPhone } from "../support/jvmPhone";
 import { CLOSED_HOURS, OPEN_HOURS, install, screened, withJvm } from "../support/withJvm";
 

@@ -1,4 +1,4 @@
-import { MINUTE } from "../../src/rules/time";
+import { MINUTE } from "../../src/rules/time/clock";
 import { PRIVATE_CALL, simsIn } from "../support/examples";
 import { CALLER, startJvmPhone } from "../support/jvmPhone";
 import { CLOSED_HOURS, OPEN_HOURS, install, listeningTo, withJvm } from "../support/withJvm";

@@ -1,5 +1,10 @@
-import { countRecent, filterActivity, mergeJournal, withinLimit } from "../../src/rules/activity";
-import { DAY } from "../../src/rules/time";
+import {
+  countRecent,
+  filterActivity,
+  mergeJournal,
+  withinLimit,
+} from "../../src/rules/activity/activity";
+import { DAY } from "../../src/rules/time/clock";
 import { count, decisionNumbered } from "../support/examples";
 
 const entries = (...ids) => ids.map((id) => decisionNumbered(id));

@@ -1,5 +1,6 @@
 // The week is modelled as a set of open minutes, and changed only by reading what the screen says.
 import * as fc from "fast-check";
+import { applyChange, changeProblem, copyChange } from "../../src/rules/schedule/changes";
 import {
   daysAlike,
   deleteChange,
@@ -9,12 +10,12 @@ import {
   saveChange,
   withEnd,
   withStart,
-} from "../../src/rules/draft";
-import { dayName, formatShifts } from "../../src/rules/labels";
-import { applyChange, changeProblem, copyChange } from "../../src/rules/periods";
-import { parseRecord, serialiseRecord } from "../../src/rules/records";
-import { joinShifts, startingOn } from "../../src/rules/shifts";
-import { WEEKDAYS, toggleDay } from "../../src/rules/time";
+} from "../../src/rules/schedule/draft";
+import { formatShifts } from "../../src/rules/schedule/labels";
+import { joinShifts, startingOn } from "../../src/rules/schedule/shifts";
+import { parseRecord, serialiseRecord } from "../../src/rules/storage/records";
+import { WEEKDAYS, toggleDay } from "../../src/rules/time/clock";
+import { dayName } from "../../src/rules/time/labels";
 import { count, nightsOn } from "../support/examples";
 import { anyWeek, seeded } from "../support/model";
 

@@ -1,4 +1,4 @@
-import { faultKind, mergeFaults } from "../../src/rules/faults";
+import { faultKind, mergeFaults } from "../../src/rules/diagnostics/faults";
 import { count } from "../support/examples";
 
 const coded = (message, code) => Object.assign(new Error(message), { code });

@@ -1,6 +1,6 @@
-import { CHECK_KEYS, checkName, runHealthChecks, worstState } from "../../src/rules/health";
-import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
-import { tallyCalls } from "../../src/rules/recentCalls";
+import { CHECK_KEYS, checkName, runHealthChecks, worstState } from "../../src/rules/health/checks";
+import { tallyCalls } from "../../src/rules/health/recentCalls";
+import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
 import {
   ONBOARDED,
   WORK_TONE,

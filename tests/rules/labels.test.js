@@ -1,5 +1,7 @@
-import { callerName, dayName, formatInstant, simDetails, simName } from "../../src/rules/labels";
-import { WEEKDAYS } from "../../src/rules/time";
+import { callerName } from "../../src/rules/activity/activity";
+import { simDetails, simName } from "../../src/rules/sims/labels";
+import { WEEKDAYS } from "../../src/rules/time/clock";
+import { dayName, formatInstant } from "../../src/rules/time/labels";
 import { BERLIN, WORK_LINE, berlin, monday } from "../support/examples";
 
 test.each([

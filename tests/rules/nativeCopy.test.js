@@ -4,8 +4,8 @@ import {
   decodeCopy,
   encodeCopy,
   recordsInCopy,
-} from "../../src/rules/nativeCopy";
-import { EMPTY, serialiseRecord } from "../../src/rules/records";
+} from "../../src/rules/storage/nativeCopy";
+import { EMPTY, serialiseRecord } from "../../src/rules/storage/records";
 import { PRIVATE_TONE, WORK_TONE, copyWith, period, valuesWith } from "../support/examples";
 
 const CHANGES = {

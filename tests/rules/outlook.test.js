@@ -1,5 +1,5 @@
-import { UNREADABLE_COPY } from "../../src/rules/nativeCopy";
-import { flippingMode, workCallOutlook } from "../../src/rules/outlook";
+import { flippingMode, workCallOutlook } from "../../src/rules/status/outlook";
+import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
 import {
   WORK_LINE,
   berlin,

@@ -1,5 +1,5 @@
-import { defaultEndMinute, knowing } from "../../src/rules/override";
-import { describeOverrides, previewOverride } from "../../src/rules/overrideSentences";
+import { defaultEndMinute, knowing } from "../../src/rules/override/overrides";
+import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
 import {
   BERLIN,
   WORKING_WEEK,

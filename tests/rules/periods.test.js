@@ -1,4 +1,11 @@
 import {
+  applyChange,
+  changeProblem,
+  copyChange,
+  lostBy,
+  nearestStep,
+} from "../../src/rules/schedule/changes";
+import {
   daysAlike,
   draftProblem,
   isLongNight,
@@ -6,16 +13,10 @@ import {
   saveChange,
   withEnd,
   withStart,
-} from "../../src/rules/draft";
-import { formatMinute, formatShift } from "../../src/rules/labels";
-import {
-  applyChange,
-  changeProblem,
-  copyChange,
-  lostBy,
-  nearestStep,
-} from "../../src/rules/periods";
-import { joinShifts } from "../../src/rules/shifts";
+} from "../../src/rules/schedule/draft";
+import { formatShift } from "../../src/rules/schedule/labels";
+import { joinShifts } from "../../src/rules/schedule/shifts";
+import { formatMinute } from "../../src/rules/time/labels";
 import { WORKING_WEEK, count, nightsOn, period, shift } from "../support/examples";
 
 const MORNING = period(1, "09:00", "12:00");

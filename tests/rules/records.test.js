@@ -6,7 +6,7 @@ import {
   parseRecord,
   serialiseRecord,
   storageKey,
-} from "../../src/rules/records";
+} from "../../src/rules/storage/records";
 import { MONDAY_HOURS, WORK_LINE, keyOf } from "../support/examples";
 
 const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));

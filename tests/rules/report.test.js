@@ -1,4 +1,4 @@
-import { buildReport } from "../../src/rules/report";
+import { buildReport } from "../../src/rules/diagnostics/report";
 import { WORK_LINE, count, decisionNumbered, monday, phoneWith } from "../support/examples";
 
 const report = (changes) =>

@@ -1,5 +1,5 @@
-import { workCallOutlook } from "../../src/rules/outlook";
-import { describeChange, describeNoHours, warnOfNoHours } from "../../src/rules/sentences";
+import { workCallOutlook } from "../../src/rules/status/outlook";
+import { describeChange, describeNoHours, warnOfNoHours } from "../../src/rules/status/sentences";
 import { WORKING_WEEK, berlin, monday, override, phoneWith, savedWith } from "../support/examples";
 
 function change(values, facts) {

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { formatRange } from "../../src/rules/labels";
-import { draftProblem, openDraft } from "../../src/rules/draft";
-import { startingOn } from "../../src/rules/shifts";
-import { suggestHours } from "../../src/rules/suggestion";
+import { draftProblem, openDraft } from "../../src/rules/schedule/draft";
+import { formatRange } from "../../src/rules/schedule/labels";
+import { startingOn } from "../../src/rules/schedule/shifts";
+import { suggestHours } from "../../src/rules/schedule/suggestion";
 import { period } from "../support/examples";
 import { anyTiming, seeded } from "../support/model";
 

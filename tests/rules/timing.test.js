@@ -1,6 +1,10 @@
 import * as fc from "fast-check";
-import { isOverrideActive, isOverrideExpired, startOverride } from "../../src/rules/override";
-import { nextClockTime, weekdayAt } from "../../src/rules/time";
+import {
+  isOverrideActive,
+  isOverrideExpired,
+  startOverride,
+} from "../../src/rules/override/overrides";
+import { nextClockTime, weekdayAt } from "../../src/rules/time/clock";
 import { BERLIN, MONDAY_HOURS, ORDINARY_CALL, berlin, monday } from "../support/examples";
 import {
   anyTiming,

@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
 import { PermissionsAndroid } from "react-native";
 import { SIMS } from "../../src/mock/fixtures";
-import * as activityRules from "../../src/rules/activity";
-import { DAY, HOUR, MINUTE } from "../../src/rules/time";
+import * as activityRules from "../../src/rules/activity/activity";
+import { DAY, HOUR, MINUTE } from "../../src/rules/time/clock";
 import { ONBOARDED, count, decisionNumbered, failedCall, period } from "../support/examples";
 import { expectStatus, moveApp, pass, renderApp, sees, tap } from "../support/renderApp";
 import { storeText, storedText, world } from "../support/world";

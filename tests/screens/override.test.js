@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { HOUR, MINUTE } from "../../src/rules/time";
+import { HOUR, MINUTE } from "../../src/rules/time/clock";
 import { berlin, monday, override, period } from "../support/examples";
 import {
   daysOffered,

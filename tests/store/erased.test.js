@@ -7,7 +7,7 @@ import {
   discardUnreadable,
 } from "../../src/redux/thunks/appData";
 import { changeHours, chooseWorkSim } from "../../src/redux/thunks/workLine";
-import { KEYS } from "../../src/rules/records";
+import { KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { count, hours, monday } from "../support/examples";
 import {

@@ -9,19 +9,24 @@ import {
   confirmOverride,
   changeHours,
 } from "../../src/redux/thunks/workLine";
-import { END_KINDS, OVERRIDE_MODES, knowing, startOverride } from "../../src/rules/override";
-import { describeOverrides, previewOverride } from "../../src/rules/overrideSentences";
-import { OwnerMessage } from "../../src/rules/ownerMessage";
-import { copyChange } from "../../src/rules/periods";
-import { KEYS } from "../../src/rules/records";
+import { OwnerMessage } from "../../src/rules/app/ownerMessage";
+import {
+  END_KINDS,
+  OVERRIDE_MODES,
+  knowing,
+  startOverride,
+} from "../../src/rules/override/overrides";
+import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
+import { copyChange } from "../../src/rules/schedule/changes";
 import {
   CAUSES,
   describeChange,
   describeEffect,
   describeNoHours,
   warnOfNoHours,
-} from "../../src/rules/sentences";
-import { HOUR, MINUTE } from "../../src/rules/time";
+} from "../../src/rules/status/sentences";
+import { KEYS } from "../../src/rules/storage/records";
+import { HOUR, MINUTE } from "../../src/rules/time/clock";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE } from "../support/examples";
 import { seeded } from "../support/model";

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { cancelOverride } from "../../src/redux/thunks/workLine";
-import { DAY, HOUR } from "../../src/rules/time";
+import { DAY, HOUR } from "../../src/rules/time/clock";
 import { appOnJvm } from "../support/appOnJvm";
 import { berlin, monday } from "../support/examples";
 import { failOn, world } from "../support/world";

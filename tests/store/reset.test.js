@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { save } from "../../src/redux/commit";
 import { resetApp } from "../../src/redux/thunks/appData";
 import { changeHours } from "../../src/redux/thunks/workLine";
-import { KEYS } from "../../src/rules/records";
+import { KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_TONE, count, hours } from "../support/examples";
 import { failOn, killAfter, world } from "../support/world";

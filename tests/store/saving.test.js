@@ -3,7 +3,7 @@ import { clearActivity, finishOnboarding, resetApp } from "../../src/redux/thunk
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
 import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
-import { copyChange } from "../../src/rules/periods";
+import { copyChange } from "../../src/rules/schedule/changes";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, count, hours } from "../support/examples";
 import { receiver } from "../support/withJvm";

@@ -2,7 +2,7 @@ import { clearActivity, discardUnreadable, finishOnboarding } from "../../src/re
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
 import { cancelOverride, chooseWorkSim, changeHours } from "../../src/redux/thunks/workLine";
-import { DECIDING_KEYS, KEYS } from "../../src/rules/records";
+import { DECIDING_KEYS, KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, hours } from "../support/examples";
 import { failOn, storeText, storedText, storedValue, world } from "../support/world";

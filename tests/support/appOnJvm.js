@@ -3,7 +3,7 @@ import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
 import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
-import { knowing, startOverride } from "../../src/rules/override";
+import { knowing, startOverride } from "../../src/rules/override/overrides";
 import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
 import { resetWorld, restartProcess, world } from "./world";

@@ -1,6 +1,6 @@
 import { launchChromium } from "../../scripts/lib/chromium";
 import { servePreview } from "../../scripts/lib/preview";
-import { serialiseRecord, storageKey } from "../../src/rules/records";
+import { serialiseRecord, storageKey } from "../../src/rules/storage/records";
 import { ONBOARDED, READY_PHONE, WORKING_WEEK, WORK_LINE } from "./examples";
 
 const MONDAY_MORNING = "2027-01-04T08:00";

@@ -2,8 +2,8 @@ import fs from "node:fs";
 import * as v from "valibot";
 import { filesIn } from "../../scripts/lib/project";
 import { zoneTable } from "../../src/mock/zoneTable";
-import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
-import { LINES } from "../../src/rules/records";
+import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override/overrides";
+import { LINES } from "../../src/rules/storage/records";
 
 const whole = v.pipe(v.number(), v.integer());
 const between = (min, max) => v.pipe(whole, v.minValue(min), v.maxValue(max));

@@ -1,6 +1,6 @@
 import { zoneTable } from "../../src/mock/zoneTable";
-import { encodeCopy } from "../../src/rules/nativeCopy";
-import { EMPTY, KEYS, storageKey } from "../../src/rules/records";
+import { encodeCopy } from "../../src/rules/storage/nativeCopy";
+import { EMPTY, KEYS, storageKey } from "../../src/rules/storage/records";
 
 /** A time in Berlin in winter. 4 January 2027 is a Monday. */
 export const berlin = (local) => Date.parse(`${local}+01:00`);

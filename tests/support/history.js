@@ -6,8 +6,8 @@ import {
   withOverride,
   withoutExpired,
   withoutOverride,
-} from "../../src/rules/override";
-import { DAY } from "../../src/rules/time";
+} from "../../src/rules/override/overrides";
+import { DAY } from "../../src/rules/time/clock";
 
 /** What the owner did before the call. Of two things at one instant, the dialling counts as later. */
 export function historyOf({ history, override, dialled = [] }) {

@@ -5,7 +5,7 @@ import os from "node:os";
 import path from "node:path";
 import readline from "node:readline";
 import { buildJvm } from "../../scripts/lib/jvmBuild";
-import { mergeJournal, withinLimit } from "../../src/rules/activity";
+import { mergeJournal, withinLimit } from "../../src/rules/activity/activity";
 
 export const CALLER = "tel:+12025550142";
 

@@ -1,6 +1,6 @@
 // The spec, walked a minute at a time on Intl's clock. It shares no logic with the rules.
 import * as fc from "fast-check";
-import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override";
+import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override/overrides";
 import { historyOf } from "./history";
 
 const MINUTE = 60_000;

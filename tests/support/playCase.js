@@ -3,10 +3,10 @@ import fs from "node:fs";
 import { TONES } from "../../src/mock/fixtures";
 import { createStandInPhone } from "../../src/mock/standInPhone";
 import { screenCall } from "../../src/mock/standInService";
-import { encodeCopy } from "../../src/rules/nativeCopy";
-import { LINES } from "../../src/rules/records";
-import { withIccIdHash } from "../../src/rules/sims";
-import { nextChange } from "../../src/rules/status";
+import { withIccIdHash } from "../../src/rules/sims/identity";
+import { nextChange } from "../../src/rules/status/lineStatus";
+import { encodeCopy } from "../../src/rules/storage/nativeCopy";
+import { LINES } from "../../src/rules/storage/records";
 import { playHistory, zoneOf } from "./history";
 
 export const sha256 = (text) => createHash("sha256").update(text).digest("hex");

@@ -1,6 +1,6 @@
 import { forgetFaults } from "../../src/api/faults";
 import { createMemoryStorage } from "../../src/mock/memoryStorage";
-import { storageKey } from "../../src/rules/records";
+import { storageKey } from "../../src/rules/storage/records";
 
 /** What lies behind the libraries that androidLibraries.js replaces. */
 export const world = {};

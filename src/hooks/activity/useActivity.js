@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone, selectValue } from "../../redux/selectors";
-import { filterActivity } from "../../rules/activity";
-import { formatInstant } from "../../rules/labels";
+import { filterActivity } from "../../rules/activity/activity";
+import { formatInstant } from "../../rules/time/labels";
 
 export default function useActivity() {
   const activity = useSelector(selectValue("activity"));

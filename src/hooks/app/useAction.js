@@ -5,7 +5,7 @@ import { useSelector, useStore } from "react-redux";
 import { noteFault } from "../../api/faults";
 import { announce } from "../../api/screenReader";
 import { selectHasStorageTrouble } from "../../redux/selectors";
-import { OwnerMessage } from "../../rules/ownerMessage";
+import { OwnerMessage } from "../../rules/app/ownerMessage";
 import useDialog from "./useDialog";
 import { TapGuardContext } from "./useTapGuard";
 

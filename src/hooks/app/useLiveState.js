@@ -6,8 +6,8 @@ import { watchForeground } from "../../api/foreground";
 import CallScreening from "../../api/screening";
 import { selectIsReady, selectPhone, selectValue } from "../../redux/selectors";
 import { refresh, tick } from "../../redux/thunks/lifecycle";
-import { edgesOffSchedule } from "../../rules/status";
-import { MINUTE } from "../../rules/time";
+import { edgesOffSchedule } from "../../rules/status/lineStatus";
+import { MINUTE } from "../../rules/time/clock";
 
 /** The schedule flips on the minute, and an override or a call back's day at any moment. */
 function untilNextBoundary(plan, at) {

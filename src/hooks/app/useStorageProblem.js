@@ -7,7 +7,7 @@ import {
 } from "../../redux/selectors";
 import { acknowledgeRestore, discardUnreadable } from "../../redux/thunks/appData";
 import { refresh } from "../../redux/thunks/lifecycle";
-import { recordNames } from "../../rules/records";
+import { recordNames } from "../../rules/storage/records";
 import useAction from "./useAction";
 import useDialog, { dangerous } from "./useDialog";
 

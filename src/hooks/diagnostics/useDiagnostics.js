@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone, selectValue } from "../../redux/selectors";
 import { createReport, deleteReport, shareReport } from "../../redux/thunks/report";
-import { formatPast } from "../../rules/labels";
+import { formatPast } from "../../rules/time/labels";
 import useAction from "../app/useAction";
 
 /** With `create`, a new report is made at once, and the earlier one is never shown in its place. */

@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 import { selectHealth } from "../../redux/selectors";
 import { refresh } from "../../redux/thunks/lifecycle";
-import { checkName, worstState } from "../../rules/health";
+import { checkName, worstState } from "../../rules/health/checks";
 import useAction from "../app/useAction";
 
 export default function useHealth() {

@@ -10,14 +10,14 @@ import {
   selectWorkSim,
 } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
-import { countRecent } from "../../rules/activity";
-import { firstProblem, worstState } from "../../rules/health";
-import { formatToday } from "../../rules/labels";
-import { flippingMode, isUnscreened } from "../../rules/outlook";
-import { describeOverrides } from "../../rules/overrideSentences";
-import { blocksDecisions } from "../../rules/records";
-import { describeChange, describeNoHours } from "../../rules/sentences";
-import { weekdayAt } from "../../rules/time";
+import { countRecent } from "../../rules/activity/activity";
+import { firstProblem, worstState } from "../../rules/health/checks";
+import { describeOverrides } from "../../rules/override/sentences";
+import { formatToday } from "../../rules/schedule/labels";
+import { flippingMode, isUnscreened } from "../../rules/status/outlook";
+import { describeChange, describeNoHours } from "../../rules/status/sentences";
+import { blocksDecisions } from "../../rules/storage/records";
+import { weekdayAt } from "../../rules/time/clock";
 import useAction from "../app/useAction";
 
 export default function useHome() {

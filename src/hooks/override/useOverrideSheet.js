@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { selectPhone } from "../../redux/selectors";
 import { confirmOverride } from "../../redux/thunks/workLine";
-import { dateAt, yearAhead } from "../../rules/labels";
 import {
   END_KINDS,
   confirmedAt,
@@ -11,9 +10,10 @@ import {
   knowing,
   overrideProblem,
   startOverride,
-} from "../../rules/override";
-import { formatEnd, previewOverride } from "../../rules/overrideSentences";
-import { describeEffect } from "../../rules/sentences";
+} from "../../rules/override/overrides";
+import { formatEnd, previewOverride } from "../../rules/override/sentences";
+import { describeEffect } from "../../rules/status/sentences";
+import { dateAt, yearAhead } from "../../rules/time/labels";
 import useForm from "../app/useForm";
 
 export default function useOverrideSheet(mode, onDone) {

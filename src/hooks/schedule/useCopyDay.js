@@ -2,10 +2,11 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectShifts, selectValue } from "../../redux/selectors";
 import { changeHours } from "../../redux/thunks/workLine";
-import { formatDays, formatShifts } from "../../rules/labels";
-import { changeProblem, copyChange, lostBy } from "../../rules/periods";
-import { startingOn } from "../../rules/shifts";
-import { WEEKDAYS, toggleDay } from "../../rules/time";
+import { changeProblem, copyChange, lostBy } from "../../rules/schedule/changes";
+import { formatShifts } from "../../rules/schedule/labels";
+import { startingOn } from "../../rules/schedule/shifts";
+import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
+import { formatDays } from "../../rules/time/labels";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 

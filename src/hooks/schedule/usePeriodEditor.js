@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useStore } from "react-redux";
 import { changeHours, chooseWorkSim } from "../../redux/thunks/workLine";
+import { OwnerMessage } from "../../rules/app/ownerMessage";
 import {
   daysAlike,
   deleteChange,
@@ -11,12 +12,12 @@ import {
   saveChange,
   withEnd,
   withStart,
-} from "../../rules/draft";
-import { formatLength, formatMinute } from "../../rules/labels";
-import { OwnerMessage } from "../../rules/ownerMessage";
-import { warnOfNoHours } from "../../rules/sentences";
-import { joinShifts, lengthOf } from "../../rules/shifts";
-import { WEEKDAYS, toggleDay } from "../../rules/time";
+} from "../../rules/schedule/draft";
+import { formatLength } from "../../rules/schedule/labels";
+import { joinShifts, lengthOf } from "../../rules/schedule/shifts";
+import { warnOfNoHours } from "../../rules/status/sentences";
+import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
+import { formatMinute } from "../../rules/time/labels";
 import useDialog, { dangerous } from "../app/useDialog";
 import useForm from "../app/useForm";
 

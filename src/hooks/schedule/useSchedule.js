@@ -6,10 +6,10 @@ import {
   selectPhone,
   selectShifts,
 } from "../../redux/selectors";
-import { zoneName } from "../../rules/labels";
-import { describeNoHours } from "../../rules/sentences";
-import { nightInto, startingOn } from "../../rules/shifts";
-import { WEEKDAYS, weekdayAt } from "../../rules/time";
+import { nightInto, startingOn } from "../../rules/schedule/shifts";
+import { describeNoHours } from "../../rules/status/sentences";
+import { WEEKDAYS, weekdayAt } from "../../rules/time/clock";
+import { zoneName } from "../../rules/time/labels";
 
 export default function useSchedule() {
   const shifts = useSelector(selectShifts);

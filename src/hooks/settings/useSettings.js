@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import { appVersion } from "../../api/device";
 import { selectSaved, selectWorkSim } from "../../redux/selectors";
 import { clearActivity, resetApp } from "../../redux/thunks/appData";
-import { simName } from "../../rules/labels";
+import { simName } from "../../rules/sims/labels";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 

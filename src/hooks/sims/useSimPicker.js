@@ -1,10 +1,10 @@
 import { useSelector } from "react-redux";
 import { selectHasNoHours, selectPhone, selectSaved, selectWorkSim } from "../../redux/selectors";
 import { chooseWorkSim } from "../../redux/thunks/workLine";
-import { simName, slotName } from "../../rules/labels";
-import { describeOverrides } from "../../rules/overrideSentences";
-import { warnOfNoHours } from "../../rules/sentences";
-import { canPickFrom } from "../../rules/sims";
+import { describeOverrides } from "../../rules/override/sentences";
+import { canPickFrom } from "../../rules/sims/identity";
+import { simName, slotName } from "../../rules/sims/labels";
+import { warnOfNoHours } from "../../rules/status/sentences";
 import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { decodeCopy } from "../../rules/nativeCopy";
+import { decodeCopy } from "../../rules/storage/nativeCopy";
 import { SIMS, TONES } from "../fixtures";
 import { previewPhone } from "../previewPhone";
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { dayName, formatTimestamp } from "../../rules/labels";
-import { DAY, HOUR, wallClock, weekdayAt } from "../../rules/time";
+import { DAY, HOUR, wallClock, weekdayAt } from "../../rules/time/clock";
+import { dayName, formatTimestamp } from "../../rules/time/labels";
 import { previewPhone } from "../previewPhone";
 import { zoneTable } from "../zoneTable";
 import ZoneSelect from "./ZoneSelect";

@@ -1,4 +1,4 @@
-import { simKind, slotName } from "../../rules/labels";
+import { simKind, slotName } from "../../rules/sims/labels";
 import { SIMS } from "../fixtures";
 import { previewPhone } from "../previewPhone";
 

@@ -1,5 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { EMPTY, KEYS } from "../../rules/records";
+import { EMPTY, KEYS } from "../../rules/storage/records";
 
 const savedSlice = createSlice({
   name: "saved",

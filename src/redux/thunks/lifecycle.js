@@ -2,7 +2,7 @@ import { now } from "../../api/clock";
 import { orElse } from "../../api/faults";
 import { readFacts, readTime } from "../../api/phone";
 import { readJournal } from "../../api/serviceFiles";
-import { KEYS } from "../../rules/records";
+import { KEYS } from "../../rules/storage/records";
 import { deleteStrayReportFile, tidyUp, withFindings, writeFindings } from "../findings";
 import { loadRecords } from "../load";
 import { republish } from "../publish";

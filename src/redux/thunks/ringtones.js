@@ -1,8 +1,8 @@
 import { requestNotifications } from "../../api/permissions";
 import { readChannels, setChannel, tryTone } from "../../api/tones";
-import { valuesInCopy } from "../../rules/nativeCopy";
-import { LINES } from "../../rules/records";
-import { toneOf } from "../../rules/tones";
+import { toneOf } from "../../rules/ringtones/tones";
+import { valuesInCopy } from "../../rules/storage/nativeCopy";
+import { LINES } from "../../rules/storage/records";
 import { save } from "../commit";
 import { tonesRead } from "../slice/phoneSlice";
 import { toneTrialChanged } from "../slice/toneTrialSlice";

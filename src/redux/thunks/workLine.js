@@ -1,8 +1,13 @@
 import { newId } from "../../api/crypto";
-import { confirmedAt, overrideProblem, withOverride, withoutOverride } from "../../rules/override";
-import { OwnerMessage } from "../../rules/ownerMessage";
-import { applyChange, changeProblem } from "../../rules/periods";
-import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims";
+import { OwnerMessage } from "../../rules/app/ownerMessage";
+import {
+  confirmedAt,
+  overrideProblem,
+  withOverride,
+  withoutOverride,
+} from "../../rules/override/overrides";
+import { applyChange, changeProblem } from "../../rules/schedule/changes";
+import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims/identity";
 import { commitAll, save } from "../commit";
 import { selectOutlook } from "../selectors";
 import { exclusive } from "../turns";
@@ -20,7 +25,7 @@ function changed(periods, change, now, noHoursAgreed) {
   return after;
 }
 
-/** `change` is as in rules/periods.js. */
+/** `change` is as in rules/schedule/changes.js. */
 export const changeHours = (change, { noHoursAgreed } = {}) =>
   save("periods", ({ periods }, now) => changed(periods, change, now, noHoursAgreed));
 

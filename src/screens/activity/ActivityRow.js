@@ -4,7 +4,7 @@ import Badge from "../../components/Badge";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import { CALL_LINES, DECISIONS, REASONS } from "../../constants/activity";
-import { callerName } from "../../rules/labels";
+import { callerName } from "../../rules/activity/activity";
 
 function ActivityRow({ entry, time }) {
   const { label, tint, Icon } = DECISIONS[entry.decision];

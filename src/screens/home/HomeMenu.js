@@ -5,7 +5,7 @@ import Badge from "../../components/Badge";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import { HEALTH_STATES } from "../../constants/health";
-import { RECENT_DAYS } from "../../rules/activity";
+import { RECENT_DAYS } from "../../rules/activity/activity";
 
 const counted = (count, thing) => `${count || "No"} ${thing}${count === 1 ? "" : "s"}`;
 

@@ -1,8 +1,8 @@
 import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import { LINE_STATES } from "../../constants/lineStatus";
-import { OVERRIDE_MODES } from "../../rules/override";
-import { OVERRIDE_ACTIONS } from "../../rules/overrideSentences";
+import { OVERRIDE_MODES } from "../../rules/override/overrides";
+import { OVERRIDE_ACTIONS } from "../../rules/override/sentences";
 
 export default function OverrideButtons({ prominent, onPress }) {
   return (

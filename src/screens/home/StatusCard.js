@@ -5,9 +5,9 @@ import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Row from "../../components/Row";
 import { LINE_STATES, SOURCES } from "../../constants/lineStatus";
-import { hasBeenSeen, simDetails, simKind, simName } from "../../rules/labels";
-import { lineState } from "../../rules/outlook";
-import { CAUSES, describeEffect } from "../../rules/sentences";
+import { hasBeenSeen, simDetails, simKind, simName } from "../../rules/sims/labels";
+import { lineState } from "../../rules/status/outlook";
+import { CAUSES, describeEffect } from "../../rules/status/sentences";
 
 /** Will a work call ring now, why, and until when. */
 export default function StatusCard({ outlook, change, sim, untested }) {

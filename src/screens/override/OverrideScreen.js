@@ -8,7 +8,7 @@ import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import { END_LABELS, MODE_LABELS } from "../../constants/lineStatus";
 import useOverrideSheet from "../../hooks/override/useOverrideSheet";
-import { OVERRIDE_MODES } from "../../rules/override";
+import { OVERRIDE_MODES } from "../../rules/override/overrides";
 import ChosenEndFields from "./ChosenEndFields";
 import OverridePreview from "./OverridePreview";
 

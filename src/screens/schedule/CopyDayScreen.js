@@ -6,7 +6,7 @@ import Notice from "../../components/Notice";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import useCopyDay from "../../hooks/schedule/useCopyDay";
-import { dayName } from "../../rules/labels";
+import { dayName } from "../../rules/time/labels";
 
 export default function CopyDayScreen({ navigation, route }) {
   const source = route.params.weekday;

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import Button from "../../components/Button";
 import Choices from "../../components/Choices";
 import SectionLabel from "../../components/SectionLabel";
-import { dayName } from "../../rules/labels";
-import { WEEKDAYS } from "../../rules/time";
+import { WEEKDAYS } from "../../rules/time/clock";
+import { dayName } from "../../rules/time/labels";
 
 const DAYS = WEEKDAYS.map((value) => ({
   value,

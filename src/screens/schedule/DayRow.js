@@ -6,7 +6,8 @@ import AppText from "../../components/AppText";
 import Badge from "../../components/Badge";
 import Row from "../../components/Row";
 import Touchable from "../../components/Touchable";
-import { dayName, formatMorning, formatShift } from "../../rules/labels";
+import { formatMorning, formatShift } from "../../rules/schedule/labels";
+import { dayName } from "../../rules/time/labels";
 
 /** `night` is the one that began the day before, if any. */
 export default function DayRow({ weekday, shifts, night, isToday, onAdd, onEdit, onCopy }) {

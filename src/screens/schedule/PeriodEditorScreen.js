@@ -11,7 +11,7 @@ import Row from "../../components/Row";
 import Screen from "../../components/Screen";
 import useGoHome from "../../hooks/app/useGoHome";
 import usePeriodEditor from "../../hooks/schedule/usePeriodEditor";
-import { simName } from "../../rules/labels";
+import { simName } from "../../rules/sims/labels";
 import DayChoices from "./DayChoices";
 
 export default function PeriodEditorScreen({ navigation, route }) {

@@ -16,7 +16,7 @@ import { PICKER_OBSTACLES } from "../../constants/simPicker";
 import useAnnouncement from "../../hooks/app/useAnnouncement";
 import useGoHome from "../../hooks/app/useGoHome";
 import useSimPicker from "../../hooks/sims/useSimPicker";
-import { simDetails, simKind, simName } from "../../rules/labels";
+import { simDetails, simKind, simName } from "../../rules/sims/labels";
 
 const QUESTION = "Which SIM is for work?";
 

@@ -1,0 +1,53 @@
+import { isAmendment, isCallDecision } from "../storage/records";
+import { DAY } from "../time/clock";
+
+export const ACTIVITY_LIMIT = 500;
+
+function parseLine(line) {
+  try {
+    return JSON.parse(line);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Activity, newest first, with the journal's lines that came after the last one it holds. Order is
+ * that of arrival, so a clock set back hides no call. Torn lines are passed over, and a line lost
+ * from the journal takes nothing out of Activity.
+ */
+export function mergeJournal(activity, journal) {
+  const known = new Set(activity.map(({ id }) => id));
+  const fresh = new Map();
+  const tones = new Map();
+  for (const line of journal.split("\n").reverse()) {
+    const entry = line && parseLine(line);
+    if (isAmendment(entry)) tones.set(entry.amends, entry.tone);
+    if (!isCallDecision(entry)) continue;
+    if (known.has(entry.id)) break;
+    fresh.set(entry.id, entry);
+  }
+  const isOutdated = ({ id, tone }) => tones.has(id) && tones.get(id) !== tone;
+  if (fresh.size === 0 && !activity.some(isOutdated)) return activity;
+  return [...fresh.values(), ...activity].map((entry) =>
+    isOutdated(entry) ? { ...entry, tone: tones.get(entry.id) } : entry,
+  );
+}
+
+/** What Activity keeps of `calls`: the same list, unless it is too long. */
+export const withinLimit = (calls) =>
+  calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls;
+
+export const RECENT_DAYS = 7;
+
+export const countRecent = (activity, decision, now) =>
+  filterActivity(activity, decision).filter(({ at }) => now - at < RECENT_DAYS * DAY).length;
+
+export const filterActivity = (activity, decision) =>
+  decision === "all" ? activity : activity.filter((entry) => entry.decision === decision);
+
+export function callerName({ callerMasked, reason, fault }) {
+  if (reason === "notWorkLine") return "Private call";
+  if (fault === "notAsked") return "Unscreened call";
+  return /\d/.test(callerMasked) ? `Caller ${callerMasked}` : "Hidden or short number";
+}

@@ -1,0 +1,74 @@
+import { checkName } from "../health/checks";
+import { findWorkSim } from "../sims/identity";
+import { simKind, slotName } from "../sims/labels";
+import { formatTimestamp } from "../time/labels";
+
+const REPORTED_DECISIONS = 50;
+
+// "O2" and "1&1" stay; a name with more digits than that may hold a phone number.
+function safeCarrier(name) {
+  const line = name.replace(/\s+/g, " ").trim() || "unknown carrier";
+  const digits = /\p{Nd}/gu;
+  return (line.match(digits) ?? []).length > 2 ? line.replace(digits, "•") : line;
+}
+
+function describeSims(workLine, { phonePermission, sims }) {
+  if (phonePermission === false) return ["Cannot be seen without the phone permission"];
+  if (sims === undefined) return ["Could not check"];
+  const workSim = workLine && findWorkSim(workLine, sims);
+  return sims.map((sim) => {
+    const line = workLine && (sim === workSim ? "work" : "private");
+    const facts = [simKind(sim), safeCarrier(sim.carrierName), line].filter(Boolean);
+    return `${slotName(sim.slotIndex)}: ${facts.join(", ")}`;
+  });
+}
+
+function describeDecision(call, zone) {
+  const { at, decision, reason, callerMasked, slots, answerMs, fault, tone } = call;
+  const states = slots.map((slot) => `${slotName(slot.slotIndex)} ${slot.callState}`).join(", ");
+  return [
+    `${formatTimestamp(zone, at)} ${decision}/${reason} ${callerMasked} (${states || "no SIM read"})`,
+    answerMs === undefined ? "answer time unknown" : `answered in ${answerMs} ms`,
+    fault && `fault: ${fault}`,
+    tone && `tone: ${tone}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+const section = (title, lines, separator = "\n") => `${title}\n${lines.join(separator) || "None"}`;
+
+/** Holds no ICCID or hash, subscription id, own number, SIM display name or error message. */
+export function buildReport({ device, checks, workLine, activity, faults, unreadable, phone }) {
+  const caveat = (key) => (unreadable.includes(key) ? ["Could not all be read"] : []);
+  return [
+    section("WORK LINE DIAGNOSTIC REPORT", [
+      `Created: ${formatTimestamp(phone.zone, phone.now)} (${phone.zone.id})`,
+      `App version: ${device.appVersion}`,
+      `Device: ${device.model}`,
+      `System: ${device.system}`,
+    ]),
+    section(
+      "HEALTH",
+      checks.map(({ key, state, detail }) => `${checkName(key)}: ${state}. ${detail}`),
+    ),
+    section("SIMS", describeSims(workLine, phone)),
+    section("FAULTS IN THE APP (newest first)", [
+      ...caveat("faults"),
+      ...faults.map(
+        ({ at, place, kind }) => `${formatTimestamp(phone.zone, at)} ${place}: ${kind}`,
+      ),
+    ]),
+    section(
+      `DECISIONS (last ${REPORTED_DECISIONS}, newest first)`,
+      [
+        ...caveat("activity"),
+        ...activity
+          .slice(0, REPORTED_DECISIONS)
+          .map((entry) => describeDecision(entry, phone.zone)),
+      ],
+      // A call wraps onto several lines on a phone.
+      "\n\n",
+    ),
+  ].join("\n\n");
+}

@@ -1,0 +1,58 @@
+// Whether calls show that screening works on this phone. The tally is a record of its own, so that
+// neither Clear activity nor Activity's limit wipes it.
+import { findWorkSim } from "../sims/identity";
+
+const FAILURES_ONCE_TESTED = 3;
+
+const NO_CALLS = { identifiedAt: null, failures: 0, cause: null };
+
+/** By the journal's `fault`. Null is a fault that says nothing about the phone. */
+const ERROR_CAUSES = {
+  notAsked: "notAsked",
+  timeout: "slow",
+  late: "slow",
+  unreadableStorage: null,
+  damagedEmergencyTime: null,
+};
+
+/** Why the call counts as a failure, or null. */
+function failureOf({ reason, fault, slots }) {
+  if (reason === "error") return fault in ERROR_CAUSES ? ERROR_CAUSES[fault] : "error";
+  if (reason !== "unknownSim") return null;
+  if (fault === "noSims") return "noSims";
+  // For a cause that Health names elsewhere, the service stops before it reads any call state.
+  if (slots.every(({ callState }) => callState === "unread")) return null;
+  return slots.some(({ callState }) => callState === "ringing") ? "severalRinging" : "noneRinging";
+}
+
+/** A tally says nothing of another work SIM. */
+const tallyFor = ({ workLine, recentCalls }) =>
+  workLine && recentCalls?.subscriptionId === workLine.subscriptionId ? recentCalls : NO_CALLS;
+
+/** The tally once it has taken in those of `calls`, newest first, that came after its last one. */
+export function tallyCalls(values, calls, sims = []) {
+  const { workLine, recentCalls } = values;
+  const seen = calls.findIndex(({ id }) => id === recentCalls?.lastCallId);
+  const fresh = seen < 0 ? calls : calls.slice(0, seen);
+  if (fresh.length === 0) return recentCalls;
+  const lastCallId = fresh[0].id;
+  if (!workLine) return { subscriptionId: null, ...NO_CALLS, ...recentCalls, lastCallId };
+
+  const workIds = [workLine, findWorkSim(workLine, sims)].map((sim) => sim?.subscriptionId);
+  const wasIdentified = ({ decision, isWorkLine, subscriptionId }) =>
+    isWorkLine && decision !== "failSafeAllowed" && workIds.includes(subscriptionId);
+
+  const { identifiedAt, failures, cause } = fresh.reduceRight((tally, call) => {
+    if (wasIdentified(call)) return { ...NO_CALLS, identifiedAt: call.at };
+    const failure = failureOf(call);
+    return failure ? { ...tally, failures: tally.failures + 1, cause: failure } : tally;
+  }, tallyFor(values));
+  return { subscriptionId: workLine.subscriptionId, identifiedAt, failures, cause, lastCallId };
+}
+
+/** The work SIM's tally, and whether it is `failing`. */
+export function judgeRecentCalls(values) {
+  const tally = tallyFor(values);
+  const limit = tally.identifiedAt === null ? 1 : FAILURES_ONCE_TESTED;
+  return { ...tally, failing: tally.failures >= limit };
+}

@@ -1,0 +1,78 @@
+// Every edit of the schedule is a change, `{ remove, add, from }`: lists of shifts, as the screen
+// showed them. `from` is optional, and names shifts that stay but must still be there.
+import { DAY_MINUTES } from "../time/clock";
+import { dayName } from "../time/labels";
+import { formatMorning, formatRange } from "./labels";
+import { holds, isNight, joinShifts, splitShift, startingOn } from "./shifts";
+
+export const MINUTE_STEP = 5;
+export const MAX_PERIODS_PER_DAY = 12;
+
+/** A picked minute in steps. Midnight is 24:00 as an end, and a start stays within its day. */
+export function nearestStep(minute, isEnd) {
+  const step = Math.round(minute / MINUTE_STEP) * MINUTE_STEP;
+  return isEnd ? step || DAY_MINUTES : Math.min(step, DAY_MINUTES - MINUTE_STEP);
+}
+
+const overlap = (a, b) =>
+  a.weekday === b.weekday && a.startMinute < b.endMinute && b.startMinute < a.endMinute;
+
+function describeClash(shift, period, other) {
+  const day = dayName(other.weekday);
+  const clash = isNight(other)
+    ? `Overlaps ${day} night, ${formatRange(other)}`
+    : `Overlaps ${formatRange(other)} on ${day}`;
+  return period.weekday === shift.weekday ? clash : `${clash}: ${formatMorning(shift)}`;
+}
+
+function additionProblem(taken, shift) {
+  for (const period of splitShift(shift)) {
+    const clash = taken.find((other) => splitShift(other).some((part) => overlap(part, period)));
+    if (clash) return describeClash(shift, period, clash);
+    if (startingOn(taken.flatMap(splitShift), period.weekday).length >= MAX_PERIODS_PER_DAY) {
+      const nights = [shift, ...taken].some(isNight) ? " A night counts on both its days." : "";
+      return `${dayName(period.weekday)} is full: a day holds at most ${MAX_PERIODS_PER_DAY} periods.${nights}`;
+    }
+  }
+  return null;
+}
+
+/** Why `periods` cannot take the change, or null when they can take all of it. */
+export function changeProblem(periods, { remove, add, from = [] }) {
+  const shifts = joinShifts(periods);
+  if (![...remove, ...from].every((shift) => holds(shifts, shift))) {
+    return "These hours have been changed or deleted since you opened them. Go back to see them as they are now.";
+  }
+  const taken = shifts.filter((shift) => !holds(remove, shift));
+  for (const shift of add) {
+    const problem = additionProblem(taken, shift);
+    if (problem) return problem;
+    taken.push(shift);
+  }
+  return null;
+}
+
+/** A period that replaces one on its day takes over its id and creation time. */
+export function applyChange(periods, { remove, add }, now, newId) {
+  const going = remove.flatMap(splitShift);
+  const replaced = periods.filter((period) => holds(going, period));
+  const added = add.flatMap(splitShift).map((period) => {
+    const place = replaced.findIndex(({ weekday }) => weekday === period.weekday);
+    const [old] = place < 0 ? [{ id: newId(), createdAt: now }] : replaced.splice(place, 1);
+    return { ...old, ...period, updatedAt: now };
+  });
+  return [...periods.filter((period) => !holds(going, period)), ...added];
+}
+
+/** Replaces the shifts that start on each of `targets` with those that start on `source`. */
+export function copyChange(shifts, source, targets) {
+  const from = startingOn(shifts, source);
+  return {
+    from,
+    remove: shifts.filter(({ weekday }) => targets.includes(weekday)),
+    add: targets.flatMap((weekday) => from.map((shift) => ({ ...shift, weekday }))),
+  };
+}
+
+/** The shifts that a change removes and does not put back. */
+export const lostBy = ({ remove, add }) => remove.filter((shift) => !holds(add, shift));

@@ -1,0 +1,47 @@
+import {
+  DAY_MINUTES,
+  MINUTE,
+  WEEK_MINUTES,
+  modulo,
+  nextShift,
+  wallClock,
+  weekMinuteAt,
+} from "../time/clock";
+
+const inWeek = (period, minute) => (period.weekday - 1) * DAY_MINUTES + minute;
+
+const covers = (periods, weekMinute) =>
+  periods.some(
+    (period) =>
+      inWeek(period, period.startMinute) <= weekMinute &&
+      weekMinute < inWeek(period, period.endMinute),
+  );
+
+export const isScheduledOpen = (periods, zone, at) => covers(periods, weekMinuteAt(zone, at));
+
+/** Minutes on an unshifted clock until the schedule flips, or Infinity when it never does. */
+function minutesToFlip(periods, weekMinute) {
+  const open = covers(periods, weekMinute);
+  let nearest = Infinity;
+  for (const period of periods) {
+    const edge = inWeek(period, open ? period.endMinute : period.startMinute) % WEEK_MINUTES;
+    const wait = modulo(edge - weekMinute, WEEK_MINUTES);
+    // An end that another period takes up is no flip.
+    if (wait < nearest && covers(periods, edge) !== open) nearest = wait;
+  }
+  return nearest;
+}
+
+/** The first instant after `after` at which the schedule really flips, or null. */
+export function nextScheduleFlip(periods, zone, after) {
+  const wait = minutesToFlip(periods, weekMinuteAt(zone, after));
+  if (wait === Infinity) return null;
+
+  const flip = after - modulo(wallClock(zone, after), MINUTE) + wait * MINUTE;
+  const shift = nextShift(zone, after);
+  if (!shift || flip < shift.at) return flip;
+
+  // Daylight saving moves the clock first, and may itself carry it over an edge.
+  const flips = isScheduledOpen(periods, zone, shift.at) !== isScheduledOpen(periods, zone, after);
+  return flips ? shift.at : nextScheduleFlip(periods, zone, shift.at);
+}

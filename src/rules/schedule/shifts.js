@@ -1,0 +1,53 @@
+// A shift is hours as the owner thinks of them: `{ weekday, startMinute, endMinute }`. One that ends
+// before it starts is a night. Storage and the copy hold a night as two periods, and only this file
+// joins and splits them.
+import { DAY_MINUTES } from "../time/clock";
+
+export const dayAfter = (weekday) => (weekday % 7) + 1;
+
+export const isNight = ({ startMinute, endMinute }) => endMinute < startMinute;
+
+export const lengthOf = (shift) =>
+  shift.endMinute - shift.startMinute + (isNight(shift) ? DAY_MINUTES : 0);
+
+export const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
+
+/** Whether `list` holds this shift, or this period. */
+export const holds = (list, one) =>
+  list.some((each) => each.weekday === one.weekday && sameHours(each, one));
+
+/** The shifts or periods that start on `weekday`, earliest first. */
+export const startingOn = (list, weekday) =>
+  list.filter((each) => each.weekday === weekday).sort((a, b) => a.startMinute - b.startMinute);
+
+/** The night whose morning falls on `weekday`, if there is one. */
+export const nightInto = (shifts, weekday) =>
+  shifts.find((shift) => isNight(shift) && dayAfter(shift.weekday) === weekday);
+
+export function splitShift({ weekday, startMinute, endMinute }) {
+  if (!isNight({ startMinute, endMinute })) return [{ weekday, startMinute, endMinute }];
+  return [
+    { weekday, startMinute, endMinute: DAY_MINUTES },
+    { weekday: dayAfter(weekday), startMinute: 0, endMinute },
+  ];
+}
+
+// Together they last under 24 hours, so a whole day is never half of a night.
+const makeANight = (evening, morning) =>
+  evening.endMinute === DAY_MINUTES &&
+  morning.startMinute === 0 &&
+  morning.weekday === dayAfter(evening.weekday) &&
+  morning.endMinute < evening.startMinute;
+
+export function joinShifts(periods) {
+  const atMidnight = periods.filter(
+    (each) => each.startMinute === 0 || each.endMinute === DAY_MINUTES,
+  );
+  return periods
+    .filter((period) => !atMidnight.some((evening) => makeANight(evening, period)))
+    .map((period) => ({
+      weekday: period.weekday,
+      startMinute: period.startMinute,
+      endMinute: (atMidnight.find((morning) => makeANight(period, morning)) ?? period).endMinute,
+    }));
+}

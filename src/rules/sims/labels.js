@@ -1,0 +1,17 @@
+/** Of a work line restored while its SIM was away, only the identity is known. */
+export const hasBeenSeen = ({ slotIndex }) => slotIndex >= 0;
+
+export const slotName = (slotIndex) =>
+  hasBeenSeen({ slotIndex }) ? `Slot ${slotIndex + 1}` : "Unknown slot";
+
+export const simName = (sim) =>
+  sim.displayName ||
+  sim.carrierName ||
+  (hasBeenSeen(sim) ? slotName(sim.slotIndex) : "Your work SIM");
+
+export const simKind = (sim) => (sim.isEsim ? "eSIM" : "Physical SIM");
+
+export const simDetails = ({ slotIndex, carrierName, numberSuffix }) =>
+  [slotName(slotIndex), carrierName, numberSuffix && `ends in ${numberSuffix}`]
+    .filter(Boolean)
+    .join(" · ");

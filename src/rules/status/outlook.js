@@ -1,0 +1,81 @@
+import { judgeRecentCalls } from "../health/recentCalls";
+import { overrideInForce } from "../override/overrides";
+import { findWorkSim } from "../sims/identity";
+import { copyFor, decodeCopy, isInStep } from "../storage/nativeCopy";
+import { lineStatus, nextChange } from "./lineStatus";
+
+// A fact that is undefined could not be checked, and proves nothing either way.
+function failSafeCause(plan, saved, phone) {
+  if (!plan.workLine && !isInStep(saved)) return "notPublished";
+  if (!plan.readable) return "unreadable";
+  if (!plan.workLine) return "noWorkLine";
+  if (phone.phonePermission === false) return "phonePermission";
+  if (phone.roleHeld === false) return "role";
+  return phone.sims && !findWorkSim(plan.workLine, phone.sims) ? "simMissing" : null;
+}
+
+/** Why a call that should be rejected might ring all the same. */
+function doubt(values, { phonePermission, contactsPermission, roleHeld, sims, dialling }) {
+  if (judgeRecentCalls(values).failing) return "recentCalls";
+  return [phonePermission, contactsPermission, roleHeld, sims, dialling].includes(undefined)
+    ? "unchecked"
+    : null;
+}
+
+const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt: null });
+
+/**
+ * What an ordinary work call meets now: `open` is true when it rings, false when it is rejected and
+ * null when the app cannot tell. `override` is the one that decides it, if any, and `contactsRing` is
+ * set when saved contacts get past a closed line. It is worked out from the copy that the service
+ * holds and not from storage, so it stays true when the two could not be brought in step.
+ */
+export function workCallOutlook(saved, phone) {
+  const { copy, values } = saved;
+  if (copy === undefined) return unknown("unchecked");
+  const plan = { ...decodeCopy(copy), dialling: phone.dialling };
+  const failSafe = failSafeCause(plan, saved, phone);
+  if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
+
+  if (phone.zoneUnread) return unknown("unchecked");
+
+  const { open, source } = lineStatus(plan, phone.zone, phone.now);
+  const nextChangeAt = nextChange(plan, phone.zone, phone.now);
+  if (source === "emergency") return { open, source: "failSafe", cause: source, nextChangeAt };
+
+  const cause = doubt(values, phone);
+  if (cause) return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
+  const override = overrideInForce(plan.overrides, phone.now);
+  const contactsRing = !open && !phone.contactsPermission;
+  return {
+    open,
+    source,
+    cause,
+    nextChangeAt,
+    ...(override && { override }),
+    ...(contactsRing && { contactsRing }),
+  };
+}
+
+/** The outlook once `changes` to the stored values are saved. */
+export function outlookAfter(changes, saved, phone) {
+  const values = { ...saved.values, ...changes };
+  // A copy that could not be read is not replaced.
+  const copy = saved.copy === undefined ? undefined : copyFor({ ...saved, values });
+  return workCallOutlook({ ...saved, values, copy }, phone);
+}
+
+/** The key of the outlook in the tables of words and colours. */
+export function lineState({ open, source }) {
+  if (source === "unknown" || source === "failSafe") return source;
+  return open ? "open" : "closed";
+}
+
+/** True while something that the owner can mend keeps calls from being screened. */
+export const isUnscreened = ({ source, cause }) => source === "failSafe" && cause !== "emergency";
+
+/** The override that would flip the line, or null when none would. */
+export function flippingMode(outlook) {
+  if (isUnscreened(outlook)) return null;
+  return outlook.open ? "closed" : "open";
+}
