@@ -1,6 +1,6 @@
 // What the phone says of itself. A fact that it would not give in time is undefined.
 import { withIccIdHash } from "../rules/sims/identity";
-import { diallingOf } from "../rules/status/lineStatus";
+import { emergencyDiallingOf } from "../rules/status/lineStatus";
 import { DAY } from "../rules/time/clock";
 import { now } from "./clock";
 import { sha256 } from "./crypto";
@@ -23,9 +23,9 @@ const FACTS = {
   roleHeld: () => CallScreening.hasScreeningRole(),
   batteryExempt: () => CallScreening.isBatteryExempt(),
   systemDialler: () => CallScreening.isDefaultDialer(),
-  async dialling() {
-    const stamp = await CallScreening.readDialling();
-    return stamp ? diallingOf(stamp, now()) : null;
+  async emergencyDialling() {
+    const stamp = await CallScreening.readEmergencyDialling();
+    return stamp ? emergencyDiallingOf(stamp, now()) : null;
   },
   async sims() {
     const sims = await CallScreening.listSubscriptions();

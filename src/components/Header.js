@@ -6,7 +6,7 @@ import { BackIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { TOUCH_SIZE } from "../assets/theme/metrics";
 import AppText from "./AppText";
-import BusyMark from "./BusyMark";
+import BusySpinner from "./BusySpinner";
 import Touchable from "./Touchable";
 
 function Header({ title, onBack, busy }) {
@@ -24,7 +24,7 @@ function Header({ title, onBack, busy }) {
       <AppText role="heading" type="title" color={COLORS.orangeDark} centered style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.side}>{busy && <BusyMark />}</View>
+      <View style={styles.side}>{busy && <BusySpinner />}</View>
     </View>
   );
 }

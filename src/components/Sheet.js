@@ -9,7 +9,7 @@ import useFirstFocus from "../hooks/app/useFirstFocus";
 import useReveal from "../hooks/app/useReveal";
 import useTapGuard from "../hooks/app/useTapGuard";
 import AppText from "./AppText";
-import BusyMark from "./BusyMark";
+import BusySpinner from "./BusySpinner";
 import Touchable from "./Touchable";
 
 /** The frame of a screen that is presented as a transparent modal. `reveal` is as in Screen. */
@@ -34,7 +34,7 @@ export default function Sheet({ title, busy, reveal, footer, children }) {
           <AppText ref={titleRef} accessible role="heading" type="title" style={styles.title}>
             {title}
           </AppText>
-          {busy && <BusyMark />}
+          {busy && <BusySpinner />}
           <Touchable aria-label="Dismiss" onPress={navigation.goBack} style={styles.dismiss}>
             <CloseIcon size={22} color={COLORS.textSoft} />
           </Touchable>

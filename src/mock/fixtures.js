@@ -29,7 +29,7 @@ export const TONES = [
 export const freshPhone = () => ({
   sims: SIMS,
   // The clock is `Date.now()` plus this.
-  clockShift: 0,
+  clockAhead: 0,
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   phonePermission: false,
   contactsPermission: false,
@@ -48,7 +48,7 @@ export const freshPhone = () => ({
   journal: [],
   recovery: null,
   // `clockAt` is its time on the clock as corrected since, and null after a restart.
-  dialling: null,
+  emergencyDialling: null,
   channels: {},
   trialChannel: null,
   sharedFile: null,

@@ -18,24 +18,24 @@ function zoneNamed(id) {
   return zones.get(id);
 }
 
-function findShift(offsetAt, from, to) {
+function findChange(offsetAt, from, to) {
   if (to - from <= SECOND) return { at: to, offset: offsetAt(to) };
   const middle = from + Math.floor((to - from) / 2 / SECOND) * SECOND;
   return offsetAt(middle) === offsetAt(from)
-    ? findShift(offsetAt, middle, to)
-    : findShift(offsetAt, from, middle);
+    ? findChange(offsetAt, middle, to)
+    : findChange(offsetAt, from, middle);
 }
 
-function shiftsIn({ offsetAt, spans }, span) {
+function changesIn({ offsetAt, spans }, span) {
   if (!spans.has(span)) {
-    const shifts = [];
+    const clockChanges = [];
     let offset = offsetAt(span * SPAN);
     for (let day = span * SPAN; day < (span + 1) * SPAN; day += DAY) {
       if (offsetAt(day + DAY) === offset) continue;
-      shifts.push(findShift(offsetAt, day, day + DAY));
-      offset = shifts.at(-1).offset;
+      clockChanges.push(findChange(offsetAt, day, day + DAY));
+      offset = clockChanges.at(-1).offset;
     }
-    spans.set(span, shifts);
+    spans.set(span, clockChanges);
   }
   return spans.get(span);
 }
@@ -43,9 +43,9 @@ function shiftsIn({ offsetAt, spans }, span) {
 /** What the module's `getTimeZone` returns, worked out from Intl. */
 export function zoneTable(id, from, to) {
   const zone = zoneNamed(id);
-  const shifts = [];
+  const clockChanges = [];
   for (let span = Math.floor(from / SPAN); span * SPAN <= to; span += 1) {
-    shifts.push(...shiftsIn(zone, span).filter(({ at }) => from < at && at <= to));
+    clockChanges.push(...changesIn(zone, span).filter(({ at }) => from < at && at <= to));
   }
-  return { id, offset: zone.offsetAt(from), shifts };
+  return { id, offset: zone.offsetAt(from), clockChanges };
 }

@@ -30,7 +30,7 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
 }
 
 // Ignores `checkedAt`, so that running the same checks again causes no write.
-const news = (value) =>
+const contentOf = (value) =>
   JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
 
 /** Writes those that differ from `stored`. The copy holds none of them. */
@@ -45,7 +45,8 @@ export async function writeFindings(dispatch, state, stored) {
   })
     .filter(([key]) => !stored.unreadable.includes(key))
     .filter(
-      ([key, value]) => value !== stored.values[key] && news(value) !== news(stored.values[key]),
+      ([key, value]) =>
+        value !== stored.values[key] && contentOf(value) !== contentOf(stored.values[key]),
     )
     .map(([key, value]) => writeRecord(key, value));
   const failed = (await Promise.all(writes)).includes(false) || Boolean(stored.writeFailed);
@@ -59,7 +60,7 @@ const commitQuietly = (...args) => orElse("tidying up", commit(...args));
  * The work line without a hash that turns out to name no one SIM. One that was restored has only its
  * identity, and gains the rest once its SIM is seen. Returns the same object when nothing changes.
  */
-function mended(workLine, sims) {
+function correctedWorkLine(workLine, sims) {
   if (!workLine) return workLine;
   if (isSharedHash(workLine.iccIdHash, sims)) return { ...workLine, iccIdHash: null };
   const sim = !hasBeenSeen(workLine) && findWorkSim(workLine, sims);
@@ -81,7 +82,7 @@ export async function tidyUp(dispatch, { saved, phone }) {
     );
   }
   const sims = phone.sims ?? [];
-  if (mended(saved.values.workLine, sims) !== saved.values.workLine) {
-    await commitQuietly(dispatch, "workLine", ({ workLine }) => mended(workLine, sims));
+  if (correctedWorkLine(saved.values.workLine, sims) !== saved.values.workLine) {
+    await commitQuietly(dispatch, "workLine", ({ workLine }) => correctedWorkLine(workLine, sims));
   }
 }

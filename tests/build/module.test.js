@@ -54,7 +54,7 @@ test("the Kotlin file forwards calls, results and events", () => {
     "readCopy {version=1}",
     "removeCopy kotlin.Unit",
     "readCopy null",
-    "readDialling null",
+    "readEmergencyDialling null",
     "setRingtone kotlin.Unit",
     "requestScreeningRole true",
   ]);

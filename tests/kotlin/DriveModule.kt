@@ -24,7 +24,7 @@ fun main(args: Array<String>) {
   call("readCopy")
   call("removeCopy")
   call("readCopy")
-  call("readDialling")
+  call("readEmergencyDialling")
   call("setRingtone", "work", null)
   call("requestScreeningRole")
   val activity = module.appContext.throwingActivity

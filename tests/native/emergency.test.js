@@ -11,7 +11,7 @@ const REJECTED = "reject rejected/scheduleClosed";
 
 const stampFile = () => path.join(jvm.storage, "emergency.properties");
 
-const storedTime = async () => (await jvm.call("readDialling"))?.at ?? null;
+const storedTime = async () => (await jvm.call("readEmergencyDialling"))?.at ?? null;
 
 async function dial(handle, facts, phone = jvm) {
   await phone.setFacts({ ...CLOSED_HOURS, ...facts });

@@ -1,6 +1,6 @@
 // The week is modelled as a set of open minutes, and changed only by reading what the screen says.
 import * as fc from "fast-check";
-import { applyChange, changeProblem, copyChange } from "../../src/rules/schedule/changes";
+import { applyChange, changeProblem, copyDayChange } from "../../src/rules/schedule/changes";
 import {
   daysAlike,
   deleteChange,
@@ -83,7 +83,7 @@ const EDITS = {
   copy(periods, shifts, { weekday, toggles }) {
     const targets = toggles.filter((day) => day !== weekday);
     const row = (day) => formatShifts(startingOn(shifts, day));
-    const change = copyChange(shifts, weekday, targets);
+    const change = copyDayChange(shifts, weekday, targets);
     const closes = targets.flatMap((day) => stepsSaid(row(day), dayName(day)));
     const opens = stepsSaid(row(weekday), targets.map(dayName).join());
     return !changeProblem(periods, change) && { change, closes, opens };

@@ -55,11 +55,9 @@ test.each([
 test.each([
   ["unchecked", { copy: undefined }, {}],
   ["unchecked", {}, { zoneUnread: true, now: monday("10:00") }],
-  ...["phonePermission", "contactsPermission", "roleHeld", "sims", "dialling"].map((fact) => [
-    "unchecked",
-    {},
-    { [fact]: undefined },
-  ]),
+  ...["phonePermission", "contactsPermission", "roleHeld", "sims", "emergencyDialling"].map(
+    (fact) => ["unchecked", {}, { [fact]: undefined }],
+  ),
   ["recentCalls", FAILING, {}],
 ])("Home cannot tell (%#): %s", (cause, held, phone) => {
   expect(outlook(held, phone)).toEqual({
@@ -83,10 +81,10 @@ test("in open hours a doubt leaves the line open, and promises no closing", () =
 });
 
 describe("after an emergency call", () => {
-  const dialling = dialledAt(monday("17:55"));
+  const emergencyDialling = dialledAt(monday("17:55"));
 
   test("the line is open for a day", () => {
-    expect(outlook({}, { dialling })).toEqual({
+    expect(outlook({}, { emergencyDialling })).toEqual({
       open: true,
       source: "failSafe",
       cause: "emergency",
@@ -96,7 +94,7 @@ describe("after an emergency call", () => {
 
   test("a day that ends in open hours lasts until they do", () => {
     const phone = {
-      dialling: dialledAt(berlin("2027-01-03T10:00")),
+      emergencyDialling: dialledAt(berlin("2027-01-03T10:00")),
       now: berlin("2027-01-03T12:00"),
     };
     expect(outlook({}, phone).nextChangeAt).toBe(monday("17:00"));
@@ -107,9 +105,11 @@ describe("after an emergency call", () => {
       mode: "closed",
       startsAt: monday("17:58"),
       endsAt: monday("18:58"),
-      knownDialling: dialling.id,
+      knownDialling: emergencyDialling.id,
     };
-    expect(outlook({ copy: copyWith({ overrides: [override] }) }, { dialling })).toMatchObject({
+    expect(
+      outlook({ copy: copyWith({ overrides: [override] }) }, { emergencyDialling }),
+    ).toMatchObject({
       open: false,
       nextChangeAt: override.endsAt,
     });
@@ -119,7 +119,7 @@ describe("after an emergency call", () => {
 test.each([
   [{}, "open"],
   [{ now: monday("10:00") }, "closed"],
-  [{ dialling: dialledAt(monday("17:55")) }, "closed"],
+  [{ emergencyDialling: dialledAt(monday("17:55")) }, "closed"],
   [{ roleHeld: false }, null],
 ])("with %j the override that flips the line is %s", (phone, mode) => {
   expect(flippingMode(outlook({}, phone))).toBe(mode);

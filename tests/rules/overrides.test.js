@@ -1,4 +1,4 @@
-import { defaultEndMinute, knowing } from "../../src/rules/override/overrides";
+import { defaultEndMinute, outrankingDialling } from "../../src/rules/override/overrides";
 import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
 import {
   BERLIN,
@@ -16,7 +16,7 @@ const HOLIDAY = override("closed", berlin("2027-01-25T00:00"), {
   startsAt: berlin("2027-01-01T16:00"),
 });
 const anHour = (mode) => override(mode, monday("19:00"), { endKind: "oneHour" });
-const DIALLED = { dialling: dialledAt(monday("16:00")) };
+const DIALLED = { emergencyDialling: dialledAt(monday("16:00")) };
 
 const week = (values) => savedWith({ periods: WORKING_WEEK, ...values });
 
@@ -47,7 +47,7 @@ test.each([
     ],
   ],
   [
-    [knowing(anHour("closed"), DIALLED.dialling)],
+    [outrankingDialling(anHour("closed"), DIALLED.emergencyDialling)],
     DIALLED,
     [
       "Your “Close now” ends at 19:00. Then every call rings, because you called an emergency number.",
@@ -95,7 +95,7 @@ describe("the sheet", () => {
 
   test("warns during an emergency that a call back would be rejected", () => {
     const warning = (mode) =>
-      preview(knowing(anHour(mode), DIALLED.dialling), {}, DIALLED).callBack;
+      preview(outrankingDialling(anHour(mode), DIALLED.emergencyDialling), {}, DIALLED).callBack;
     expect(warning("closed")).toMatch(/call back to the work SIM would be rejected/);
     expect(warning("open")).toBeNull();
   });

@@ -1,7 +1,7 @@
 import {
   applyChange,
   changeProblem,
-  copyChange,
+  copyDayChange,
   lostBy,
   nearestStep,
 } from "../../src/rules/schedule/changes";
@@ -114,7 +114,7 @@ describe("a night", () => {
 
   test("is copied whole, and leaves the mornings of the chosen days alone", () => {
     const copied = (periods, targets) =>
-      listed(after(periods, copyChange(joinShifts(periods), 1, targets)));
+      listed(after(periods, copyDayChange(joinShifts(periods), 1, targets)));
     expect(copied(nightsOn(1), [3])).toEqual(listed(nightsOn(1, 3)));
     const five = nightsOn(1, 2, 3, 4, 5);
     expect(copied(five, [2, 3, 4, 5])).toEqual(listed(five));
@@ -127,7 +127,7 @@ describe("a night", () => {
       "Overlaps 05:00–08:00 on Thursday: Wednesday night runs until 06:00",
     ],
   ])("is named when a copy would overlap it %#", (periods, problem) => {
-    expect(changeProblem(periods, copyChange(joinShifts(periods), 1, [3]))).toBe(problem);
+    expect(changeProblem(periods, copyDayChange(joinShifts(periods), 1, [3]))).toBe(problem);
   });
 
   test.each([
@@ -180,14 +180,14 @@ describe("copying a day", () => {
   ];
 
   test("replaces the chosen days, and leaves the rest", () => {
-    expect(listed(after(periods, copyChange(joinShifts(periods), 1, [2, 3])))).toEqual([
+    expect(listed(after(periods, copyDayChange(joinShifts(periods), 1, [2, 3])))).toEqual([
       ...[1, 2, 3].flatMap((day) => [`${day} 09:00–12:00`, `${day} 13:00–17:00`]),
       "4 07:00–08:00",
     ]);
   });
 
   test("knows which hours it would remove", () => {
-    const lost = (targets) => lostBy(copyChange(joinShifts(periods), 1, targets));
+    const lost = (targets) => lostBy(copyDayChange(joinShifts(periods), 1, targets));
     expect(lost([2, 3])).toEqual([shift(2, "07:00", "08:00")]);
     expect(lost([3])).toEqual([]);
   });

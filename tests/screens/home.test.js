@@ -69,7 +69,7 @@ test("Home sees at once that the work SIM was pulled", async () => {
 
 test("a call back's day ends on the second", async () => {
   const phone = await renderApp();
-  phone.change({ dialling: { id: "a", at: Date.now() - DAY + 90_000, clockAt: null } });
+  phone.change({ emergencyDialling: { id: "a", at: Date.now() - DAY + 90_000, clockAt: null } });
   await moveApp("active");
   await pass(89_999);
   expectStatus(/Fail-safe.*Open.*You called an emergency number.*Closes at 18:01/);

@@ -93,10 +93,9 @@ test.each([
     "readRecovery",
     "readJournal",
   ].map((name) => [name, false]),
-  ...["listSubscriptions", "hasScreeningRole", "readDialling", "getTimeZone"].map((name) => [
-    name,
-    null,
-  ]),
+  ...["listSubscriptions", "hasScreeningRole", "readEmergencyDialling", "getTimeZone"].map(
+    (name) => [name, null],
+  ),
 ])(
   "while %s never returns, a save goes through at once and Home's open is %s",
   async (name, open) => {

@@ -13,11 +13,11 @@ import { OwnerMessage } from "../../src/rules/app/ownerMessage";
 import {
   END_KINDS,
   OVERRIDE_MODES,
-  knowing,
+  outrankingDialling,
   startOverride,
 } from "../../src/rules/override/overrides";
 import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
-import { copyChange } from "../../src/rules/schedule/changes";
+import { copyDayChange } from "../../src/rules/schedule/changes";
 import {
   CAUSES,
   describeChange,
@@ -48,9 +48,9 @@ function overrideFor(a, b) {
     endKind: pick([...END_KINDS, "oneHour", "chosen"], b),
     untilMinute: (a % 288) * 5,
   };
-  const { zone, dialling } = app.state().phone;
+  const { zone, emergencyDialling } = app.state().phone;
   const context = { periods: app.values().periods, zone, now: app.facts().now };
-  return knowing(startOverride(choice, context), dialling);
+  return outrankingDialling(startOverride(choice, context), emergencyDialling);
 }
 
 const OWNER_ACTIONS = {
@@ -62,7 +62,7 @@ const OWNER_ACTIONS = {
       ],
     }),
   deletePeriod: (a) => deletion(shifts().filter((_, index) => index === a % shifts().length)),
-  copyDay: (a, b) => changeHours(copyChange(shifts(), (a % 7) + 1, [(b % 7) + 1])),
+  copyDay: (a, b) => changeHours(copyDayChange(shifts(), (a % 7) + 1, [(b % 7) + 1])),
   override: (a, b) => confirmOverride(overrideFor(a, b)),
   cancelOverride: (a) => cancelOverride(pick(app.values().overrides, a)?.id),
   pickSim: (a) => chooseWorkSim(simFor(a), { noHoursAgreed: true }),

@@ -3,7 +3,7 @@ import { clearActivity, finishOnboarding, resetApp } from "../../src/redux/thunk
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
 import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
-import { copyChange } from "../../src/rules/schedule/changes";
+import { copyDayChange } from "../../src/rules/schedule/changes";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, count, hours } from "../support/examples";
 import { receiver } from "../support/withJvm";
@@ -12,7 +12,7 @@ import { failOn, killAfter, storedText, storedValue, world } from "../support/wo
 const app = appOnJvm();
 
 const shifts = () => selectShifts(app.state());
-const copyDayTo = (source, targets) => changeHours(copyChange(shifts(), source, targets));
+const copyDayTo = (source, targets) => changeHours(copyDayChange(shifts(), source, targets));
 const deletion = (shift) => changeHours({ remove: [shift], add: [] });
 
 const saveEvening = () => changeHours(hours([1], "17:00", "20:00"));

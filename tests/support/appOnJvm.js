@@ -3,7 +3,7 @@ import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
 import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
-import { knowing, startOverride } from "../../src/rules/override/overrides";
+import { outrankingDialling, startOverride } from "../../src/rules/override/overrides";
 import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
 import { resetWorld, restartProcess, world } from "./world";
@@ -78,9 +78,11 @@ export function appOnJvm() {
 
     /** Confirms an override as the sheet would. */
     override(choice) {
-      const { zone, dialling } = app.state().phone;
+      const { zone, emergencyDialling } = app.state().phone;
       const context = { periods: app.values().periods, zone, now: facts.now };
-      return app.run(confirmOverride(knowing(startOverride(choice, context), dialling)));
+      return app.run(
+        confirmOverride(outrankingDialling(startOverride(choice, context), emergencyDialling)),
+      );
     },
 
     /** The service's answer to a call, and the reason that Activity then gives. */

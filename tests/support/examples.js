@@ -137,7 +137,7 @@ export const phoneWith = (changes) => ({
   batteryExempt: true,
   systemDialler: true,
   recovery: null,
-  dialling: null,
+  emergencyDialling: null,
   tones: {},
   sims: [
     { ...WORK_LINE, subscriptionId: 1, slotIndex: 0, isEsim: false, carrierName: "O2" },

@@ -1,6 +1,6 @@
 import { zoneTable } from "../../src/mock/zoneTable";
 import {
-  knowing,
+  outrankingDialling,
   overrideInForce,
   startOverride,
   withOverride,
@@ -33,7 +33,10 @@ export async function playHistory(each, phone) {
     const now = Date.parse(at);
     if (confirm) {
       const override = { id, ...startOverride(confirm, { periods: each.periods, zone, now }) };
-      overrides = withOverride(overrides, knowing(override, await phone.readDialling()));
+      overrides = withOverride(
+        overrides,
+        outrankingDialling(override, await phone.readEmergencyDialling()),
+      );
     } else if (cancel) {
       const shown = withoutExpired(overrides, now);
       overrides = withoutOverride(shown, overrideInForce(shown, now)?.id);

@@ -129,8 +129,8 @@ export function modelNextChange(each) {
   );
 }
 
-// Shifts forward and back: by an hour, by half of one, at midnight, and none at all.
-const SHIFTS = [
+// Clocks go forward and back: by an hour, by half of one, at midnight, and none at all.
+const CLOCK_CHANGES = [
   ["Europe/Berlin", "2027-03-28T01:00Z"],
   ["Europe/Berlin", "2027-10-31T01:00Z"],
   ["America/St_Johns", "2027-03-14T05:30Z"],
@@ -143,7 +143,7 @@ const SHIFTS = [
   ["Asia/Kathmandu", "2027-01-03T18:15Z"],
 ];
 
-// Minutes gather around midnight and the small hours, where clocks shift.
+// Minutes gather around midnight and the small hours, where clocks change.
 const minute = fc
   .oneof(
     fc.integer({ min: 0, max: 48 }),
@@ -172,9 +172,9 @@ const secondsAway = fc.oneof(
   fc.integer({ min: -2 * 86_400, max: 2 * 86_400 }),
 );
 
-function timingsAround([timeZone, shift]) {
+function timingsAround([timeZone, change]) {
   const instant = secondsAway.map((away) =>
-    new Date(Date.parse(shift) + away * 1000).toISOString(),
+    new Date(Date.parse(change) + away * 1000).toISOString(),
   );
   const override = fc
     .record({
@@ -202,12 +202,12 @@ function timingsAround([timeZone, shift]) {
   };
 }
 
-const anyShift = fc.constantFrom(...SHIFTS);
+const anyClockChange = fc.constantFrom(...CLOCK_CHANGES);
 
 /** The part of a case that says when: zone, instant, schedule and override. */
-export const anyTiming = anyShift.chain((shift) => timingsAround(shift).single);
+export const anyTiming = anyClockChange.chain((change) => timingsAround(change).single);
 
 /** The same with a history, during which the clock moves both ways. */
-export const anyHistory = anyShift.chain((shift) => timingsAround(shift).history);
+export const anyHistory = anyClockChange.chain((change) => timingsAround(change).history);
 
 export const seeded = (numRuns) => ({ seed: 20270104, numRuns, includeErrorInReport: true });

@@ -46,7 +46,7 @@ export async function playOnStandIn(given) {
     realNow: () => now,
   });
   const values = await storedFor(each, {
-    readDialling: phone.module.readDialling,
+    readEmergencyDialling: phone.module.readEmergencyDialling,
     dial(at, handle) {
       phone.setClock(at);
       return screenCall(phone, { direction: "outgoing", handle });
@@ -86,7 +86,7 @@ async function playOnJvm(jvm, given) {
   };
   await jvm.wipe();
   const values = await storedFor(each, {
-    readDialling: () => jvm.call("readDialling"),
+    readEmergencyDialling: () => jvm.call("readEmergencyDialling"),
     async dial(at, dialled) {
       await jvm.setFacts({ ...facts, now: at, bootCount: 1 });
       await jvm.ring({ direction: "outgoing", handle: dialled });

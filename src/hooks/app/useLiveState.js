@@ -6,12 +6,12 @@ import { watchForeground } from "../../api/foreground";
 import CallScreening from "../../api/screening";
 import { selectIsReady, selectPhone, selectValue } from "../../redux/selectors";
 import { refresh, tick } from "../../redux/thunks/lifecycle";
-import { edgesOffSchedule } from "../../rules/status/lineStatus";
+import { overrideAndCallBackEdges } from "../../rules/status/lineStatus";
 import { MINUTE } from "../../rules/time/clock";
 
 /** The schedule flips on the minute, and an override or a call back's day at any moment. */
 function untilNextBoundary(plan, at) {
-  const edges = edgesOffSchedule(plan).filter((edge) => edge > at);
+  const edges = overrideAndCallBackEdges(plan).filter((edge) => edge > at);
   return Math.min(MINUTE - (at % MINUTE), ...edges.map((edge) => edge - at));
 }
 
@@ -23,7 +23,7 @@ export default function useLiveState() {
   const dispatch = useDispatch();
   const ready = useSelector(selectIsReady);
   const readAt = useSelector((state) => selectPhone(state).now);
-  const dialling = useSelector((state) => selectPhone(state).dialling);
+  const emergencyDialling = useSelector((state) => selectPhone(state).emergencyDialling);
   const zoneUnread = useSelector((state) => selectPhone(state).zoneUnread);
   const overrides = useSelector(selectValue("overrides"));
   const [inFront, setInFront] = useState(true);
@@ -51,10 +51,10 @@ export default function useLiveState() {
   useEffect(() => {
     if (!inFront || !ready) return undefined;
     // Counted from the reading, so that a boundary passed since then is not skipped.
-    const wait = readAt + untilNextBoundary({ overrides, dialling }, readAt) - now();
+    const wait = readAt + untilNextBoundary({ overrides, emergencyDialling }, readAt) - now();
     const timer = setTimeout(() => dispatch(tick()), Math.min(wait, MINUTE));
     return () => clearTimeout(timer);
-  }, [inFront, ready, readAt, overrides, dialling, dispatch]);
+  }, [inFront, ready, readAt, overrides, emergencyDialling, dispatch]);
 
   const noTime = !ready && zoneUnread ? "time" : null;
   return { ready, obstacle: failed ? "fault" : noTime, retry: reload };

@@ -7,7 +7,7 @@ import {
   confirmedAt,
   defaultEndKind,
   defaultEndMinute,
-  knowing,
+  outrankingDialling,
   overrideProblem,
   startOverride,
 } from "../../rules/override/overrides";
@@ -35,7 +35,7 @@ export default function useOverrideSheet(mode, onDone) {
   const untilMinute = choice.untilMinute ?? defaultEndMinute(choice, context);
   const ending = (endKind) =>
     confirmedAt(startOverride({ ...choice, endKind, untilMinute }, context), now);
-  const override = knowing(ending(choice.endKind), phone.dialling);
+  const override = outrankingDialling(ending(choice.endKind), phone.emergencyDialling);
   const problem = overrideProblem(override, phone);
 
   function timeOf(endKind) {

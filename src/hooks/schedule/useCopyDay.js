@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectShifts, selectValue } from "../../redux/selectors";
 import { changeHours } from "../../redux/thunks/workLine";
-import { changeProblem, copyChange, lostBy } from "../../rules/schedule/changes";
+import { changeProblem, copyDayChange, lostBy } from "../../rules/schedule/changes";
 import { formatShifts } from "../../rules/schedule/labels";
 import { startingOn } from "../../rules/schedule/shifts";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
@@ -27,7 +27,7 @@ export default function useCopyDay(source, onDone) {
   }
 
   async function copy() {
-    const change = copyChange(shifts, source, targets);
+    const change = copyDayChange(shifts, source, targets);
     const lost = lostBy(change);
     // A copy that will be refused asks nothing first.
     const asks = lost.length > 0 && !changeProblem(periods, change);

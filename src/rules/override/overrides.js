@@ -45,8 +45,8 @@ export const confirmedAt = (override, now) => ({
 });
 
 /** Records the emergency call that the owner had made by now, which the override then outranks. */
-export const knowing = (override, dialling) =>
-  dialling ? { ...override, knownDialling: dialling.id } : override;
+export const outrankingDialling = (override, emergencyDialling) =>
+  emergencyDialling ? { ...override, knownDialling: emergencyDialling.id } : override;
 
 export const isOverrideActive = ({ startsAt, endsAt }, now) =>
   endsAt === null || (startsAt <= now && now < endsAt);

@@ -1,5 +1,5 @@
 // What Home and the sheet say of overrides. What one does to calls is the outlook's to say.
-import { isRecentDialling } from "../status/lineStatus";
+import { isCallBackDue } from "../status/lineStatus";
 import { outlookAfter, workCallOutlook } from "../status/outlook";
 import { describePlan } from "../status/sentences";
 import { formatInstant, formatWhen, roundEnd } from "../time/labels";
@@ -72,8 +72,8 @@ function describeOlder(next, older, time) {
   return clauses.length > 0 ? `It ${clauses.join(", and ")}.` : null;
 }
 
-function warnOfCallBack({ open }, { dialling, now }) {
-  if (open || !isRecentDialling(dialling, now)) return null;
+function warnOfCallBack({ open }, { emergencyDialling, now }) {
+  if (open || !isCallBackDue(emergencyDialling, now)) return null;
   const fate = open === false ? "would be rejected" : "might not ring";
   return `You called an emergency number. A call back to the work SIM ${fate}.`;
 }

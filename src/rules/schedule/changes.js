@@ -65,7 +65,7 @@ export function applyChange(periods, { remove, add }, now, newId) {
 }
 
 /** Replaces the shifts that start on each of `targets` with those that start on `source`. */
-export function copyChange(shifts, source, targets) {
+export function copyDayChange(shifts, source, targets) {
   const from = startingOn(shifts, source);
   return {
     from,

@@ -3,7 +3,7 @@ import {
   MINUTE,
   WEEK_MINUTES,
   modulo,
-  nextShift,
+  nextClockChange,
   wallClock,
   weekMinuteAt,
 } from "../time/clock";
@@ -19,7 +19,7 @@ const covers = (periods, weekMinute) =>
 
 export const isScheduledOpen = (periods, zone, at) => covers(periods, weekMinuteAt(zone, at));
 
-/** Minutes on an unshifted clock until the schedule flips, or Infinity when it never does. */
+/** Minutes until the schedule flips, ignoring daylight saving. Infinity when it never flips. */
 function minutesToFlip(periods, weekMinute) {
   const open = covers(periods, weekMinute);
   let nearest = Infinity;
@@ -38,10 +38,10 @@ export function nextScheduleFlip(periods, zone, after) {
   if (wait === Infinity) return null;
 
   const flip = after - modulo(wallClock(zone, after), MINUTE) + wait * MINUTE;
-  const shift = nextShift(zone, after);
-  if (!shift || flip < shift.at) return flip;
+  const change = nextClockChange(zone, after);
+  if (!change || flip < change.at) return flip;
 
   // Daylight saving moves the clock first, and may itself carry it over an edge.
-  const flips = isScheduledOpen(periods, zone, shift.at) !== isScheduledOpen(periods, zone, after);
-  return flips ? shift.at : nextScheduleFlip(periods, zone, shift.at);
+  const flips = isScheduledOpen(periods, zone, change.at) !== isScheduledOpen(periods, zone, after);
+  return flips ? change.at : nextScheduleFlip(periods, zone, change.at);
 }

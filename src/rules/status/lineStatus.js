@@ -15,25 +15,29 @@ export function plannedStatus({ periods, overrides }, zone, at) {
 }
 
 /** From the module's stamp, which has an `age` by the time since boot until the phone restarts. */
-export const diallingOf = ({ id, at, age = null }, now) => ({
+export const emergencyDiallingOf = ({ id, at, age = null }, now) => ({
   id,
   times: age === null ? [at] : [at, now - age],
 });
 
-export const isRecentDialling = (dialling, at) =>
-  Boolean(dialling?.times.some((time) => Math.abs(at - time) < CALL_BACK_MS));
+export const isCallBackDue = (emergencyDialling, at) =>
+  Boolean(emergencyDialling?.times.some((time) => Math.abs(at - time) < CALL_BACK_MS));
 
 /** An override that knew of the dialling is the owner closing the line again. */
-export const awaitsCallBack = ({ overrides, dialling }, at) =>
-  isRecentDialling(dialling, at) && overrideInForce(overrides, at)?.knownDialling !== dialling.id;
+export const awaitsCallBack = ({ overrides, emergencyDialling }, at) =>
+  isCallBackDue(emergencyDialling, at) &&
+  overrideInForce(overrides, at)?.knownDialling !== emergencyDialling.id;
 
 export const lineStatus = (plan, zone, at) =>
   awaitsCallBack(plan, at) ? { open: true, source: "emergency" } : plannedStatus(plan, zone, at);
 
 /** Where the status can change but for the schedule. A start lies ahead when the clock went back. */
-export const edgesOffSchedule = ({ overrides, dialling }) => [
+export const overrideAndCallBackEdges = ({ overrides, emergencyDialling }) => [
   ...overrides.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]),
-  ...(dialling?.times ?? []).flatMap((time) => [time - CALL_BACK_MS + 1, time + CALL_BACK_MS]),
+  ...(emergencyDialling?.times ?? []).flatMap((time) => [
+    time - CALL_BACK_MS + 1,
+    time + CALL_BACK_MS,
+  ]),
 ];
 
 /** The next instant at which the status could differ. */
@@ -41,7 +45,9 @@ function nextBoundary(plan, zone, after) {
   const flip = overrideInForce(plan.overrides, after)
     ? null
     : nextScheduleFlip(plan.periods, zone, after);
-  const edges = [flip, ...edgesOffSchedule(plan)].filter((edge) => edge !== null && edge > after);
+  const edges = [flip, ...overrideAndCallBackEdges(plan)].filter(
+    (edge) => edge !== null && edge > after,
+  );
   return edges.length > 0 ? Math.min(...edges) : null;
 }
 

@@ -15,9 +15,11 @@ function failSafeCause(plan, saved, phone) {
 }
 
 /** Why a call that should be rejected might ring all the same. */
-function doubt(values, { phonePermission, contactsPermission, roleHeld, sims, dialling }) {
+function doubt(values, { phonePermission, contactsPermission, roleHeld, sims, emergencyDialling }) {
   if (judgeRecentCalls(values).failing) return "recentCalls";
-  return [phonePermission, contactsPermission, roleHeld, sims, dialling].includes(undefined)
+  return [phonePermission, contactsPermission, roleHeld, sims, emergencyDialling].includes(
+    undefined,
+  )
     ? "unchecked"
     : null;
 }
@@ -33,7 +35,7 @@ const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt
 export function workCallOutlook(saved, phone) {
   const { copy, values } = saved;
   if (copy === undefined) return unknown("unchecked");
-  const plan = { ...decodeCopy(copy), dialling: phone.dialling };
+  const plan = { ...decodeCopy(copy), emergencyDialling: phone.emergencyDialling };
   const failSafe = failSafeCause(plan, saved, phone);
   if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
 

@@ -1,5 +1,5 @@
 // Instants are epoch milliseconds. A zone is the table the phone reports,
-// `{ id, offset, shifts: [{ at, offset }] }`, because Hermes keeps a stale zone in `Date`.
+// `{ id, offset, clockChanges: [{ at, offset }] }`, because Hermes keeps a stale zone in `Date`.
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -16,11 +16,12 @@ const EPOCH_WEEK_MINUTE = 3 * DAY_MINUTES;
 
 export const modulo = (value, size) => ((value % size) + size) % size;
 
-export const nextShift = (zone, after) => zone.shifts.find((shift) => shift.at > after);
+export const nextClockChange = (zone, after) =>
+  zone.clockChanges.find((change) => change.at > after);
 
 /** The instant at which a clock in UTC would show what the phone's clock shows at `at`. */
 export function wallClock(zone, at) {
-  return at + (zone.shifts.findLast((shift) => shift.at <= at) ?? zone).offset;
+  return at + (zone.clockChanges.findLast((change) => change.at <= at) ?? zone).offset;
 }
 
 /** Minutes since Monday 00:00 on the phone's clock. */
@@ -38,13 +39,13 @@ export const minuteOfDayAt = (zone, at) => weekMinuteAt(zone, at) % DAY_MINUTES;
  */
 export function nextWallTime(zone, after, wall) {
   const at = after + wall - wallClock(zone, after);
-  const shift = nextShift(zone, after);
-  if (at > after && !(shift?.at <= at)) return at;
-  if (!shift) return null;
+  const change = nextClockChange(zone, after);
+  if (at > after && !(change?.at <= at)) return at;
+  if (!change) return null;
 
-  const landsOn = wallClock(zone, shift.at);
+  const landsOn = wallClock(zone, change.at);
   const reached = landsOn === wall || (at > after && landsOn > wall);
-  return reached ? shift.at : nextWallTime(zone, shift.at, wall);
+  return reached ? change.at : nextWallTime(zone, change.at, wall);
 }
 
 /** The next instant at which the clock turns to `minute`, or jumps over it. */
@@ -55,11 +56,11 @@ export function nextClockTime(zone, after, minute) {
 
 /** For an instant whose clock time comes twice, whether it is the "first" or "second". Else null. */
 export function repetitionAt(zone, at) {
-  const shift = zone.shifts.find((each) => Math.abs(each.at - at) < DAY);
-  if (!shift) return null;
-  const back = wallClock(zone, shift.at - 1) + 1 - wallClock(zone, shift.at);
-  if (at < shift.at - back || at >= shift.at + back) return null;
-  return at < shift.at ? "first" : "second";
+  const change = zone.clockChanges.find((each) => Math.abs(each.at - at) < DAY);
+  if (!change) return null;
+  const back = wallClock(zone, change.at - 1) + 1 - wallClock(zone, change.at);
+  if (at < change.at - back || at >= change.at + back) return null;
+  return at < change.at ? "first" : "second";
 }
 
 /** An instant around noon on `date`, written as 2027-01-25, by the phone's clock. */
