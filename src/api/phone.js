@@ -1,6 +1,6 @@
 // What the phone says of itself. A fact that it would not give in time is undefined.
 import { withIccIdHash } from "../rules/sims/identity";
-import { emergencyDiallingOf } from "../rules/status/lineStatus";
+import { emergencyDiallingOf } from "../rules/status/emergency";
 import { DAY } from "../rules/time/clock";
 import { now } from "./clock";
 import { sha256 } from "./crypto";

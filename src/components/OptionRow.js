@@ -1,23 +1,33 @@
 import { StyleSheet, View } from "react-native";
 import { TickIcon } from "../assets/icons";
-import { COLORS } from "../assets/theme/colors";
+import { COLORS, TINTS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 /** A row in a sheet. `role` is "radio" or "checkbox". */
-export default function OptionRow({ role, label, description, active, onPress }) {
+export default function OptionRow({
+  role,
+  label,
+  description,
+  warning,
+  active,
+  disabled,
+  onPress,
+}) {
+  const restingInk = disabled ? COLORS.textSoft : COLORS.text;
   return (
     <Touchable
       role={role}
       aria-label={label}
-      accessibilityHint={description}
+      accessibilityHint={[description, warning].filter(Boolean).join(". ")}
       aria-checked={active}
+      disabled={disabled}
       onPress={onPress}
-      style={[styles.row, active && styles.active]}
+      style={[styles.row, active && styles.active, disabled && styles.disabled]}
     >
       <View style={styles.words}>
-        <AppText type={active ? "strong" : "body"} color={active ? COLORS.orangeDark : COLORS.text}>
+        <AppText type={active ? "strong" : "body"} color={active ? COLORS.orangeDark : restingInk}>
           {label}
         </AppText>
         {description && (
@@ -25,10 +35,17 @@ export default function OptionRow({ role, label, description, active, onPress })
             {description}
           </AppText>
         )}
+        {warning && (
+          <AppText type="badge" color={TINTS.amber.ink}>
+            {warning}
+          </AppText>
+        )}
       </View>
-      <View style={[styles.tick, role === "checkbox" && styles.box]}>
-        {active && <TickIcon size={18} color={COLORS.orangeDark} />}
-      </View>
+      {!disabled && (
+        <View style={[styles.tick, styles[role], active && styles.ticked]}>
+          {active && <TickIcon size={16} color={COLORS.orangeDark} />}
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -43,7 +60,18 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
   },
   active: { backgroundColor: COLORS.orangeWash },
+  // Not dimmed, because its description says why it cannot be ticked and must stay readable.
+  disabled: { opacity: 1 },
   words: { flex: 1 },
-  tick: { width: 24, height: 24, alignItems: "center", justifyContent: "center" },
-  box: { borderWidth: 1.5, borderColor: COLORS.textSoft, borderRadius: 6 },
+  tick: {
+    width: 24,
+    height: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1.5,
+    borderColor: COLORS.textSoft,
+  },
+  radio: { borderRadius: RADIUS.pill },
+  checkbox: { borderRadius: 6 },
+  ticked: { borderColor: COLORS.orangeDark },
 });

@@ -12,12 +12,12 @@ import AppText from "./AppText";
 import BusySpinner from "./BusySpinner";
 import Touchable from "./Touchable";
 
-/** The frame of a screen that is presented as a transparent modal. `reveal` is as in Screen. */
-export default function Sheet({ title, busy, reveal, footer, children }) {
+/** The frame of a bottom sheet. `reveal` and `revealAt` are the arguments of `useReveal`. */
+export default function Sheet({ title, busy, reveal, revealAt, footer, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const titleRef = useFirstFocus();
-  const scroll = useReveal(reveal);
+  const scroll = useReveal(reveal, revealAt);
   const guard = useTapGuard();
   return (
     <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
@@ -27,8 +27,7 @@ export default function Sheet({ title, busy, reveal, footer, children }) {
         style={StyleSheet.absoluteFill}
         onPress={navigation.goBack}
       />
-      {/* The sheet grows upwards, which moves its options under the finger. */}
-      <View onLayout={guard} style={styles.sheet}>
+      <View style={styles.sheet}>
         <View style={styles.handle} />
         <View style={styles.heading}>
           <AppText ref={titleRef} accessible role="heading" type="title" style={styles.title}>
@@ -40,7 +39,13 @@ export default function Sheet({ title, busy, reveal, footer, children }) {
           </Touchable>
         </View>
         <BusyContext value={busy}>
-          <ScrollView ref={scroll} persistentScrollbar contentContainerStyle={styles.content}>
+          {/* Content that grows moves the options under the finger. */}
+          <ScrollView
+            ref={scroll}
+            onContentSizeChange={guard}
+            persistentScrollbar
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer}

@@ -9,7 +9,7 @@ export default function Touchable({ style, disabled, ...props }) {
     <Pressable
       role="button"
       disabled={off}
-      style={({ pressed }) => [styles.target, style, (pressed || off) && styles.dimmed]}
+      style={({ pressed }) => [styles.target, (pressed || off) && styles.dimmed, style]}
       {...props}
     />
   );

@@ -17,10 +17,3 @@ export const SOURCES = {
 };
 
 export const MODE_LABELS = { open: "Open", closed: "Close" };
-
-export const END_LABELS = {
-  nextChange: "Until the next scheduled change",
-  oneHour: "For 1 hour",
-  chosen: "Until a chosen time",
-  manual: "Until cancelled",
-};

@@ -1,6 +1,7 @@
 // The twin of Decider.java. The screening cases hold the two together.
+import { awaitsCallBack } from "../rules/override/overrides";
 import { findWorkSim } from "../rules/sims/identity";
-import { awaitsCallBack, plannedStatus } from "../rules/status/lineStatus";
+import { plannedStatus } from "../rules/status/lineStatus";
 
 export const failSafe = (reason) => ({
   decision: "failSafeAllowed",

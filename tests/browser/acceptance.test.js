@@ -61,9 +61,7 @@ describe("with the eSIM open on Monday 09:00–17:00", () => {
 
   test("acceptance 7: open for 1 hour, then closed again", async () => {
     await owner.setClock("2027-01-04T18:00");
-    await owner.tap("Open now");
-    await owner.tap("For 1 hour", "radio");
-    await owner.tap("Confirm");
+    await owner.override("Open now", "For 1 hour");
     await owner.reads("status", /Override.*Open.*Closes at 19:00/);
     expect(await owner.ring("work")).toMatch(/^Rang.*overrideOpen/);
     await owner.press("+1 hour");

@@ -77,14 +77,13 @@ describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
 
   test("on the override sheet", async () => {
     await owner.startSetUp();
-    await doubleTap("Close now", "Confirm");
-    await isShown("For 1 hour");
-    expect(await owner.stored("overrides")).toBeUndefined();
+    await doubleTap("Close now", "Until cancelled");
+    expect(await owner.control("Confirm").isDisabled()).toBe(true);
   });
 
   test("on an option that moves as the sheet grows", async () => {
     await owner.startSetUp();
-    await owner.tap("Close now");
+    await owner.tap("Open now");
     await doubleTap("Until a chosen time", "For 1 hour", "radio");
     await isShown("End date");
   });
@@ -99,7 +98,7 @@ describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
 
   test("on what moves up as an override goes", async () => {
     await owner.startSetUp({ overrides: [override("closed")] });
-    await doubleTap("Cancel override", "Schedule");
+    await doubleTap(/^Cancel override/, "Schedule");
     expect(await owner.shown("time zone").count()).toBe(0);
   });
 

@@ -116,14 +116,12 @@ test("a holiday ends by itself, and an hour's opening only pauses it", async () 
   await owner.tap("Close now");
   await owner.tap("Until a chosen time", "radio");
   await owner.phone.getByLabel("End date").fill("2027-01-25");
-  await owner.reads("preview", "Work calls are rejected until Mon 25 Jan 09:00");
+  await owner.sees("Opens Mon 25 Jan at 09:00");
   await owner.tap("Confirm");
   await owner.reads("status", /Override.*Closed.*Opens Mon 25 Jan at 09:00/);
   expect(await owner.callAt("2027-01-13T10:00", "work")).toMatch(/^Rejected/);
 
-  await owner.tap("Open now");
-  await owner.sees("It pauses your “Close now”");
-  await owner.tap("Confirm");
+  await owner.override("Open now", "For 1 hour");
   await owner.reads("status", /Override.*Open.*Closes at 11:00/);
   for (const [local, outcome] of [
     ["2027-01-13T10:30", /^Rang/],
@@ -146,10 +144,10 @@ test("before a night shift Open now is the prominent button, and Close now says 
   ]);
   await owner.tap("Close now");
   await owner.sees("Already closed");
+  expect(await owner.control("For 1 hour", "radio").isDisabled()).toBe(true);
   await owner.tap("Until cancelled", "radio");
-  await owner.seesNo("Already closed");
   await owner.tap("Confirm");
-  await owner.reads("override", "lasts until cancelled. On since 15:00.");
+  await owner.reads("override", "Closed until cancelled");
 });
 
 test("a slow save shows that it is busy, and leaves the owner where they went", async () => {
@@ -178,13 +176,12 @@ test("a form that has saved never describes its own change as a clash, even for 
     });
     observer.observe(phone, { subtree: true, childList: true });
   });
-  await owner.tap("Open now");
-  await owner.tap("Confirm");
+  await owner.override("Open now", "For 1 hour");
   await owner.open("Schedule");
   await owner.tap("Add hours on Saturday");
   await owner.tap("Save");
   await owner.sees("time zone");
   const drawn = await owner.page.evaluate(() => window.drawn);
   expect(drawn).toContain("Save adds");
-  expect(drawn).not.toMatch(/It ends|Overlaps/);
+  expect(drawn).not.toMatch(/Ends “|Already|Overlaps/);
 });

@@ -1,5 +1,13 @@
 import { COLORS, HERO, TINTS } from "../../src/assets/theme/colors";
-import { READY_PHONE, WORKING_WEEK, WORK_LINE, period } from "../support/examples";
+import {
+  READY_PHONE,
+  WORKING_WEEK,
+  WORK_LINE,
+  berlin,
+  monday,
+  override,
+  period,
+} from "../support/examples";
 import { PHONES, tour } from "../support/tour";
 import { withOwner } from "../support/withOwner";
 
@@ -22,7 +30,9 @@ function findFaults(phone) {
   }
 
   const buttons = [...phone.querySelectorAll("button")].filter((each) => each.offsetWidth > 0);
-  const isOnTop = (button, [x, y]) => button.contains(document.elementFromPoint(x, y));
+  // A disabled button takes no pointer events, so the point falls on what holds it.
+  const isOnTop = (button, [x, y]) =>
+    (button.disabled ? button.parentElement : button).contains(document.elementFromPoint(x, y));
   const edgesOf = (button) => {
     const { left, right, top, bottom } = button.getBoundingClientRect();
     return [top + 2, bottom - 2].map((y) => [(left + right) / 2, y]);
@@ -42,8 +52,9 @@ function findFaults(phone) {
   return faults;
 }
 
-describe.each(Object.entries(PHONES))("on the %s phone", (_, options) => {
-  const owner = withOwner(options);
+// What fits on the short phone with large text fits there with normal text too.
+describe.each(["normal", "large", "long-names"])("on the %s phone", (name) => {
+  const owner = withOwner(PHONES[name]);
 
   test("nothing is cut off or covered, and every control is named and 48 px or more", async () => {
     const faults = [];
@@ -59,8 +70,7 @@ describe.each(Object.entries(PHONES))("on the %s phone", (_, options) => {
   test("a toast comes to rest between the title and the footer", async () => {
     await owner.sees("Step 1 of 4");
     await owner.plant({ workLine: WORK_LINE, periods: WORKING_WEEK }, READY_PHONE);
-    await owner.tap("Open now");
-    await owner.tap("Confirm");
+    await owner.override("Open now", "For 1 hour");
     const found = await owner.page.waitForFunction(() => {
       const box = (selector) =>
         document.querySelector(`.phone ${selector}`)?.getBoundingClientRect();
@@ -113,25 +123,58 @@ test("every text colour has a contrast of 4.5 on its grounds", () => {
   expect(tooFaint).toEqual([]);
 });
 
+/** Waits until all of the message stands above the footer, and returns where it starts. */
+async function inView(owner, text) {
+  const message = await owner.shown(text).elementHandle();
+  const isAbove = (element) =>
+    element.getBoundingClientRect().bottom <
+    [...document.querySelectorAll("[data-testid=footer]")].at(-1).getBoundingClientRect().top;
+  await owner.page.waitForFunction(isAbove, message);
+  return (await message.boundingBox()).y;
+}
+
+const HOLIDAY = override("closed", berlin("2027-01-25T00:00"), { startsAt: monday("07:00") });
+
+describe.each(["short", "large"])("on the %s phone, on holiday,", (name) => {
+  const owner = withOwner(PHONES[name]);
+
+  test.each([
+    ["Open now", "Until cancelled", /^Ends “Closed/],
+    ["Close now", "Until a chosen time", /^Replaces “Closed/],
+  ])("what %s %s ends is in view with Confirm", async (button, end, warning) => {
+    await owner.startSetUp({ overrides: [HOLIDAY] });
+    await owner.tap(button);
+    await owner.tap(end, "radio");
+    const title = await owner
+      .shown(/^Override\s*$/)
+      .last()
+      .boundingBox();
+    expect(await inView(owner, warning)).toBeGreaterThan(title.y + title.height);
+  });
+});
+
+describe("Home at 360×640", () => {
+  const owner = withOwner(PHONES.short);
+
+  test("shows its first link under two overrides", async () => {
+    const opening = override("open", berlin("2027-01-05T00:00"), { startsAt: monday("07:00") });
+    await owner.startSetUp({ overrides: [opening, HOLIDAY] });
+    await owner.sees("Paused");
+    const link = await owner.control(/^Schedule/).boundingBox();
+    const footer = await owner.phone.getByTestId("footer").boundingBox();
+    expect(link.y + link.height).toBeLessThan(footer.y);
+  });
+});
+
 describe("with 200% text on a short phone", () => {
   const owner = withOwner(PHONES.large);
-
-  /** Waits until all of the message stands above the footer, and returns where it starts. */
-  async function inView(text) {
-    const message = await owner.shown(text).elementHandle();
-    const isAbove = (element) =>
-      element.getBoundingClientRect().bottom <
-      [...document.querySelectorAll("[data-testid=footer]")].at(-1).getBoundingClientRect().top;
-    await owner.page.waitForFunction(isAbove, message);
-    return (await message.boundingBox()).y;
-  }
 
   test("a refused save shows its error and the field to correct together", async () => {
     await owner.startSetUp();
     await owner.open("Schedule");
     await owner.tap("Add hours on Monday");
     await owner.enterHours("10:00", "11:00");
-    const top = await inView("Overlaps");
+    const top = await inView(owner, "Overlaps");
     const field = await owner.control("End", "combobox").boundingBox();
     expect(field.y).toBeGreaterThan(90);
     expect(field.y + field.height).toBeLessThan(top);
@@ -142,7 +185,7 @@ describe("with 200% text on a short phone", () => {
     await owner.tap("Allow access");
     await owner.answer("Don't allow");
     await owner.answer("Don't allow");
-    await inView("Without the phone permission");
+    await inView(owner, "Without the phone permission");
     const footer = await owner.phone.getByTestId("footer").boundingBox();
     expect(footer.y).toBeGreaterThan(380);
   });

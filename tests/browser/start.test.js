@@ -32,9 +32,7 @@ test("npm start serves an app that does the core job", async () => {
   expect(await owner.ring("work")).toMatch(/^Rejected/);
   expect(await owner.ring("private")).toMatch(/^Rang/);
 
-  await owner.tap("Open now");
-  await owner.tap("For 1 hour", "radio");
-  await owner.tap("Confirm");
+  await owner.override("Open now", "For 1 hour");
   await owner.sees("Cancel override");
   await owner.page.reload();
   expect(await owner.ring("work")).toMatch(/^Rang/);
@@ -48,8 +46,7 @@ test("npm start serves an app that does the core job", async () => {
   );
   expect(await owner.ring("work")).toMatch(/^Rang/);
   expect(await owner.ring("private")).toMatch(/^Rang/);
-  await owner.tap("Close now");
-  await owner.tap("Confirm");
+  await owner.override("Close now", "For 1 hour");
   await owner.reads("status", /Override.*Closed/);
   expect(await owner.ring("work")).toMatch(/^Rejected/);
   expect(await owner.ring("private")).toMatch(/^Rang/);
@@ -70,5 +67,22 @@ test("npm start serves an app that does the core job", async () => {
     "Outside working hours",
     "Within working hours",
   ]);
+  expect(owner.trouble).toEqual([]);
+});
+
+test("closed for the rest of the day at 07:45, work calls are rejected until next morning", async () => {
+  const owner = await browser.newOwner();
+  await owner.setUp();
+  await owner.setClock("2027-01-06T07:45");
+  await owner.override("Close now", "For the rest of the day");
+  await owner.reads("status", /Override.*Closed.*Opens tomorrow at 09:00/);
+  for (const [local, outcome] of [
+    ["2027-01-06T09:05", /^Rejected/],
+    ["2027-01-06T13:05", /^Rejected/],
+    ["2027-01-07T09:05", /^Rang/],
+  ]) {
+    expect(await owner.callAt(local, "work")).toMatch(outcome);
+    expect(await owner.ring("private")).toMatch(/^Rang/);
+  }
   expect(owner.trouble).toEqual([]);
 });

@@ -1,16 +1,27 @@
-import { defaultEndMinute, outrankingDialling } from "../../src/rules/override/overrides";
-import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
+import * as fc from "fast-check";
+import { startOverride } from "../../src/rules/override/ends";
+import { withOverride } from "../../src/rules/override/overrides";
+import { describeOverrides } from "../../src/rules/override/sentences";
+import {
+  lineStatus,
+  overrideAndCallBackEdges,
+  plannedStatus,
+} from "../../src/rules/status/lineStatus";
+import { workCallOutlook } from "../../src/rules/status/outlook";
+import { HOUR } from "../../src/rules/time/clock";
 import {
   BERLIN,
   WORKING_WEEK,
   berlin,
+  count,
   dialledAt,
   monday,
   override,
-  period,
   phoneWith,
   savedWith,
 } from "../support/examples";
+import { seeded } from "../support/model";
+import { anyOverrideScene } from "../support/overrideScenes";
 
 const HOLIDAY = override("closed", berlin("2027-01-25T00:00"), {
   startsAt: berlin("2027-01-01T16:00"),
@@ -18,98 +29,92 @@ const HOLIDAY = override("closed", berlin("2027-01-25T00:00"), {
 const anHour = (mode) => override(mode, monday("19:00"), { endKind: "oneHour" });
 const DIALLED = { emergencyDialling: dialledAt(monday("16:00")) };
 
-const week = (values) => savedWith({ periods: WORKING_WEEK, ...values });
-
 test.each([
-  [[HOLIDAY], {}, ["Your “Close now” ends Mon 25 Jan at 00:00. Then your hours apply."]],
-  [
-    [override("closed", monday("19:00:01"))],
-    {},
-    ["Your “Close now” ends at 19:01. Then your hours apply."],
-  ],
-  [
-    [{ ...HOLIDAY, endsAt: null }],
-    {},
-    ["Your “Close now” lasts until cancelled. On since Fri 1 Jan 16:00."],
-  ],
-  [
-    [anHour("open")],
-    { now: monday("17:30") },
-    ["Your “Open now” starts at 18:00 and ends at 19:00. Then your hours apply."],
-  ],
+  [[HOLIDAY], {}, ["Closed until Mon 25 Jan"]],
+  [[{ ...HOLIDAY, mode: "open" }], {}, ["Open until Sun 24 Jan 24:00"]],
+  [[override("closed", berlin("2027-01-25T13:00"))], {}, ["Closed until Mon 25 Jan 13:00"]],
+  [[override("closed", berlin("2027-01-05T00:00"))], {}, ["Closed until midnight tonight"]],
+  [[override("closed", monday("19:00:01"))], {}, ["Closed until 19:00"]],
+  [[override("closed")], {}, ["Closed until cancelled"]],
+  [[anHour("open")], { now: monday("17:30") }, ["Open until 19:00, Paused"]],
   [[anHour("open")], { now: monday("19:00") }, []],
-  [
-    [anHour("open"), HOLIDAY],
-    {},
-    [
-      "Your “Open now” ends at 19:00. Then your “Close now” carries on.",
-      "Your “Close now” is paused, and ends Mon 25 Jan at 00:00. Then your hours apply.",
-    ],
-  ],
-  [
-    [outrankingDialling(anHour("closed"), DIALLED.emergencyDialling)],
-    DIALLED,
-    [
-      "Your “Close now” ends at 19:00. Then every call rings, because you called an emergency number.",
-    ],
-  ],
-  [[anHour("closed")], { roleHeld: false }, ["Your “Close now” ends at 19:00."]],
-])("Home lists stored overrides %#", (overrides, facts, texts) => {
-  const listed = describeOverrides(week({ overrides }), phoneWith(facts));
-  expect(listed.map(({ text }) => text)).toEqual(texts);
+  [[anHour("open"), HOLIDAY], {}, ["Open until 19:00", "Closed until Mon 25 Jan, Paused"]],
+  [[HOLIDAY], DIALLED, ["Closed until Mon 25 Jan, Paused"]],
+  [[{ ...HOLIDAY, knownDialling: "dialled" }], DIALLED, ["Closed until Mon 25 Jan"]],
+  [[anHour("closed")], { roleHeld: false }, ["Closed until 19:00, Paused"]],
+  [[anHour("closed")], { sims: undefined }, ["Closed until 19:00, Not confirmed"]],
+])("Home lists stored overrides %#", (overrides, facts, rows) => {
+  const phone = phoneWith(facts);
+  const outlook = workCallOutlook(savedWith({ overrides }), phone);
+  const listed = describeOverrides(overrides, outlook, phone);
+  expect(listed.map(({ name, badge }) => (badge ? `${name}, ${badge}` : name))).toEqual(rows);
 });
 
-describe("the sheet", () => {
-  const preview = (next, values, facts) => previewOverride(next, week(values), phoneWith(facts));
+describe("a new override", () => {
+  const context = (overrides, more) => ({
+    periods: WORKING_WEEK,
+    overrides,
+    zone: BERLIN,
+    now: monday("18:00"),
+    ...more,
+  });
+  const after = (choice, ...state) =>
+    withOverride(context(...state), startOverride(choice, context(...state)));
 
-  test.each([
-    ["Work calls are rejected until Mon 25 Jan 09:00.", override("closed", HOLIDAY.endsAt)],
-    ["Work calls are rejected until you cancel.", override("closed")],
-    [
-      "Already closed until 22:00.",
-      override("closed", monday("22:00")),
-      { periods: [period(1, "22:00", "24:00")] },
-    ],
-    ["Already closed until you cancel.", override("closed"), { periods: [] }],
-    ["Already open until 20:00.", anHour("open"), { periods: [period(1, "09:00", "20:00")] }],
-    [
-      "Every call rings for now. Call screening is off.",
-      override("closed"),
-      {},
-      { roleHeld: false },
-    ],
-  ])("says: %s", (effect, ...state) => {
-    expect(preview(...state)).toEqual({ effect, older: null, callBack: null });
+  test("for the rest of the day is stored as a chosen time", () => {
+    expect(after({ mode: "open", endKind: "restOfDay" }, [])).toEqual([
+      {
+        mode: "open",
+        startsAt: monday("18:00"),
+        endsAt: berlin("2027-01-05T00:00"),
+        endKind: "chosen",
+      },
+    ]);
   });
 
   test.each([
-    [anHour("open"), "It pauses your “Close now”, which then runs until Mon 25 Jan 00:00."],
-    [override("open"), "It ends your “Close now”, which was to run until Mon 25 Jan 00:00."],
-    [
-      override("closed", monday("19:00")),
-      "It ends your “Close now”, which was to run until Mon 25 Jan 00:00.",
-    ],
-  ])("says what becomes of a holiday %#", (next, older) => {
-    expect(preview(next, { overrides: [HOLIDAY] }).older).toBe(older);
+    ["oneHour", anHour("closed")],
+    ["manual", override("closed")],
+  ])("of the kind %s ends an older one with the same end", (endKind, older) => {
+    expect(after({ mode: "open", endKind }, [older])).toMatchObject([{ mode: "open" }]);
   });
 
-  test("warns during an emergency that a call back would be rejected", () => {
-    const warning = (mode) =>
-      preview(outrankingDialling(anHour(mode), DIALLED.emergencyDialling), {}, DIALLED).callBack;
-    expect(warning("closed")).toMatch(/call back to the work SIM would be rejected/);
-    expect(warning("open")).toBeNull();
+  test.each([
+    ["is not stored over one that decides the same", {}, 1],
+    ["is stored over one that an emergency call outranks", DIALLED, 2],
+    ["is stored over one whose start the clock is now before", { now: HOLIDAY.startsAt - 1 }, 2],
+  ])("%s", (_, more, stored) => {
+    const overrides = after({ mode: "closed", endKind: "oneHour" }, [HOLIDAY], more);
+    expect([overrides.length, overrides.at(-1)]).toEqual([stored, HOLIDAY]);
   });
-});
 
-test.each([
-  ["closed", "2027-01-11", 0],
-  ["open", "2027-01-11", 540],
-  ["open", "2027-01-09", 1435],
-  ["open", "2027-01-10", 1320],
-  ["open", "2027-01-04", 1200],
-  ["open", undefined, 1200],
-])("%s until %s ends by default at minute %d", (mode, untilDate, minute) => {
-  const periods = [...WORKING_WEEK, period(7, "22:00", "24:00"), period(1, "00:00", "06:00")];
-  const context = { periods, zone: BERLIN, now: monday("18:00") };
-  expect(defaultEndMinute({ mode, untilDate }, context)).toBe(minute);
+  test("that moves no end changes no call after its own end, and decides each call before it", () => {
+    const seen = { paused: 0, ended: 0, notStored: 0 };
+    function holds({ context: before, choice }) {
+      const added = startOverride(choice, before);
+      fc.pre(!added.replaces);
+      const overrides = withOverride(before, added);
+      const plan = { ...before, overrides };
+      const end = added.endsAt ?? Infinity;
+
+      const edges = [...overrideAndCallBackEdges(before), end].filter(Number.isFinite);
+      const instants = [
+        ...edges.flatMap((edge) => [edge - 1, edge]),
+        ...count(120).map((hours) => before.now + hours * HOUR),
+      ].filter((at) => at >= before.now);
+      const wrong = instants.filter((at) => {
+        const met = lineStatus(plan, before.zone, at);
+        if (at < end) return plannedStatus(plan, before.zone, at).open !== (choice.mode === "open");
+        const usual = lineStatus(before, before.zone, at);
+        return met.open !== usual.open || met.source !== usual.source;
+      });
+      expect(wrong).toEqual([]);
+
+      const kept = overrides.filter((each) => before.overrides.includes(each));
+      if (kept.length > 0) seen[kept.length < overrides.length ? "paused" : "notStored"] += 1;
+      if (kept.length < before.overrides.length) seen.ended += 1;
+    }
+    fc.assert(fc.property(anyOverrideScene, holds), seeded(1000));
+    expect(Math.min(...Object.values(seen))).toBeGreaterThan(50);
+  });
 });

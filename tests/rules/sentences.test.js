@@ -20,7 +20,15 @@ test.each([
   [
     under("closed", monday("11:00:40"), { startsAt: 0 }),
     { now: monday("10:01") },
-    "Opens at 11:01",
+    "Opens at 11:00",
+  ],
+  [under("open", berlin("2027-01-05T00:00")), {}, "Closes at midnight tonight"],
+  [under("open", berlin("2027-01-06T00:00")), {}, "Closes tomorrow at 24:00"],
+  [under("open", berlin("2027-01-09T00:00")), {}, "Closes Fri 8 Jan at 24:00"],
+  [
+    under("open", monday("00:00:40"), { startsAt: 0 }),
+    { now: monday("00:00:10") },
+    "Closes at 00:00",
   ],
   [under("open", monday("19:00:40")), {}, "Closes at 19:00"],
 ])("the next change %#", (values, facts, sentence) => {

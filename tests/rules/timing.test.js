@@ -1,9 +1,6 @@
 import * as fc from "fast-check";
-import {
-  isOverrideActive,
-  isOverrideExpired,
-  startOverride,
-} from "../../src/rules/override/overrides";
+import { startOverride } from "../../src/rules/override/ends";
+import { isOverrideActive, isOverrideExpired } from "../../src/rules/override/overrides";
 import { nextClockTime, weekdayAt } from "../../src/rules/time/clock";
 import { BERLIN, MONDAY_HOURS, ORDINARY_CALL, berlin, monday } from "../support/examples";
 import {
@@ -46,7 +43,10 @@ test.each([
 test("an override keeps its kind, unless the schedule has no boundary to end it", () => {
   const now = monday("18:00");
   const start = (periods) =>
-    startOverride({ mode: "open", endKind: "nextChange" }, { periods, zone: BERLIN, now });
+    startOverride(
+      { mode: "open", endKind: "nextChange" },
+      { periods, overrides: [], zone: BERLIN, now },
+    );
   expect(start(MONDAY_HOURS)).toEqual({
     mode: "open",
     startsAt: now,

@@ -15,7 +15,7 @@ test("TalkBack is told the override's end as it changes, an error, and a toast",
   await renderApp();
   await tap("Open now");
   await tap("For 1 hour", "radio");
-  expect(said()).toBe("Work calls ring until 19:00.");
+  expect(said()).toBe("Closes at 19:00");
   failOn("publishCopy");
   await tap("Confirm");
   expect(said()).toMatch(/^Could not save/);

@@ -55,6 +55,7 @@ test("a tone that is never read holds up neither Home nor a save", async () => {
   await renderApp({ before: () => (world.takes.getRingtone = Infinity) });
   expectStatus(/Closed/);
   await tap("Open now");
+  await tap("For 1 hour", "radio");
   await tap("Confirm");
   expectStatus(/Override.*Open/);
 });

@@ -13,6 +13,8 @@ import {
 } from "../support/renderApp";
 import { failOn, storedValue } from "../support/world";
 
+const HOLIDAY = override("closed", berlin("2027-01-25T00:00"));
+
 const endRow = (name) => screen.getByRole("radio", { name });
 
 async function closeUntilChosen(options) {
@@ -21,16 +23,31 @@ async function closeUntilChosen(options) {
   await tap("Until a chosen time", "radio");
 }
 
-test("the usual override takes two taps, and can be cancelled", async () => {
+test("no end is ticked, so the usual override takes three taps, and it can be cancelled", async () => {
   await renderApp();
   await tap("Open now");
-  await sees("Work calls ring until Mon 11 Jan 17:00.");
-  expect(endRow("Until the next scheduled change")).toHaveTextContent(/Mon 11 Jan 09:00/);
-  expect(endRow("For 1 hour")).toHaveTextContent(/19:00/);
+  const ends = screen.getAllByRole("radio", { name: /^(For|Until)/ });
+  expect(ends.map(({ props }) => props.accessibilityState.checked)).toEqual(Array(5).fill(false));
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+  expect(endRow("For the rest of the day")).toHaveTextContent(/Closes at midnight tonight/);
+
+  await tap("For the rest of the day", "radio");
   await tap("Confirm");
-  expectStatus(/Override.*Open.*Closes Mon 11 Jan at 17:00/);
-  await tap("Cancel override");
+  expectStatus(/Override.*Open.*Closes at midnight tonight/);
+  await sees("Open until midnight tonight");
+  await tap(/^Cancel override/);
   expectStatus(/Schedule.*Closed/);
+});
+
+test("an end that would alter no call says so, and cannot be ticked", async () => {
+  await renderApp();
+  await tap("Open now");
+  await tap("For 1 hour", "radio");
+  await tap("Close", "radio");
+  expect(endRow("For 1 hour")).toHaveTextContent(/Already closed/);
+  expect(endRow("For 1 hour")).toBeDisabled();
+  expect(endRow("For 1 hour")).not.toBeChecked();
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 });
 
 test("an hour's override ends on the second, and is then deleted", async () => {
@@ -46,21 +63,21 @@ test("an hour's override ends on the second, and is then deleted", async () => {
   expect(storedValue("overrides")).toEqual([]);
 });
 
-test("an hour's closing is never shown to end before it does", async () => {
+test("an hour from 18:00 reads 19:00, and is counted from Confirm", async () => {
   await renderApp({ values: { periods: [period(1, "17:00", "22:00")] } });
   await tap("Close now");
   await tap("For 1 hour", "radio");
   await pass(40_000);
-  await sees("Work calls are rejected until 19:01.");
+  expect(endRow("For 1 hour")).toHaveTextContent(/Opens at 19:00/);
   await tap("Confirm");
-  expectStatus(/Opens at 19:01/);
+  expectStatus(/Opens at 19:00/);
   expect(storedValue("overrides")[0].endsAt).toBe(monday("19:00:40"));
 });
 
 test("a holiday ends at the start of its date, unless a time is picked", async () => {
   await closeUntilChosen();
   await pickDate("End date", "2027-01-25");
-  await sees("Work calls are rejected until Mon 25 Jan 09:00.");
+  await sees("Opens Mon 25 Jan at 09:00");
   await pickTime("End time", 13, 0);
   await tap("Confirm");
   expect(storedValue("overrides")[0].endsAt).toBe(berlin("2027-01-25T13:00"));
@@ -77,15 +94,15 @@ test.each([
   expect(storedValue("overrides")).toEqual([]);
 });
 
-test("a chosen time that has passed is labelled tomorrow, and a failed save keeps the sheet", async () => {
+test("a chosen time that has passed means tomorrow, and a failed save keeps the sheet", async () => {
   await closeUntilChosen();
   await pickTime("End time", 18, 0);
-  expect(endRow("Until a chosen time")).toHaveTextContent(/tomorrow 18:00/);
+  await sees("Tue 5 Jan");
   failOn("publishCopy");
   await tap("Confirm");
   await sees(/Could not save, so nothing was changed/);
   expect(storedValue("overrides")).toEqual([]);
-  await tap("For 1 hour", "radio");
+  await tap("Until cancelled", "radio");
   expect(screen.queryByText(/Could not save/)).toBeNull();
 });
 
@@ -112,33 +129,51 @@ test("with the clock set before its start, an override is still shown and can be
   act(() => phone.emit("onChange"));
   await pass(0);
   expectStatus(/Schedule.*Closed.*Opens at 18:00/);
-  await sees(/^Your “Open now” starts at 18:00 and ends at 19:00/);
-  await tap("Cancel override");
+  expect(screen.getByTestId("override")).toHaveTextContent(/^Open until 19:00Paused/);
+  await tap(/^Cancel override/);
   expect(storedValue("overrides")).toEqual([]);
 });
 
-test("with screening off, neither the sheet, the toast nor Home says closed", async () => {
+test("with screening off, the sheet and the toast do not say closed, and Home shows the override paused", async () => {
   await renderApp({ state: { roleHeld: false }, values: { periods: [] } });
   const claims = () => screen.queryAllByText(/closed|are rejected/i);
   await tap("Close now");
   await sees("Every call rings for now. Call screening is off.");
   expect(claims()).toEqual([]);
+  await tap("For 1 hour", "radio");
   await tap("Confirm");
-  await sees("Cancel override");
   expect(screen.getAllByText("Every call rings")).toHaveLength(2);
-  expect(claims()).toEqual([]);
+  expect(screen.getByTestId("override")).toHaveTextContent(/^Closed until 19:00Paused/);
+  expect(claims()).toHaveLength(1);
 });
 
-test("two taps during a holiday only pause it, and each override has its own Cancel", async () => {
-  const holiday = override("closed", berlin("2027-01-25T00:00"));
-  await renderApp({ values: { overrides: [holiday] } });
+test("an opening during a holiday only pauses it, and each override has its own Cancel", async () => {
+  await renderApp({ values: { overrides: [HOLIDAY] } });
   await tap("Open now");
-  expect(endRow("For 1 hour")).toBeChecked();
-  await sees(/^It pauses your “Close now”/);
+  await tap("Until cancelled", "radio");
+  expect(endRow("Until cancelled")).toHaveTextContent(/Ends “Closed until Mon 25 Jan”/);
+  await tap("Until the next scheduled change", "radio");
+  expect(screen.queryByText(/^Ends “/)).toBeNull();
   await tap("Confirm");
-  expect(screen.getAllByTestId("override")).toHaveLength(2);
-  await tap("Cancel override: “Close now” until Mon 25 Jan 00:00");
-  expect(storedValue("overrides")).toMatchObject([{ mode: "open", endKind: "oneHour" }]);
+  expect(screen.getAllByTestId("override")[1]).toHaveTextContent(/^Closed until Mon 25 JanPaused/);
+  await tap("Cancel override: Closed until Mon 25 Jan");
+  expect(storedValue("overrides")).toMatchObject([{ mode: "open", endKind: "nextChange" }]);
+});
+
+test("a chosen time starts at a holiday's end, and moves it", async () => {
+  await closeUntilChosen({ values: { overrides: [HOLIDAY] } });
+  await sees("Mon 25 Jan");
+  await pickDate("End date", "2027-01-18");
+  await tap("Confirm");
+  expect(storedValue("overrides")).toMatchObject([{ endsAt: berlin("2027-01-18T00:00") }]);
+});
+
+test("picking today does not leave a time that has passed", async () => {
+  await closeUntilChosen();
+  await pickTime("End time", 9, 0);
+  await pickDate("End date", "2027-01-04");
+  await tap("Confirm");
+  expect(storedValue("overrides")).toMatchObject([{ endsAt: monday("20:00") }]);
 });
 
 test("open until Monday lasts until Monday's opening", async () => {

@@ -71,7 +71,7 @@ test("changing the work SIM asks first, naming both slots and the override that 
   await openFromHome("Settings", { values: { overrides: [override] } });
   await tap(/^Change work SIM/);
   await tap(/Personal/);
-  await sees(/Slot 1 \(Personal\), and Slot 2 \(Business\).*“Close now” until cancelled moves too/);
+  await sees(/Slot 1 \(Personal\), and Slot 2 \(Business\).*“Closed until cancelled” moves too/);
   await tap("Cancel");
   expect(storedValue("workLine").subscriptionId).toBe(2);
   await tap(/Personal/);

@@ -41,7 +41,7 @@ test("an error goes when its cause does", async () => {
   const override = { id: "a", mode: "open", startsAt: 1, endsAt: null, endKind: "manual" };
   await renderApp({ values: { overrides: [override] } });
   world.fails = (name) => name.startsWith("setItem");
-  await tap("Cancel override");
+  await tap(/^Cancel override/);
   await moveApp("active");
   await sees(/Could not save/);
   failOn();

@@ -10,13 +10,10 @@ import {
   changeHours,
 } from "../../src/redux/thunks/workLine";
 import { OwnerMessage } from "../../src/rules/app/ownerMessage";
-import {
-  END_KINDS,
-  OVERRIDE_MODES,
-  outrankingDialling,
-  startOverride,
-} from "../../src/rules/override/overrides";
-import { describeOverrides, previewOverride } from "../../src/rules/override/sentences";
+import { END_KINDS } from "../../src/rules/override/ends";
+import { OVERRIDE_MODES, overrideKey } from "../../src/rules/override/overrides";
+import { describeOverrides } from "../../src/rules/override/sentences";
+import { describeSheet } from "../../src/rules/override/sheet";
 import { copyDayChange } from "../../src/rules/schedule/changes";
 import {
   CAUSES,
@@ -41,17 +38,15 @@ const deletion = (remove) => changeHours({ remove, add: [] }, { noHoursAgreed: t
 
 const simFor = (a) => ({ ...WORK_LINE, subscriptionId: pick([1, 2], a) });
 
-function overrideFor(a, b) {
-  const choice = {
-    mode: pick(OVERRIDE_MODES, a),
-    // Twice as often for those that pause others.
-    endKind: pick([...END_KINDS, "oneHour", "chosen"], b),
-    untilMinute: (a % 288) * 5,
-  };
-  const { zone, emergencyDialling } = app.state().phone;
-  const context = { periods: app.values().periods, zone, now: app.facts().now };
-  return outrankingDialling(startOverride(choice, context), emergencyDialling);
-}
+const choiceFor = (a, b) => ({
+  mode: pick(OVERRIDE_MODES, a),
+  // Twice as often for those that tend to pause others.
+  endKind: pick([...END_KINDS, "oneHour", "chosen"], b),
+  untilMinute: (a % 288) * 5,
+  chosenAt: app.facts().now,
+});
+
+const cancellation = (a) => cancelOverride(overrideKey(pick(app.values().overrides, a) ?? {}));
 
 const OWNER_ACTIONS = {
   addHours: (a, b) =>
@@ -63,11 +58,11 @@ const OWNER_ACTIONS = {
     }),
   deletePeriod: (a) => deletion(shifts().filter((_, index) => index === a % shifts().length)),
   copyDay: (a, b) => changeHours(copyDayChange(shifts(), (a % 7) + 1, [(b % 7) + 1])),
-  override: (a, b) => confirmOverride(overrideFor(a, b)),
-  cancelOverride: (a) => cancelOverride(pick(app.values().overrides, a)?.id),
+  override: (a, b) => confirmOverride(app.overrideFor(choiceFor(a, b))),
+  cancelOverride: cancellation,
   pickSim: (a) => chooseWorkSim(simFor(a), { noHoursAgreed: true }),
   discard: () => discardUnreadable(KEYS),
-  reset: (a) => (a % 4 === 0 ? resetApp() : cancelOverride()),
+  reset: (a) => (a % 4 === 0 ? resetApp() : cancellation(a)),
 };
 
 const FAILURES = [
@@ -139,11 +134,13 @@ async function perform([name, a, b]) {
 const seen = new Set();
 
 const SAYS_CLOSED = /closed|rejected|Opens/i;
-const SAYS_OPEN = /Every call rings|Work calls ring|Already open|Closes/i;
+const SAYS_OPEN = /Every call rings|Work calls ring|Already open|Open until|Closes/i;
+
+const screenedSimId = async () => Number((await app.jvm.call("readCopy"))?.subscriptionId ?? 2);
 
 /** Rings both SIMs, and fails if one of `sentences` said otherwise of the work line. */
 async function expectTrue(sentences) {
-  const workId = Number(app.state().saved.copy?.subscriptionId ?? 2);
+  const workId = await screenedSimId();
   const answer = await app.ring(workId);
   expect(await app.ring(3 - workId)).toBe("allow");
   const wrong = answer === "reject" ? SAYS_OPEN : SAYS_CLOSED;
@@ -160,35 +157,25 @@ async function expectTrue(sentences) {
   return answer;
 }
 
-/** By what Home says will follow an override, the reason that a call must then be given. */
-const SEQUELS = {
-  "Then your hours apply": /^schedule/,
-  "Then your “Open now” carries on": /^overrideOpen/,
-  "Then your “Close now” carries on": /^overrideClosed/,
-  "Then every call rings": /^(emergency|error)|Open$/,
-};
-
-/** Rings the work SIM as each listed override ends. Returns the sequels that were put to the test. */
-async function expectSequelsTrue() {
-  const { saved, phone } = app.state();
-  const tested = [];
-  for (const { id, text } of describeOverrides(saved, phone)) {
-    const sequel = Object.keys(SEQUELS).find((words) => text.includes(words));
-    if (!sequel) continue;
-    await app.change({ now: saved.values.overrides.find((each) => each.id === id).endsAt });
-    await app.ring(Number(saved.copy.subscriptionId));
-    await app.change({ now: phone.now });
-    expect((await app.jvm.activity())[0].reason).toMatch(SEQUELS[sequel]);
-    tested.push(sequel);
+/** Rings the work SIM on each side of the change that the outlook promises. */
+async function expectChangeTrue({ open, nextChangeAt }) {
+  const { phone } = app.state();
+  for (const [now, rings] of [
+    [nextChangeAt - 1, open],
+    [nextChangeAt, !open],
+  ]) {
+    await app.change({ now });
+    expect(await app.ring(await screenedSimId())).toBe(rings ? "allow" : "reject");
   }
-  return tested;
+  await app.change({ now: phone.now });
+  seen.add(`a change from ${open}`);
 }
 
 /** Each says beforehand what a change will do. Returns the sentences, and the change's thunks. */
 const PROMISES = {
   overrideSheet(a, b, { saved, phone }) {
-    const override = overrideFor(a, b);
-    return [Object.values(previewOverride(override, saved, phone)), [confirmOverride(override)]];
+    const { ticked, note } = describeSheet(choiceFor(a, b), saved, phone);
+    return ticked ? [[ticked.text, note], [confirmOverride(ticked.override)]] : [[], []];
   },
   lastHours: (a, b, { saved, phone }) => [
     [warnOfNoHours("it", {}, saved, phone)],
@@ -229,12 +216,15 @@ test("after each resume, all that the screens say is what the service does with 
         describeEffect(outlook),
         describeChange(outlook, phone),
         periods.length === 0 && describeNoHours(outlook),
+        ...describeOverrides(overrides, outlook, phone)
+          .filter(({ badge }) => !badge && !outlook.contactsRing)
+          .map(({ name }) => name),
         ...selectHealth(app.state()).map(({ detail }) => detail),
       ]);
       if (outlook.open !== null) expect(answer).toBe(outlook.open ? "allow" : "reject");
       seen.add(outlook.cause ?? `${outlook.source} ${outlook.open}`);
       seen.add(`${overrides.length} overrides`);
-      for (const sequel of await expectSequelsTrue()) seen.add(sequel);
+      if (!outlook.cause && outlook.nextChangeAt !== null) await expectChangeTrue(outlook);
       if (b % 3 === 0) seen.add(await keepPromise(pick(Object.keys(PROMISES), a), b, a));
     }
   }
@@ -247,7 +237,13 @@ test("after each resume, all that the screens say is what the service does with 
   expect([...seen]).toEqual(
     expect.arrayContaining([
       ...["schedule true", "schedule false", "override true", "override false"],
-      ...["a contact rang", "2 overrides", "3 overrides", ...Object.keys(SEQUELS)],
+      ...[
+        "a contact rang",
+        "2 overrides",
+        "3 overrides",
+        "a change from true",
+        "a change from false",
+      ],
       ...Object.keys(CAUSES),
       ...Object.keys(PROMISES).flatMap((name) => [`${name} allow`, `${name} reject`]),
     ]),

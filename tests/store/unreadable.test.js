@@ -1,7 +1,8 @@
+import { save } from "../../src/redux/commit";
 import { clearActivity, discardUnreadable, finishOnboarding } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
-import { cancelOverride, chooseWorkSim, changeHours } from "../../src/redux/thunks/workLine";
+import { chooseWorkSim, changeHours } from "../../src/redux/thunks/workLine";
 import { DECIDING_KEYS, KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, hours } from "../support/examples";
@@ -12,7 +13,7 @@ const app = appOnJvm();
 const SAVES = {
   workLine: () => chooseWorkSim(WORK_LINE),
   periods: () => changeHours(hours([2], "09:00", "17:00")),
-  overrides: cancelOverride,
+  overrides: () => save("overrides", () => []),
   ringtones: () => clearTone("work"),
   activity: clearActivity,
   report: createReport,
@@ -41,8 +42,8 @@ describe("with a closed work line", () => {
       expect(app.home()).toMatchObject({ open: decides, cause: decides ? "unreadable" : null });
       expect(app.health("storage").state).toBe("warn");
 
-      for (const [saved, save] of Object.entries(SAVES)) {
-        const refusal = await app.run(save()).then(() => null, String);
+      for (const [saved, thunk] of Object.entries(SAVES)) {
+        const refusal = await app.run(thunk()).then(() => null, String);
         if (saved === key) expect(refusal).toContain("could not be read");
         expect(await app.ring()).toBe(decides ? "allow" : "reject");
       }

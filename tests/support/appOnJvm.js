@@ -2,8 +2,15 @@ import { SIMS } from "../../src/mock/fixtures";
 import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
-import { chooseWorkSim, confirmOverride, changeHours } from "../../src/redux/thunks/workLine";
-import { outrankingDialling, startOverride } from "../../src/rules/override/overrides";
+import {
+  cancelOverride,
+  chooseWorkSim,
+  confirmOverride,
+  changeHours,
+} from "../../src/redux/thunks/workLine";
+import { startOverride } from "../../src/rules/override/ends";
+import { overrideKey } from "../../src/rules/override/overrides";
+import { overrideContext } from "../../src/rules/override/sheet";
 import { hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
 import { resetWorld, restartProcess, world } from "./world";
@@ -76,14 +83,16 @@ export function appOnJvm() {
 
     dial: (handle) => jvm.ring({ direction: "outgoing", handle }),
 
-    /** Confirms an override as the sheet would. */
-    override(choice) {
-      const { zone, emergencyDialling } = app.state().phone;
-      const context = { periods: app.values().periods, zone, now: facts.now };
-      return app.run(
-        confirmOverride(outrankingDialling(startOverride(choice, context), emergencyDialling)),
-      );
+    /** The override that the sheet would make of `choice` now. */
+    overrideFor(choice) {
+      const { saved, phone } = app.state();
+      return startOverride(choice, overrideContext(saved, { ...phone, now: facts.now }));
     },
+
+    override: (choice) => app.run(confirmOverride(app.overrideFor(choice))),
+
+    /** Cancels the override at this place in Home's list. */
+    cancel: (place) => app.run(cancelOverride(overrideKey(app.values().overrides[place]))),
 
     /** The service's answer to a call, and the reason that Activity then gives. */
     async outcome(subscriptionId) {

@@ -84,6 +84,13 @@ function ownerOf(page) {
       await owner.reads("status", "Business");
     },
 
+    /** An everyday override: the button, an end, Confirm. */
+    async override(button, end) {
+      await owner.tap(button);
+      await owner.tap(end, "radio");
+      await owner.tap("Confirm");
+    },
+
     async pickTone(line, title) {
       await owner.tap(new RegExp(`^${line} `));
       await owner.answer(title);

@@ -2,7 +2,8 @@ import fs from "node:fs";
 import * as v from "valibot";
 import { filesIn } from "../../scripts/lib/project";
 import { zoneTable } from "../../src/mock/zoneTable";
-import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override/overrides";
+import { END_KINDS } from "../../src/rules/override/ends";
+import { OVERRIDE_MODES } from "../../src/rules/override/overrides";
 import { LINES } from "../../src/rules/storage/records";
 
 const whole = v.pipe(v.number(), v.integer());

@@ -1,12 +1,12 @@
 import { zoneTable } from "../../src/mock/zoneTable";
+import { startOverride } from "../../src/rules/override/ends";
 import {
-  outrankingDialling,
+  isOverrideExpired,
   overrideInForce,
-  startOverride,
   withOverride,
   withoutExpired,
-  withoutOverride,
 } from "../../src/rules/override/overrides";
+import { emergencyDiallingOf } from "../../src/rules/status/emergency";
 import { DAY } from "../../src/rules/time/clock";
 
 /** What the owner did before the call. Of two things at one instant, the dialling counts as later. */
@@ -29,17 +29,19 @@ export function zoneOf(each) {
 export async function playHistory(each, phone) {
   const zone = zoneOf(each);
   let overrides = [];
-  for (const [id, { at, confirm, cancel, dial }] of historyOf(each).entries()) {
+  for (const { at, confirm, cancel, dial } of historyOf(each)) {
     const now = Date.parse(at);
     if (confirm) {
-      const override = { id, ...startOverride(confirm, { periods: each.periods, zone, now }) };
-      overrides = withOverride(
-        overrides,
-        outrankingDialling(override, await phone.readEmergencyDialling()),
-      );
+      // Only the clock counts the 24 hours in a case, so the time since boot is left out.
+      const stamp = await phone.readEmergencyDialling();
+      const emergencyDialling = stamp && emergencyDiallingOf({ ...stamp, age: null }, now);
+      const context = { periods: each.periods, overrides, emergencyDialling, zone, now };
+      const override = startOverride(confirm, context);
+      // Confirm refuses an end that has passed.
+      if (!isOverrideExpired(override, now)) overrides = withOverride(context, override);
     } else if (cancel) {
       const shown = withoutExpired(overrides, now);
-      overrides = withoutOverride(shown, overrideInForce(shown, now)?.id);
+      overrides = shown.filter((each) => each !== overrideInForce(shown, now));
     } else {
       await phone.dial(now, dial);
     }

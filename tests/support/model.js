@@ -1,6 +1,7 @@
 // The spec, walked a minute at a time on Intl's clock. It shares no logic with the rules.
 import * as fc from "fast-check";
-import { END_KINDS, OVERRIDE_MODES } from "../../src/rules/override/overrides";
+import { END_KINDS } from "../../src/rules/override/ends";
+import { OVERRIDE_MODES } from "../../src/rules/override/overrides";
 import { historyOf } from "./history";
 
 const MINUTE = 60_000;
@@ -13,17 +14,21 @@ function clockAt(timeZone, at) {
     const options = {
       timeZone,
       weekday: "short",
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
       hour: "2-digit",
       minute: "2-digit",
       hourCycle: "h23",
     };
     formats.set(timeZone, new Intl.DateTimeFormat("en-US", options));
   }
-  const [day, hours, minutes] = formats.get(timeZone).format(at).split(/\W+/);
-  return { weekday: DAYS.indexOf(day) + 1, minute: hours * 60 + Number(minutes) };
+  const [name, month, day, year, hours, minutes] = formats.get(timeZone).format(at).split(/\W+/);
+  const minute = hours * 60 + Number(minutes);
+  return { date: `${year}-${month}-${day}`, weekday: DAYS.indexOf(name) + 1, minute };
 }
 
-const dateIn = (timeZone, at) => new Date(at).toLocaleDateString("en-CA", { timeZone });
+const dateIn = (timeZone, at) => clockAt(timeZone, at).date;
 
 function scheduled({ periods, timeZone }, at) {
   const { weekday, minute } = clockAt(timeZone, at);
@@ -59,7 +64,21 @@ function chosenEnd({ timeZone, override: { untilMinute, untilDate } }, start) {
   });
 }
 
+/** The date that an instant counts towards. The morning of a night counts towards the day before. */
+function workingDate({ periods, timeZone }, at) {
+  const { date, weekday, minute } = clockAt(timeZone, at);
+  const morning = periods.find((p) => p.weekday === weekday && p.startMinute === 0);
+  const evening = periods.find((p) => (p.weekday % 7) + 1 === weekday && p.endMinute === 1440);
+  const isNight = morning && evening && 1440 - evening.startMinute + morning.endMinute < 1440;
+  const daysBack = isNight && minute < morning.endMinute ? 1 : 0;
+  return Date.parse(date) - daysBack * 1440 * MINUTE;
+}
+
 const ENDS = {
+  restOfDay(each, start) {
+    const today = workingDate(each, start);
+    return firstAfter(start, (at) => workingDate(each, at) > today);
+  },
   manual: () => null,
   oneHour: (each, start) => start + 60 * MINUTE,
   nextChange(each, start) {
@@ -82,9 +101,14 @@ function modelHistory(each) {
     if (confirm) {
       const { mode, endKind } = confirm;
       const end = modelOverrideEnd({ ...each, override: { ...confirm, startsAt: at } }) ?? Infinity;
-      if (endKind === "nextChange" || endKind === "manual") overrides = [];
-      if (endKind === "chosen") overrides = overrides.filter((old) => old.mode !== mode);
-      overrides = [...overrides.filter((old) => old.end > end), { mode, start, end }];
+      const decides = (old) =>
+        old?.mode === mode &&
+        isActive(old, start) &&
+        !(old.beforeDialling && isRecent(dialledAt, start));
+      const current = inForce(overrides, start);
+      const moved = endKind === "chosen" && decides(current) ? current : null;
+      overrides = overrides.filter((old) => old.end > end && old !== moved);
+      if (!decides(overrides.at(-1))) overrides.push({ mode, start, end });
     } else if (cancel) {
       const cancelled = inForce(overrides, start);
       overrides = overrides.filter((old) => old !== cancelled && old.end > start);
@@ -96,8 +120,11 @@ function modelHistory(each) {
   return { overrides, dialledAt };
 }
 
-const inForce = (overrides, at) =>
-  overrides.findLast(({ start, end }) => end === Infinity || (start <= at && at < end));
+const isActive = ({ start, end }, at) => end === Infinity || (start <= at && at < end);
+
+const inForce = (overrides, at) => overrides.findLast((each) => isActive(each, at));
+
+const isRecent = (dialledAt, at) => dialledAt !== null && Math.abs(at - dialledAt) < 1440 * MINUTE;
 
 /** Whether the line is open, as a function of the instant. */
 export function modelIsOpen(each) {
@@ -112,7 +139,7 @@ export function modelIsOpen(each) {
 export function modelAwaitsCallBack(each) {
   const now = Date.parse(each.at);
   const { overrides, dialledAt } = modelHistory(each);
-  if (dialledAt === null || Math.abs(now - dialledAt) >= 1440 * MINUTE) return false;
+  if (!isRecent(dialledAt, now)) return false;
   const override = inForce(overrides, now);
   return !override || Boolean(override.beforeDialling);
 }

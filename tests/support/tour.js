@@ -67,6 +67,12 @@ export async function tour(owner, look) {
   await owner.setClock("2027-01-04T10:00");
   await at("home-open", "Closes at 12:00");
   await owner.ring("work");
+  await owner.setClock("2027-01-04T07:45");
+  await owner.tap("Close now");
+  await at("override-unticked", "Already closed");
+  await owner.tap("For the rest of the day", "radio");
+  await at("override-day-off", "Opens tomorrow at 09:00");
+  await owner.tap("Dismiss");
   await owner.setClock("2027-01-04T18:00");
   await owner.ring("work");
   await owner.ring("private");
@@ -74,7 +80,7 @@ export async function tour(owner, look) {
   await owner.tap("Close now");
   await owner.tap("Until a chosen time", "radio");
   await owner.phone.getByLabel("End date").fill("2027-01-25");
-  await at("override", "rejected until Mon 25 Jan 09:00");
+  await at("override", "Opens Mon 25 Jan at 09:00");
   await owner.tap("Dismiss");
   await owner.press("Dial 112");
   await owner.ring("work");
@@ -87,9 +93,13 @@ export async function tour(owner, look) {
   await owner.tap("Confirm");
   await at("home-override", "Cancel override");
   await owner.tap("Open now");
-  await at("override-pausing", "It pauses");
+  await owner.tap("Until cancelled", "radio");
+  await at("override-ending", "Ends “Closed until Mon 25 Jan”");
+  await owner.tap("For the rest of the day", "radio");
   await owner.tap("Confirm");
-  await at("home-paused", "is paused");
+  await at("home-paused", "Paused");
+  await owner.press("Dial 112");
+  await at("home-paused-emergency", "You called an emergency number");
 
   await owner.open("Ringtones");
   await owner.pickTone("Work", "Office bell");
@@ -101,8 +111,8 @@ export async function tour(owner, look) {
   await owner.flip("Notifications");
   await at("ringtones", "This tone cannot play");
   await owner.tap("Back");
-  await owner.tap(/^Cancel override: “Close/);
-  await owner.tap("Cancel override");
+  await owner.tap(/^Cancel override: Closed/);
+  await owner.tap(/^Cancel override: Open/);
   await owner.open("Settings");
   await at("settings", "Reset app");
   await owner.open("Reset app");
@@ -147,9 +157,10 @@ const LONG_NAME = "Telekommunikationsgesellschaft für Handwerk & Gewerbe <b>AG!
 
 const SHORT = { width: 900, height: 680 };
 
-/** What `newOwner` takes for a 360×780 phone, and for the two that are harder to fit, at 360×640. */
+/** What `newOwner` takes for a 360×780 phone, and for the three that are harder to fit, at 360×640. */
 export const PHONES = {
   normal: {},
+  short: { viewport: SHORT },
   large: { viewport: SHORT, phone: { largeText: true } },
   "long-names": {
     viewport: SHORT,

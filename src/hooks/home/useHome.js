@@ -45,8 +45,8 @@ export default function useHome() {
     untested: outlook.open === false && recentCalls.cause === "untested",
     canOverride: isSetUp,
     flippingMode: flippingMode(outlook),
-    overrides: describeOverrides(saved, phone),
-    cancelOverride: (id) => run(cancelOverride(id), { toast: "Override cancelled" }),
+    overrides: describeOverrides(overrides, outlook, phone),
+    cancelOverride: (key) => run(cancelOverride(key), { toast: "Override cancelled" }),
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
     menu: {
       today: hoursUnreadable

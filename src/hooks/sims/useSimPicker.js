@@ -1,7 +1,8 @@
 import { useSelector } from "react-redux";
 import { selectHasNoHours, selectPhone, selectSaved, selectWorkSim } from "../../redux/selectors";
 import { chooseWorkSim } from "../../redux/thunks/workLine";
-import { describeOverrides } from "../../rules/override/sentences";
+import { withoutExpired } from "../../rules/override/overrides";
+import { overrideName } from "../../rules/override/sentences";
 import { canPickFrom } from "../../rules/sims/identity";
 import { simName, slotName } from "../../rules/sims/labels";
 import { warnOfNoHours } from "../../rules/status/sentences";
@@ -25,7 +26,9 @@ export default function useSimPicker({ onChosen, onAddHours }) {
 
   function askToChange(sim) {
     const named = (each) => `${slotName(each.slotIndex)} (${simName(each)})`;
-    const overrides = describeOverrides(saved, phone).map(({ name }) => ` Your ${name} moves too.`);
+    const overrides = withoutExpired(saved.values.overrides, phone.now).map(
+      (override) => ` “${overrideName(override, phone)}” moves too.`,
+    );
     const old = sims.includes(workSim)
       ? `and ${named(workSim)} will always ring`
       : "in place of the work SIM that is missing";

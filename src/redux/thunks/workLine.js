@@ -1,11 +1,7 @@
 import { newId } from "../../api/crypto";
 import { OwnerMessage } from "../../rules/app/ownerMessage";
-import {
-  confirmedAt,
-  overrideProblem,
-  withOverride,
-  withoutOverride,
-} from "../../rules/override/overrides";
+import { confirmedAt, overrideProblem } from "../../rules/override/ends";
+import { withOverride, withoutOverride } from "../../rules/override/overrides";
 import { applyChange, changeProblem } from "../../rules/schedule/changes";
 import { SECOND_SIM_NEEDED, canPickFrom, identityOf } from "../../rules/sims/identity";
 import { commitAll, save } from "../commit";
@@ -45,13 +41,19 @@ export const chooseWorkSim = (sim, { hours = { remove: [], add: [] }, noHoursAgr
 export const confirmOverride = (shown) => async (dispatch, getState) => {
   await dispatch(
     save("overrides", ({ overrides }, now) => {
+      const { zone, emergencyDialling } = getState().phone;
       const override = confirmedAt(shown, now);
-      refuseIf(overrideProblem(override, { zone: getState().phone.zone, now }));
-      return withOverride(overrides, { id: newId(), ...override });
+      refuseIf(overrideProblem(override, { zone, now }));
+      return withOverride({ overrides, emergencyDialling }, { id: newId(), ...override });
     }),
   );
   return selectOutlook(getState());
 };
 
-export const cancelOverride = (id) =>
-  save("overrides", ({ overrides }) => withoutOverride(overrides, id));
+/** `key` is the override's `overrideKey`. */
+export const cancelOverride = (key) =>
+  save("overrides", ({ overrides }) => {
+    const left = withoutOverride(overrides, key);
+    refuseIf(left.length === overrides.length && "That override has already ended.");
+    return left;
+  });

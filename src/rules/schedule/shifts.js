@@ -51,3 +51,7 @@ export function joinShifts(periods) {
       endMinute: (atMidnight.find((morning) => makeANight(period, morning)) ?? period).endMinute,
     }));
 }
+
+/** The minute of `weekday` at which the day before it is over: 0, or the end of that day's night. */
+export const minuteThatEndsDayBefore = (periods, weekday) =>
+  nightInto(joinShifts(periods), weekday)?.endMinute ?? 0;

@@ -1,10 +1,7 @@
-// A plan is `{ periods, overrides, dialling }`. The last is the owner's latest emergency call, if any:
-// its `id`, and the `times` at which it may have been made, since clocks move.
-import { overrideInForce } from "../override/overrides";
+// Whether the work line is open, by a plan alone. A plan is `{ periods, overrides, emergencyDialling }`.
+import { awaitsCallBack, overrideInForce } from "../override/overrides";
 import { isScheduledOpen, nextScheduleFlip } from "../schedule/openHours";
-import { DAY } from "../time/clock";
-
-const CALL_BACK_MS = DAY;
+import { callBackEdges } from "./emergency";
 
 /** What the override in force, or else the schedule, says. */
 export function plannedStatus({ periods, overrides }, zone, at) {
@@ -14,30 +11,13 @@ export function plannedStatus({ periods, overrides }, zone, at) {
     : { open: isScheduledOpen(periods, zone, at), source: "schedule" };
 }
 
-/** From the module's stamp, which has an `age` by the time since boot until the phone restarts. */
-export const emergencyDiallingOf = ({ id, at, age = null }, now) => ({
-  id,
-  times: age === null ? [at] : [at, now - age],
-});
-
-export const isCallBackDue = (emergencyDialling, at) =>
-  Boolean(emergencyDialling?.times.some((time) => Math.abs(at - time) < CALL_BACK_MS));
-
-/** An override that knew of the dialling is the owner closing the line again. */
-export const awaitsCallBack = ({ overrides, emergencyDialling }, at) =>
-  isCallBackDue(emergencyDialling, at) &&
-  overrideInForce(overrides, at)?.knownDialling !== emergencyDialling.id;
-
 export const lineStatus = (plan, zone, at) =>
   awaitsCallBack(plan, at) ? { open: true, source: "emergency" } : plannedStatus(plan, zone, at);
 
-/** Where the status can change but for the schedule. A start lies ahead when the clock went back. */
+/** Every instant at which an override or a call back's 24 hours starts or ends. */
 export const overrideAndCallBackEdges = ({ overrides, emergencyDialling }) => [
   ...overrides.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]),
-  ...(emergencyDialling?.times ?? []).flatMap((time) => [
-    time - CALL_BACK_MS + 1,
-    time + CALL_BACK_MS,
-  ]),
+  ...callBackEdges(emergencyDialling),
 ];
 
 /** The next instant at which the status could differ. */

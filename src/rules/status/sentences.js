@@ -1,6 +1,6 @@
 // Every sentence that says whether work calls ring. Each is made from an outlook, so that no screen
 // can call the line closed while a call would ring.
-import { formatInstant, formatWhen, roundEnd } from "../time/labels";
+import { formatWhen } from "../time/labels";
 import { lineState, outlookAfter } from "./outlook";
 
 const EFFECTS = {
@@ -28,32 +28,19 @@ const effectOf = (outlook) => EFFECTS[lineState(outlook)];
 
 export const describeEffect = (outlook) => effectOf(outlook) + exception(outlook);
 
-const describeNow = (outlook) =>
+export const describeNow = (outlook) =>
   `${effectOf(outlook)} for now${exception(outlook)}.${outlook.cause ? ` ${CAUSES[outlook.cause]}.` : ""}`;
 
-const lastsUntilCancelled = ({ override }) => override?.endsAt === null;
+export const lastsUntilCancelled = ({ override }) => override?.endsAt === null;
 
 /** When the outlook flips, or null when nothing can be promised. */
 export function describeChange(outlook, { zone, now }) {
   const { open, cause, nextChangeAt } = outlook;
   if (nextChangeAt !== null) {
-    return `${open ? "Closes" : "Opens"} ${formatWhen(zone, roundEnd(nextChangeAt, open), now)}`;
+    return `${open ? "Closes" : "Opens"} ${formatWhen(zone, nextChangeAt, now)}`;
   }
   if (cause) return null;
   return lastsUntilCancelled(outlook) ? "Until you cancel" : "No change ahead";
-}
-
-/** What calls meet and for how long. `already` is for a change that makes no difference to it. */
-export function describePlan(outlook, { zone, now }, already) {
-  const { open, cause, nextChangeAt } = outlook;
-  if (cause && nextChangeAt === null) return describeNow(outlook);
-  const effect = already ? `Already ${open ? "open" : "closed"}` : effectOf(outlook);
-  const endless = lastsUntilCancelled(outlook) ? " until you cancel" : ", day and night";
-  const span =
-    nextChangeAt === null
-      ? endless
-      : ` until ${formatInstant(zone, roundEnd(nextChangeAt, open), now)}`;
-  return `${effect}${span}${exception(outlook)}.`;
 }
 
 const staysClosed = ({ open, nextChangeAt }) => open === false && nextChangeAt === null;

@@ -1,6 +1,7 @@
 // The shape and the empty value of everything the app stores.
 import * as v from "valibot";
-import { END_KINDS, OVERRIDE_MODES } from "../override/overrides";
+import { STORED_END_KINDS } from "../override/ends";
+import { OVERRIDE_MODES } from "../override/overrides";
 import { DAY_MINUTES } from "../time/clock";
 
 export const LINES = ["private", "work"];
@@ -39,7 +40,7 @@ const override = v.pipe(
     mode: v.picklist(OVERRIDE_MODES),
     startsAt: instant,
     endsAt: v.nullable(instant),
-    endKind: v.picklist(END_KINDS),
+    endKind: v.picklist(STORED_END_KINDS),
     knownDialling: v.optional(text),
   }),
   v.check(({ startsAt, endsAt, endKind }) =>

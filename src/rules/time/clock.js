@@ -29,7 +29,10 @@ export function weekMinuteAt(zone, at) {
   return modulo(Math.floor(wallClock(zone, at) / MINUTE) + EPOCH_WEEK_MINUTE, WEEK_MINUTES);
 }
 
-export const weekdayAt = (zone, at) => Math.floor(weekMinuteAt(zone, at) / DAY_MINUTES) + 1;
+/** The weekday of a date and time as `wallClock` gives them. Monday is 1. */
+export const weekdayOf = (wall) => new Date(wall).getUTCDay() || 7;
+
+export const weekdayAt = (zone, at) => weekdayOf(wallClock(zone, at));
 
 export const minuteOfDayAt = (zone, at) => weekMinuteAt(zone, at) % DAY_MINUTES;
 

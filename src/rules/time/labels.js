@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc";
-import { DAY, MINUTE, repetitionAt, wallClock } from "./clock";
+import { DAY, MINUTE, minuteOfDayAt, repetitionAt, wallClock } from "./clock";
 
 dayjs.extend(utc);
 
@@ -9,6 +9,8 @@ const PAST_DAYS = { "-1": "yesterday", 0: "" };
 const NEAR_DAYS = { ...PAST_DAYS, 1: "tomorrow" };
 const REPETITIONS = { first: "(before the clocks go back)", second: "(after the clocks go back)" };
 const ISO_DATE = "YYYY-MM-DD";
+
+const words = (...parts) => parts.filter(Boolean).join(" ");
 
 const twoDigits = (value) => String(value).padStart(2, "0");
 
@@ -34,24 +36,39 @@ export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format
 export const formatDate = (date, today) =>
   dayjs.utc(date).format(date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "ddd D MMM YYYY");
 
-function formatMoment(zone, at, now, beforeTime, nearDays = NEAR_DAYS) {
-  const daysAhead = Math.floor(wallClock(zone, at) / DAY) - Math.floor(wallClock(zone, now) / DAY);
-  const day = nearDays[daysAhead] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
-  const time = clockAt(zone, at).format("HH:mm");
-  return [day, beforeTime, time, REPETITIONS[repetitionAt(zone, at)]].filter(Boolean).join(" ");
+const daysBetween = (zone, now, at) =>
+  Math.floor(wallClock(zone, at) / DAY) - Math.floor(wallClock(zone, now) / DAY);
+
+const formatDay = (zone, at, now, nearDays = NEAR_DAYS) =>
+  nearDays[daysBetween(zone, now, at)] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
+
+/** The day and the time of `at`. The day is empty for today. Seconds are dropped, as on a clock. */
+function dayAndTime(zone, at, now, nearDays) {
+  const time = [clockAt(zone, at).format("HH:mm"), REPETITIONS[repetitionAt(zone, at)]];
+  return [formatDay(zone, at, now, nearDays), words(...time)];
 }
 
-/** "17:00" today, "tomorrow 09:00", or "Mon 11 Jan 09:00". */
-export const formatInstant = (zone, at, now) => formatMoment(zone, at, now, "");
+/** As `dayAndTime`, but a midnight ahead belongs to the day that it ends. */
+function dayAndTimeAhead(zone, at, now) {
+  if (minuteOfDayAt(zone, at) > 0 || daysBetween(zone, now, at) < 1)
+    return dayAndTime(zone, at, now);
+  const day = formatDay(zone, at - MINUTE, now);
+  return [day, day ? "24:00" : "midnight tonight"];
+}
 
-/** The same to follow a verb: "at 17:00", "tomorrow at 09:00". */
-export const formatWhen = (zone, at, now) => formatMoment(zone, at, now, "at");
+const withAt = ([day, time]) => words(day, "at", time);
 
-/** The same for something that has happened, which a clock set back must not put "tomorrow". */
-export const formatPast = (zone, at, now) => formatMoment(zone, at, now, "at", PAST_DAYS);
+/** The time of a call: "17:00" today, "yesterday 09:00", or "Mon 11 Jan 09:00". */
+export const formatInstant = (zone, at, now) => words(...dayAndTime(zone, at, now));
 
-/** Labels have no seconds. Rounding towards closed, no call is rejected at a time shown as open. */
-export const roundEnd = (at, wasOpen) => (wasOpen ? Math.floor : Math.ceil)(at / MINUTE) * MINUTE;
+/** A time ahead, to follow "until": "17:00", "midnight tonight", "tomorrow 09:00". */
+export const formatUntil = (zone, at, now) => words(...dayAndTimeAhead(zone, at, now));
+
+/** A time ahead, to follow a verb: "at 17:00", "tomorrow at 09:00". */
+export const formatWhen = (zone, at, now) => withAt(dayAndTimeAhead(zone, at, now));
+
+/** A past time, to follow a verb. It never says "tomorrow", even after the clock was set back. */
+export const formatPast = (zone, at, now) => withAt(dayAndTime(zone, at, now, PAST_DAYS));
 
 export const formatTimestamp = (zone, at) => clockAt(zone, at).format("YYYY-MM-DD HH:mm:ss");
 

@@ -2,12 +2,13 @@ import { SimIcon } from "../../assets/icons";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import Footer from "../../components/Footer";
+import MenuGroup from "../../components/MenuGroup";
 import Screen from "../../components/Screen";
 import useHome from "../../hooks/home/useHome";
 import HomeMenu from "./HomeMenu";
 import HomeNotices from "./HomeNotices";
 import OverrideButtons from "./OverrideButtons";
-import OverrideCard from "./OverrideCard";
+import OverrideRow from "./OverrideRow";
 import StatusCard from "./StatusCard";
 
 export default function HomeScreen({ navigation }) {
@@ -43,14 +44,18 @@ export default function HomeScreen({ navigation }) {
         />
       )}
       <HomeNotices home={home} />
-      {home.overrides.map(({ id, name, text }) => (
-        <OverrideCard
-          key={id}
-          text={text}
-          name={home.overrides.length > 1 && name}
-          onCancel={() => home.cancelOverride(id)}
-        />
-      ))}
+      {home.overrides.length > 0 && (
+        <MenuGroup inset={12}>
+          {home.overrides.map(({ key, name, badge }) => (
+            <OverrideRow
+              key={key}
+              name={name}
+              badge={badge}
+              onCancel={() => home.cancelOverride(key)}
+            />
+          ))}
+        </MenuGroup>
+      )}
       <HomeMenu {...home.menu} />
     </Screen>
   );

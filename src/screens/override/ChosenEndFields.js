@@ -2,24 +2,27 @@ import { StyleSheet } from "react-native";
 import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
 
-export default function ChosenEndFields({ choice, choose, today, lastDate, zone }) {
+export default function ChosenEndFields({
+  date,
+  minute,
+  today,
+  lastDate,
+  zone,
+  pickDate,
+  pickMinute,
+}) {
   return (
     <Row style={styles.fields}>
       <PickerField
         mode="date"
         label="End date"
-        value={choice.untilDate}
+        value={date}
         today={today}
         zone={zone}
         last={lastDate}
-        onChange={(untilDate) => choose({ untilDate })}
+        onChange={pickDate}
       />
-      <PickerField
-        mode="time"
-        label="End time"
-        value={choice.untilMinute}
-        onChange={(untilMinute) => choose({ untilMinute })}
-      />
+      <PickerField mode="time" label="End time" value={minute} onChange={pickMinute} />
     </Row>
   );
 }

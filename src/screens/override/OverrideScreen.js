@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import Choices from "../../components/Choices";
@@ -6,50 +7,61 @@ import Footer from "../../components/Footer";
 import Notice from "../../components/Notice";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
-import { END_LABELS, MODE_LABELS } from "../../constants/lineStatus";
+import { MODE_LABELS } from "../../constants/lineStatus";
 import useOverrideSheet from "../../hooks/override/useOverrideSheet";
 import { OVERRIDE_MODES } from "../../rules/override/overrides";
 import ChosenEndFields from "./ChosenEndFields";
-import OverridePreview from "./OverridePreview";
 
 const MODE_OPTIONS = OVERRIDE_MODES.map((value) => ({ value, label: MODE_LABELS[value] }));
 
 export default function OverrideScreen({ navigation, route }) {
   const sheet = useOverrideSheet(route.params.mode, () => navigation.popTo("Home"));
-  const { choice, choose, preview } = sheet;
+  const { ticked, fields, choose } = sheet;
+  const tickedView = useRef(null);
+
+  // An error is at the end of the sheet. A warning and the fields are part of the ticked row.
+  const error = sheet.error ?? ticked?.problem;
+  const rowExtras = (ticked?.warning || fields) && `${ticked.label} ${ticked.warning}`;
 
   const footer = (
     <Footer>
-      <Button label="Confirm" onPress={sheet.confirm} />
+      <Button label="Confirm" disabled={!ticked} onPress={sheet.confirm} />
     </Footer>
   );
 
   return (
-    <Sheet title="Override" busy={sheet.busy} reveal={sheet.error} footer={footer}>
+    <Sheet
+      title="Override"
+      busy={sheet.busy}
+      reveal={error ?? rowExtras}
+      revealAt={error ? null : tickedView}
+      footer={footer}
+    >
       <Choices
         label="Work line"
         options={MODE_OPTIONS}
-        chosen={[choice.mode]}
+        chosen={[sheet.mode]}
         onPress={(mode) => choose({ mode })}
       />
       {/* Above the options, so that large text never pushes it out of view. */}
-      <Notice tint="amber" spoken text={preview?.callBack} />
+      <Notice tint="amber" spoken text={sheet.note} />
       <View role="radiogroup" aria-label="End point">
-        {sheet.ends.map(({ endKind, time }) => (
-          <View key={endKind}>
+        {sheet.rows.map((row) => (
+          <View key={row.endKind} ref={row === ticked ? tickedView : null}>
             <OptionRow
               role="radio"
-              label={END_LABELS[endKind]}
-              description={time}
-              active={endKind === choice.endKind}
-              onPress={() => choose({ endKind })}
+              label={row.label}
+              description={row.text}
+              warning={row === ticked ? row.warning : null}
+              active={row === ticked}
+              disabled={!row.offered}
+              onPress={() => choose({ endKind: row.endKind })}
             />
-            {endKind === "chosen" && choice.endKind === "chosen" && <ChosenEndFields {...sheet} />}
+            {row === ticked && fields && <ChosenEndFields {...fields} />}
           </View>
         ))}
       </View>
-      {preview && <OverridePreview {...preview} />}
-      <Errors errors={[sheet.error, sheet.problem]} />
+      <Errors errors={[sheet.error, ticked?.problem]} />
     </Sheet>
   );
 }

@@ -1,0 +1,103 @@
+// What the override sheet shows. Its `choice` is as in ends.js, with no `endKind` until a row is
+// ticked. `choice.chosenAt` is when the owner last changed it.
+import { isCallBackDue } from "../status/emergency";
+import { outlookAfter, workCallOutlook } from "../status/outlook";
+import { describeChange, describeNow, lastsUntilCancelled } from "../status/sentences";
+import { formatWhen } from "../time/labels";
+import { withDefaultTime } from "./chosenTime";
+import { ENDS, END_KINDS, confirmedAt, overrideProblem, startOverride } from "./ends";
+import { overrideKey, withOverride, withoutExpired } from "./overrides";
+import { overrideName } from "./sentences";
+
+export const overrideContext = ({ values }, { emergencyDialling, zone, now }) => ({
+  periods: values.periods,
+  overrides: values.overrides,
+  emergencyDialling,
+  zone,
+  now,
+});
+
+/** True when the outlook cannot say when calls will next open or close. */
+const isUncertain = ({ cause }) => cause !== null && cause !== "emergency";
+
+const isSameOutlook = (a, b) => a.open === b.open && a.nextChangeAt === b.nextChangeAt;
+
+function describeOwnEnd({ endsAt }, { zone, now }) {
+  return endsAt === null ? "Ends when you cancel" : `Ends ${formatWhen(zone, endsAt, now)}`;
+}
+
+function describeRealChange(outlook, phone) {
+  if (!lastsUntilCancelled(outlook)) return describeChange(outlook, phone);
+  return `${outlook.open ? "Closes" : "Opens"} only after you cancel`;
+}
+
+function describeEnded(ended, { replaces }, phone) {
+  const sentences = ended.map((old) => {
+    const verb = overrideKey(old) === replaces ? "Replaces" : "Ends";
+    return `${verb} “${overrideName(old, phone)}”.`;
+  });
+  return sentences.join(" ");
+}
+
+/** What confirming `override` would do. `before` is the outlook without it. */
+function describeOutcome(override, { alwaysOffered }, before, saved, phone) {
+  const stored = withoutExpired(saved.values.overrides, phone.now);
+  const overrides = withOverride(overrideContext(saved, phone), override);
+  const after = outlookAfter({ overrides }, saved, phone);
+  const ended = stored.filter((old) => !overrides.includes(old));
+  const warning = describeEnded(ended, override, phone) || null;
+  if (isUncertain(after))
+    return { after, offered: true, text: describeOwnEnd(override, phone), warning };
+
+  const already = isSameOutlook(before, after) ? `Already ${override.mode}` : null;
+  if (already && !alwaysOffered) return { after, offered: false, text: already, warning: null };
+  return {
+    after,
+    offered: true,
+    text: describeRealChange(after, phone),
+    warning: warning ?? (already && `${already}, so this alters no call.`),
+  };
+}
+
+function warnOfCallBack({ open }, { emergencyDialling, now }) {
+  if (open || !isCallBackDue(emergencyDialling, now)) return null;
+  const fate = open === false ? "would be rejected" : "might not ring";
+  return `You called an emergency number. A call back to the work SIM ${fate}.`;
+}
+
+/** What holds for every row: why calls may not do as the override says, and the risk to a call back. */
+function describeCaveats(outlook, phone) {
+  const caveats = [
+    isUncertain(outlook) && describeNow(outlook),
+    outlook.contactsRing && "Saved contacts still ring, because the contacts permission is off.",
+    warnOfCallBack(outlook, phone),
+  ];
+  return caveats.filter(Boolean).join(" ") || null;
+}
+
+/**
+ * The sheet's `rows`, the `ticked` one if any, and a `note` to go above them. A row has the
+ * `override` that Confirm would save, its `text`, a `warning` to show when it is ticked, and whether
+ * it is `offered`. A row whose end cannot be saved has a `problem` in place of the words.
+ */
+export function describeSheet(choice, saved, phone) {
+  const before = workCallOutlook(saved, phone);
+  const rows = END_KINDS.map((endKind) => {
+    // The ticked end is worked out as of the tick, so that it does not roll on once it has passed.
+    const now = endKind === choice.endKind ? choice.chosenAt : phone.now;
+    const context = overrideContext(saved, { ...phone, now });
+    const filled = withDefaultTime({ ...choice, endKind }, context);
+    const override = confirmedAt(startOverride(filled, context), phone.now);
+    const problem = overrideProblem(override, phone);
+    const end = ENDS[endKind];
+    const outcome = problem
+      ? { offered: true }
+      : describeOutcome(override, end, before, saved, phone);
+    return { endKind, label: end.label, override, problem, ...outcome };
+  });
+  return {
+    rows,
+    ticked: rows.find(({ endKind, offered }) => offered && endKind === choice.endKind) ?? null,
+    note: describeCaveats(rows.find(({ after }) => after).after, phone),
+  };
+}
