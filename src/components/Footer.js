@@ -4,14 +4,18 @@ import { COLORS } from "../assets/theme/colors";
 import { PAGE_PADDING } from "../assets/theme/metrics";
 import Notice from "./Notice";
 
-/** Keeps the main buttons in view at any text size. A form shows its errors by its fields instead. */
-export default function Footer({ error, children }) {
+/**
+ * Keeps the main buttons in view at any text size, and with them an `error` or a `warning` about what
+ * they would do. A form shows its errors by its fields instead.
+ */
+export default function Footer({ error, warning, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View testID="footer" style={[styles.footer, { paddingBottom: bottom + 12 }]}>
-      {error && (
+      {Boolean(error || warning) && (
         <ScrollView persistentScrollbar style={styles.scroll}>
           <Notice text={error} />
+          <Notice tint="amber" spoken text={warning} />
         </ScrollView>
       )}
       {children}
@@ -28,5 +32,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: COLORS.border,
   },
-  scroll: { maxHeight: 200 },
+  scroll: { maxHeight: 170 },
 });

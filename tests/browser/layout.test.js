@@ -5,6 +5,7 @@ import {
   WORK_LINE,
   berlin,
   monday,
+  nightsOn,
   override,
   period,
 } from "../support/examples";
@@ -178,6 +179,18 @@ describe("with 200% text on a short phone", () => {
     const field = await owner.control("End", "combobox").boundingBox();
     expect(field.y).toBeGreaterThan(90);
     expect(field.y + field.height).toBeLessThan(top);
+  });
+
+  test("the editor's warning is in view, whole, beside Save", async () => {
+    await owner.startSetUp({ periods: nightsOn(5) });
+    await owner.open("Schedule");
+    await owner.tap("Friday 22:00–06:00 next day");
+    await owner.setTime("Start", "00:00");
+    const warning = await owner.shown("Saturday loses 00:00–06:00").boundingBox();
+    const footer = await owner.phone.getByTestId("footer").last().boundingBox();
+    const save = await owner.control("Save").boundingBox();
+    expect(warning.y).toBeGreaterThan(footer.y);
+    expect(warning.y + warning.height).toBeLessThan(save.y);
   });
 
   test("onboarding shows why both permissions are needed", async () => {

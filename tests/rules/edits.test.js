@@ -2,21 +2,26 @@
 import * as fc from "fast-check";
 import { applyChange, changeProblem, copyDayChange } from "../../src/rules/schedule/changes";
 import {
+  describeSave,
+  formatRemoval,
+  warnOfJoins,
+  weekDifference,
+} from "../../src/rules/schedule/difference";
+import {
   daysAlike,
   deleteChange,
-  describeDraft,
   draftProblem,
   openDraft,
   saveChange,
   withEnd,
   withStart,
 } from "../../src/rules/schedule/draft";
-import { formatShifts } from "../../src/rules/schedule/labels";
-import { joinShifts, startingOn } from "../../src/rules/schedule/shifts";
+import { formatShift, formatShifts } from "../../src/rules/schedule/labels";
+import { isNight, joinShifts, startingOn, without } from "../../src/rules/schedule/shifts";
 import { parseRecord, serialiseRecord } from "../../src/rules/storage/records";
 import { WEEKDAYS, toggleDay } from "../../src/rules/time/clock";
 import { dayName } from "../../src/rules/time/labels";
-import { count, nightsOn } from "../support/examples";
+import { count, nightsOn, period } from "../support/examples";
 import { anyWeek, seeded } from "../support/model";
 
 const STEPS_A_DAY = 288;
@@ -32,9 +37,16 @@ const openSteps = (periods) =>
     .flatMap((each) => stepsOf(each.weekday, each.startMinute, each.endMinute))
     .sort((a, b) => a - b);
 
+/** The days that `text` names, one by one or as "Monday to Friday". */
+function daysSaid(text) {
+  const named = WEEKDAYS.filter((day) => text.includes(dayName(day)));
+  const isRun = /day to [A-Z]/.test(text);
+  return isRun ? WEEKDAYS.filter((day) => named[0] <= day && day <= named[1]) : named;
+}
+
 /** The minutes of each range in `hours`, on each day that `days` names. */
 const stepsSaid = (hours, days) =>
-  WEEKDAYS.filter((day) => days.includes(dayName(day))).flatMap((day) =>
+  daysSaid(days).flatMap((day) =>
     [...hours.matchAll(/(\d\d):(\d\d)–(\d\d):(\d\d)( next day)?/g)].flatMap(
       ([, a, b, c, d, next]) =>
         stepsOf(day, a * 60 + Number(b), c * 60 + Number(d) + (next ? 1440 : 0)),
@@ -43,14 +55,19 @@ const stepsSaid = (hours, days) =>
 
 function readEditor(sentences) {
   const said = { closes: [], opens: [] };
-  for (const sentence of sentences.filter(Boolean)) {
+  for (const sentence of sentences) {
     const [, closed = "", opened = ""] =
-      /changes (.*) to (.*) on/.exec(sentence) ?? /(?:loses|removes) (.*)|adds (.*)/.exec(sentence);
+      /changes (.*?) to (.*) on/.exec(sentence) ?? /removes (.*)|adds (.*)/.exec(sentence);
     said.closes.push(...stepsSaid(closed, sentence));
     said.opens.push(...stepsSaid(opened, sentence));
   }
   return said;
 }
+
+const readRemoval = (difference) =>
+  formatRemoval(difference)
+    .split(", and ")
+    .flatMap((clause) => stepsSaid(clause, clause));
 
 function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
   let draft = openDraft(periods, tapped);
@@ -61,9 +78,9 @@ function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
 }
 
 function saving(periods, shifts, draft) {
-  const { moves, changes, adds } = describeDraft(shifts, draft);
-  const said = readEditor([moves, changes, adds]);
-  return !draftProblem(periods, draft) && { change: saveChange(shifts, draft), ...said };
+  if (draftProblem(periods, draft)) return false;
+  const change = saveChange(shifts, draft);
+  return { change, ...readEditor(describeSave(weekDifference(periods, change))) };
 }
 
 /** Each gives the change and what the screen said of it, or false when the screen refuses. */
@@ -74,17 +91,14 @@ const EDITS = {
     shift && saving(periods, shifts, draftFor(periods, { shift }, taps)),
   delete(periods, shifts, taps, shift) {
     if (!shift) return false;
-    const draft = draftFor(periods, { shift }, taps);
-    return {
-      change: deleteChange(shifts, draft),
-      ...readEditor([describeDraft(shifts, draft).deletes]),
-    };
+    const change = deleteChange(shifts, draftFor(periods, { shift }, taps));
+    return { change, closes: readRemoval(weekDifference(periods, change)), opens: [] };
   },
   copy(periods, shifts, { weekday, toggles }) {
     const targets = toggles.filter((day) => day !== weekday);
     const row = (day) => formatShifts(startingOn(shifts, day));
     const change = copyDayChange(shifts, weekday, targets);
-    const closes = targets.flatMap((day) => stepsSaid(row(day), dayName(day)));
+    const closes = readRemoval(weekDifference(periods, change));
     const opens = stepsSaid(row(weekday), targets.map(dayName).join());
     return !changeProblem(periods, change) && { change, closes, opens };
   },
@@ -102,6 +116,7 @@ const anyTaps = fc.record({
 
 test("any edit, copy or delete changes the week's open minutes only as its screen said", () => {
   const made = {};
+  let joins = 0;
   function holds(week, edits) {
     let periods = week.map((each, id) => ({
       ...each,
@@ -117,10 +132,19 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
       const closed = new Set(edit.closes);
       const expected = [...openSteps(periods).filter((step) => !closed.has(step)), ...edit.opens];
 
+      const warning = warnOfJoins(weekDifference(periods, edit.change)) ?? "";
       const saved = applyChange(periods, edit.change, 2, () => `new ${(ids += 1)}`);
       periods = parseRecord("periods", serialiseRecord("periods", saved));
       expect(openSteps(periods).join()).toBe([...new Set(expected)].sort((a, b) => a - b).join());
       expect(new Set(periods.map(({ id }) => id)).size).toBe(periods.length);
+
+      // A night that the owner did not enter is named.
+      for (const night of without(joinShifts(periods), [...shifts, ...edit.change.add]).filter(
+        isNight,
+      )) {
+        expect(warning).toContain(formatShift(night));
+        joins += 1;
+      }
 
       const ofNight = [...edit.change.remove, ...edit.change.add].some(
         (each) => each.endMinute < each.startMinute,
@@ -132,11 +156,13 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
   const weeks = fc.oneof(
     anyWeek,
     fc.subarray(WEEKDAYS).map((days) => nightsOn(...days)),
+    // Mornings that an evening could meet.
+    fc.subarray(WEEKDAYS).map((days) => days.map((day) => period(day, "00:00", "04:00"))),
   );
   fc.assert(
     fc.property(weeks, fc.array(anyTaps, { minLength: 6, maxLength: 10 }), holds),
-    seeded(300),
+    seeded(450),
   );
   expect(Object.keys(made)).toHaveLength(8);
-  expect(Math.min(...Object.values(made))).toBeGreaterThan(20);
+  expect(Math.min(joins, ...Object.values(made))).toBeGreaterThan(20);
 });

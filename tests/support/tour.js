@@ -54,9 +54,13 @@ export async function tour(owner, look) {
   await owner.tap("Add hours on Saturday");
   await owner.enterHours("09:00", "05:30");
   await at("long-night", "Save a night of");
-  await owner.tap("Change the times");
+  await owner.tap("Check the times");
   await owner.enterHours("22:00", "06:00");
   await at("schedule-night", "Saturday night runs until 06:00");
+  await owner.tap("Saturday 22:00–06:00 next day");
+  await owner.setTime("Start", "00:00");
+  await at("editor-warning", "Sunday loses 00:00–06:00");
+  await owner.tap("Back");
   await owner.tap("Monday 09:00–12:00");
   await owner.tap("Tick all 5 days with these hours");
   await owner.setTime("Start", "08:00");

@@ -1,38 +1,33 @@
 import { useState } from "react";
-import { useSelector } from "react-redux";
-import { selectShifts, selectValue } from "../../redux/selectors";
 import { changeHours } from "../../redux/thunks/workLine";
-import { changeProblem, copyDayChange, lostBy } from "../../rules/schedule/changes";
+import { changeProblem, copyDayChange } from "../../rules/schedule/changes";
+import { formatRemoval, warnOfJoins, weekDifference } from "../../rules/schedule/difference";
 import { formatShifts } from "../../rules/schedule/labels";
 import { startingOn } from "../../rules/schedule/shifts";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
-import { formatDays } from "../../rules/time/labels";
-import useAction from "../app/useAction";
 import useDialog, { dangerous } from "../app/useDialog";
+import useHoursForm from "./useHoursForm";
 
 export default function useCopyDay(source, onDone) {
-  const periods = useSelector(selectValue("periods"));
-  const shifts = useSelector(selectShifts);
   const [targets, setTargets] = useState([]);
+  const { periods, shifts, allowsLongNights, submit, busy, error } = useHoursForm(targets);
   const ask = useDialog();
-  const { run, busy, error } = useAction(targets);
 
-  function askToReplace(lost) {
-    const days = WEEKDAYS.filter((day) => lost.some(({ weekday }) => weekday === day));
-    return ask({
+  const change = copyDayChange(shifts, source, targets);
+  // A change that will be refused has no difference to ask about.
+  const difference = changeProblem(periods, change) ? null : weekDifference(periods, change);
+
+  const allowsRemoval = async () =>
+    difference.removed.length === 0 ||
+    ask({
       title: "Replace existing hours?",
-      message: `This removes the hours now set for ${formatDays(days)}.`,
+      message: `This removes ${formatRemoval(difference)}.`,
       actions: dangerous("Replace"),
     });
-  }
 
   async function copy() {
-    const change = copyDayChange(shifts, source, targets);
-    const lost = lostBy(change);
-    // A copy that will be refused asks nothing first.
-    const asks = lost.length > 0 && !changeProblem(periods, change);
-    if (asks && !(await askToReplace(lost))) return;
-    await run(changeHours(change), { toast: "Hours copied", onDone });
+    if (difference && !((await allowsRemoval()) && (await allowsLongNights(difference)))) return;
+    await submit(changeHours(change), { toast: "Hours copied", onDone });
   }
 
   const copied = startingOn(shifts, source);
@@ -45,6 +40,7 @@ export default function useCopyDay(source, onDone) {
     })),
     toggle: (weekday) => setTargets(toggleDay(targets, weekday)),
     canCopy: targets.length > 0 && copied.length > 0,
+    warning: difference && warnOfJoins(difference),
     copy,
     busy,
     error,

@@ -3,23 +3,25 @@ import { useStore } from "react-redux";
 import { changeHours, chooseWorkSim } from "../../redux/thunks/workLine";
 import { OwnerMessage } from "../../rules/app/ownerMessage";
 import {
+  describeSave,
+  formatRemoval,
+  warnOfJoins,
+  warnOfLosses,
+  weekDifference,
+} from "../../rules/schedule/difference";
+import {
   daysAlike,
   deleteChange,
-  describeDraft,
   draftProblem,
-  isLongNight,
   openDraft,
   saveChange,
   withEnd,
   withStart,
 } from "../../rules/schedule/draft";
-import { formatLength } from "../../rules/schedule/labels";
-import { joinShifts, lengthOf } from "../../rules/schedule/shifts";
 import { warnOfNoHours } from "../../rules/status/sentences";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
-import { formatMinute } from "../../rules/time/labels";
 import useDialog, { dangerous } from "../app/useDialog";
-import useForm from "../app/useForm";
+import useHoursForm from "./useHoursForm";
 
 /**
  * Edits `shift`, or adds hours starting from `weekday`. `pendingSim` becomes the work line together
@@ -30,44 +32,39 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
   const [draft, setDraft] = useState(() =>
     openDraft(store.getState().saved.values.periods, tapped),
   );
-  const { saved, submit, busy, error } = useForm(draft);
+  const { saved, periods, shifts, allowsLongNights, submit, busy, error } = useHoursForm(draft);
   const ask = useDialog();
 
-  const shifts = joinShifts(saved.values.periods);
-  const problem = draftProblem(saved.values.periods, draft);
+  const problem = draftProblem(periods, draft);
   const alike = daysAlike(shifts, tapped);
-
-  const askAboutLongNight = () =>
-    ask({
-      title: `Save a night of ${formatLength(lengthOf(draft))}?`,
-      message: `It runs from ${formatMinute(draft.startMinute)} until ${formatMinute(draft.endMinute)} the next day. If you meant the same day, pick the End again.`,
-      actions: [
-        { label: "Change the times", value: null, kind: "primary" },
-        { label: "Save the night", value: true, kind: "outline" },
-      ],
-    });
-
-  const askAboutLastHours = () =>
-    ask({
-      title: "Delete your last hours?",
-      message: warnOfNoHours("the work line", {}, saved, store.getState().phone),
-      actions: dangerous("Delete them", "Keep these hours"),
-    });
+  const hours = saveChange(shifts, draft);
+  const saving = problem ? null : weekDifference(periods, hours);
+  const deletion = deleteChange(shifts, draft);
+  const deleting = deletion.remove.length > 0 ? weekDifference(periods, deletion) : null;
 
   async function save() {
     if (problem) return submit(() => Promise.reject(new OwnerMessage(problem)));
-    if (isLongNight(draft) && !(await askAboutLongNight())) return undefined;
-    const hours = saveChange(shifts, draft);
+    if (!(await allowsLongNights(saving))) return undefined;
     return pendingSim
       ? submit(chooseWorkSim(pendingSim, { hours }), { toast: "Work SIM and hours saved", onDone })
       : submit(changeHours(hours), { toast: "Hours saved", onDone });
   }
 
+  function deleteQuestion() {
+    const { leavesNoHours, removed } = deleting;
+    if (leavesNoHours) {
+      const message = warnOfNoHours("the work line", {}, saved, store.getState().phone);
+      return { title: "Delete your last hours?", message };
+    }
+    const message = `This removes ${formatRemoval(deleting)}.`;
+    return removed.length > 1 ? { title: `Delete from ${removed.length} days?`, message } : null;
+  }
+
   async function remove() {
-    const change = deleteChange(shifts, draft);
-    const isLast = change.remove.length === shifts.length;
-    if (isLast && !(await askAboutLastHours())) return;
-    await submit(changeHours(change, { noHoursAgreed: isLast }), {
+    const question = deleteQuestion();
+    const actions = dangerous("Delete them", "Keep these hours");
+    if (question && !(await ask({ ...question, actions }))) return;
+    await submit(changeHours(deletion, { noHoursAgreed: deleting.leavesNoHours }), {
       toast: "Hours deleted",
       onDone,
     });
@@ -77,7 +74,9 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
 
   return {
     draft,
-    account: describeDraft(shifts, draft),
+    saveSentences: saving ? describeSave(saving) : [],
+    deleteSentence: deleting && `Delete removes ${formatRemoval(deleting)}.`,
+    warning: saving && [warnOfJoins(saving), warnOfLosses(saving)].filter(Boolean).join(" "),
     alike,
     toggleDay: (day) => tick(toggleDay(draft.weekdays, day)),
     tickAlike: () => tick(WEEKDAYS.filter((day) => [...alike, ...draft.weekdays].includes(day))),

@@ -3,7 +3,15 @@
 import { DAY_MINUTES } from "../time/clock";
 import { dayName } from "../time/labels";
 import { formatMorning, formatRange } from "./labels";
-import { holds, isNight, joinShifts, splitShift, startingOn } from "./shifts";
+import {
+  holds,
+  isNight,
+  joinShifts,
+  shiftsOverlap,
+  splitShift,
+  startingOn,
+  without,
+} from "./shifts";
 
 export const MINUTE_STEP = 5;
 export const MAX_PERIODS_PER_DAY = 12;
@@ -13,9 +21,6 @@ export function nearestStep(minute, isEnd) {
   const step = Math.round(minute / MINUTE_STEP) * MINUTE_STEP;
   return isEnd ? step || DAY_MINUTES : Math.min(step, DAY_MINUTES - MINUTE_STEP);
 }
-
-const overlap = (a, b) =>
-  a.weekday === b.weekday && a.startMinute < b.endMinute && b.startMinute < a.endMinute;
 
 function describeClash(shift, period, other) {
   const day = dayName(other.weekday);
@@ -27,7 +32,7 @@ function describeClash(shift, period, other) {
 
 function additionProblem(taken, shift) {
   for (const period of splitShift(shift)) {
-    const clash = taken.find((other) => splitShift(other).some((part) => overlap(part, period)));
+    const clash = taken.find((other) => shiftsOverlap(other, period));
     if (clash) return describeClash(shift, period, clash);
     if (startingOn(taken.flatMap(splitShift), period.weekday).length >= MAX_PERIODS_PER_DAY) {
       const nights = [shift, ...taken].some(isNight) ? " A night counts on both its days." : "";
@@ -43,7 +48,7 @@ export function changeProblem(periods, { remove, add, from = [] }) {
   if (![...remove, ...from].every((shift) => holds(shifts, shift))) {
     return "These hours have been changed or deleted since you opened them. Go back to see them as they are now.";
   }
-  const taken = shifts.filter((shift) => !holds(remove, shift));
+  const taken = without(shifts, remove);
   for (const shift of add) {
     const problem = additionProblem(taken, shift);
     if (problem) return problem;
@@ -61,7 +66,7 @@ export function applyChange(periods, { remove, add }, now, newId) {
     const [old] = place < 0 ? [{ id: newId(), createdAt: now }] : replaced.splice(place, 1);
     return { ...old, ...period, updatedAt: now };
   });
-  return [...periods.filter((period) => !holds(going, period)), ...added];
+  return [...without(periods, going), ...added];
 }
 
 /** Replaces the shifts that start on each of `targets` with those that start on `source`. */
@@ -73,6 +78,3 @@ export function copyDayChange(shifts, source, targets) {
     add: targets.flatMap((weekday) => from.map((shift) => ({ ...shift, weekday }))),
   };
 }
-
-/** The shifts that a change removes and does not put back. */
-export const lostBy = ({ remove, add }) => remove.filter((shift) => !holds(add, shift));

@@ -1,13 +1,11 @@
 // What the Period Editor holds: `{ weekdays, startMinute, endMinute, original, opening }`. `original`
 // is the shift being edited, if any. `opening` is the hours it opened with, until an End is picked.
 import { DAY_MINUTES, WEEKDAYS } from "../time/clock";
-import { dayName, formatDays } from "../time/labels";
+import { formatMinute } from "../time/labels";
 import { MINUTE_STEP, changeProblem } from "./changes";
-import { formatShift, formatShifts } from "./labels";
-import { holds, isNight, joinShifts, lengthOf, sameHours, startingOn } from "./shifts";
+import { formatShifts } from "./labels";
+import { holds, isNight, joinShifts, lengthOf, startingOn } from "./shifts";
 import { suggestHours } from "./suggestion";
-
-const LONGEST_UNASKED_NIGHT = 16 * 60;
 
 /** Edits `shift`, or adds hours starting from `weekday`. */
 export function openDraft(periods, { shift, weekday }) {
@@ -46,8 +44,9 @@ const tickedOriginals = (shifts, { original, weekdays }) =>
 export function saveChange(shifts, draft) {
   const { original, weekdays } = draft;
   const ticked = tickedOriginals(shifts, draft);
-  // The first day loses its shift whether or not it is ticked, which is how hours are moved.
-  const remove = original && !holds(ticked, original) ? [original, ...ticked] : ticked;
+  // An unticked first day gives up its shift only when another day gains it.
+  const isMove = original && !holds(ticked, original) && ticked.length < weekdays.length;
+  const remove = isMove ? [original, ...ticked] : ticked;
   return { remove, add: onDays(weekdays, draft) };
 }
 
@@ -70,29 +69,9 @@ export function draftProblem(periods, draft) {
   ) {
     return "Choose times in 5-minute steps between 00:00 and 24:00.";
   }
-  if (endMinute === startMinute) return "The end must be after the start.";
+  if (endMinute === startMinute) {
+    const time = formatMinute(startMinute);
+    return `The End is the same as the Start. For a whole day, pick 00:00–24:00. For 24 hours from ${time}, save ${time}–24:00 and add 00:00–${time} to the next day.`;
+  }
   return changeProblem(periods, saveChange(joinShifts(periods), draft));
-}
-
-/** More likely a slip between AM and PM than a shift. */
-export const isLongNight = (draft) => isNight(draft) && lengthOf(draft) > LONGEST_UNASKED_NIGHT;
-
-/** All that Save and Delete would do, a sentence for each thing. */
-export function describeDraft(shifts, draft) {
-  const { original, weekdays } = draft;
-  const having = tickedOriginals(shifts, draft).map(({ weekday }) => weekday);
-  const lacking = weekdays.filter((weekday) => !having.includes(weekday));
-  const hours = formatShift(draft);
-  const on = isNight(draft) ? ", starting on" : " on";
-  const old = original && formatShift(original);
-  const moves = original && weekdays.length > 0 && !weekdays.includes(original.weekday);
-  return {
-    moves: moves ? `This moves the hours: ${dayName(original.weekday)} loses ${old}.` : null,
-    changes:
-      having.length > 0 && !sameHours(draft, original)
-        ? `Save changes ${old} to ${hours}${on} ${formatDays(having)}.`
-        : null,
-    adds: lacking.length > 0 ? `Save adds ${hours}${on} ${formatDays(lacking)}.` : null,
-    deletes: having.length > 0 ? `Delete removes ${old} from ${formatDays(having)}.` : null,
-  };
 }

@@ -16,6 +16,9 @@ export const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinut
 export const holds = (list, one) =>
   list.some((each) => each.weekday === one.weekday && sameHours(each, one));
 
+/** The shifts or periods of `list` that are not among `others`. */
+export const without = (list, others) => list.filter((each) => !holds(others, each));
+
 /** The shifts or periods that start on `weekday`, earliest first. */
 export const startingOn = (list, weekday) =>
   list.filter((each) => each.weekday === weekday).sort((a, b) => a.startMinute - b.startMinute);
@@ -31,6 +34,12 @@ export function splitShift({ weekday, startMinute, endMinute }) {
     { weekday: dayAfter(weekday), startMinute: 0, endMinute },
   ];
 }
+
+const periodsOverlap = (a, b) =>
+  a.weekday === b.weekday && a.startMinute < b.endMinute && b.startMinute < a.endMinute;
+
+export const shiftsOverlap = (a, b) =>
+  splitShift(a).some((one) => splitShift(b).some((other) => periodsOverlap(one, other)));
 
 // Together they last under 24 hours, so a whole day is never half of a night.
 const makeANight = (evening, morning) =>

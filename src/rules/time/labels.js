@@ -19,12 +19,12 @@ export const dayName = (weekday) => DAY_NAMES[weekday - 1];
 export const formatMinute = (minute) =>
   `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
 
-/** "Monday", "Monday and Friday", "Monday, Tuesday and Friday". */
-export const formatDays = (weekdays) =>
-  weekdays
-    .map(dayName)
-    .join(", ")
-    .replace(/, (?=\w+$)/, " and ");
+/** "Monday", "Monday and Friday", "Monday, Tuesday and Friday" or "Monday to Friday". */
+export function formatDays(weekdays) {
+  const names = weekdays.map(dayName);
+  const isRun = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
+  return isRun ? `${names[0]} to ${names.at(-1)}` : names.join(", ").replace(/, (?=\w+$)/, " and ");
+}
 
 const clockAt = (zone, at) => dayjs.utc(wallClock(zone, at));
 

@@ -10,12 +10,12 @@ import { dayName } from "../../rules/time/labels";
 
 export default function CopyDayScreen({ navigation, route }) {
   const source = route.params.weekday;
-  const { hours, days, toggle, canCopy, copy, busy, error } = useCopyDay(source, () =>
+  const { hours, days, toggle, canCopy, warning, copy, busy, error } = useCopyDay(source, () =>
     navigation.popTo("Schedule"),
   );
 
   const footer = (
-    <Footer>
+    <Footer warning={warning}>
       <Button label="Copy" disabled={!canCopy} onPress={copy} />
     </Footer>
   );

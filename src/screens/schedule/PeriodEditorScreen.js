@@ -5,7 +5,6 @@ import Button from "../../components/Button";
 import ButtonRow from "../../components/ButtonRow";
 import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
-import Notice from "../../components/Notice";
 import PickerField from "../../components/PickerField";
 import Row from "../../components/Row";
 import Screen from "../../components/Screen";
@@ -21,17 +20,16 @@ export default function PeriodEditorScreen({ navigation, route }) {
     route.params,
     pendingSim ? goHome : () => navigation.popTo("Schedule"),
   );
-  const { draft, account, problem, error, busy } = editor;
-  const said = problem ? [account.deletes] : [account.changes, account.adds, account.deletes];
+  const { draft, saveSentences, deleteSentence, warning, problem, error, busy } = editor;
 
   const footer = (
-    <Footer>
+    <Footer warning={warning}>
       <ButtonRow>
         {shift && (
           <Button
             kind="outline"
             label="Delete"
-            disabled={!account.deletes}
+            disabled={!deleteSentence}
             onPress={editor.remove}
           />
         )}
@@ -63,9 +61,8 @@ export default function PeriodEditorScreen({ navigation, route }) {
           onChange={editor.setEnd}
         />
       </Row>
-      <View style={styles.account}>
-        <Notice tint="amber" spoken text={account.moves} />
-        {said.filter(Boolean).map((sentence) => (
+      <View style={styles.sentences}>
+        {[...saveSentences, deleteSentence].filter(Boolean).map((sentence) => (
           <AppText key={sentence} type="small">
             {sentence}
           </AppText>
@@ -83,5 +80,5 @@ export default function PeriodEditorScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   times: { rowGap: 12, marginTop: 4 },
-  account: { gap: 6 },
+  sentences: { gap: 6 },
 });
