@@ -1,13 +1,17 @@
-// The files that the app shares with the screening service. A read that fails gives undefined.
-import { orElse } from "./faults";
+// The files that the app shares with the screening service.
+import { decodeCopy, emptyCopy, encodeCopy } from "../rules/storage/copyFormat";
+import { orElse, succeeds } from "./faults";
 import { DISK_LIMIT_MS, limited } from "./limit";
 import CallScreening from "./screening";
 
-/** Null when there is none. */
-export const readCopy = () =>
-  orElse("reading the copy", limited(CallScreening.readCopy(), DISK_LIMIT_MS));
+export function readCopy() {
+  const read = limited(CallScreening.readCopy(), DISK_LIMIT_MS).then(decodeCopy);
+  return orElse("reading the copy", read, emptyCopy("unchecked"));
+}
 
-export const writeCopy = (fields) => limited(CallScreening.publishCopy(fields), DISK_LIMIT_MS);
+/** Resolves to whether the phone took it. */
+export const writeCopy = (copy) =>
+  succeeds("writing the copy", limited(CallScreening.publishCopy(encodeCopy(copy)), DISK_LIMIT_MS));
 
 /** Removes a reset's mark too. */
 export const removeCopy = () => limited(CallScreening.removeCopy(), DISK_LIMIT_MS);
@@ -17,7 +21,10 @@ export const markReset = () => limited(CallScreening.markReset(), DISK_LIMIT_MS)
 
 let clearings = 0;
 
-/** `isStale()` turns true once the journal has been cleared, when `text` must not be merged. */
+/**
+ * `text` is undefined when the read fails. `isStale()` turns true once the journal has been cleared,
+ * and `text` must then not be merged into Activity.
+ */
 export async function readJournal() {
   const before = clearings;
   const text = await orElse("reading the journal", limited(CallScreening.readJournal()));

@@ -1,20 +1,19 @@
 import { now } from "../api/clock";
+import { writeCopy } from "../api/serviceFiles";
 import { restoreText, writeRecord } from "../api/storage";
 import { OwnerMessage } from "../rules/app/ownerMessage";
-import { isResetting } from "../rules/storage/nativeCopy";
-import { COPIED_KEYS, recordNames } from "../rules/storage/records";
+import { copyFor } from "../rules/storage/copy";
+import { recordNames, touchesCopy } from "../rules/storage/records";
 import { loadRecords } from "./load";
-import { publish, publishOrWithdraw, republish, withdraw } from "./publish";
+import { publishOrWithdraw, republish, withdraw } from "./publish";
 import { recordsRead } from "./slice/savedSlice";
 import { exclusive } from "./turns";
 
 const IF_FULL = "If the phone's storage is full, free some";
 
-const isCopied = (keys) => keys.some((key) => COPIED_KEYS.includes(key));
-
 function whyUnwritable({ unreadable, copy }, keys) {
-  if (isResetting(copy)) return "The reset did not finish";
-  if (copy === undefined && isCopied(keys))
+  if (copy.status === "resetting") return "The reset did not finish";
+  if (copy.status === "unchecked" && touchesCopy(keys))
     return "Could not check which settings call screening is using";
   const names = recordNames(keys.filter((key) => unreadable.includes(key)));
   return names && `The saved ${names} could not be read`;
@@ -34,8 +33,8 @@ async function rollBack(before, keys) {
   const message = wentBack
     ? `Could not save, so nothing was changed. ${IF_FULL} and try again.`
     : `Could not save, or undo the save. ${IF_FULL}, then check Home and this screen.`;
-  const mendCopy = wentBack ? publishOrWithdraw : withdraw;
-  const copy = await (isCopied(keys) ? mendCopy : republish)(before);
+  const restoreCopy = wentBack ? publishOrWithdraw : withdraw;
+  const copy = await (touchesCopy(keys) ? restoreCopy : republish)(before);
   return { ...before, copy, writeFailed: true, error: new OwnerMessage(message) };
 }
 
@@ -46,8 +45,9 @@ async function write(before, keys, change) {
     if (!(await writeRecord(key, changed[key]))) return rollBack(before, keys.slice(0, index + 1));
   }
   const after = { ...before, values: { ...before.values, ...changed } };
-  const copy = await (isCopied(keys) ? publish : republish)(after);
-  return copy === false ? rollBack(before, keys) : { writeFailed: false, ...after, copy };
+  if (!touchesCopy(keys)) return { writeFailed: false, ...after, copy: await republish(after) };
+  const copy = copyFor(after);
+  return (await writeCopy(copy)) ? { writeFailed: false, ...after, copy } : rollBack(before, keys);
 }
 
 const refuse = async (before, error) => ({

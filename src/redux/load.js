@@ -3,13 +3,15 @@
 import { now } from "../api/clock";
 import { readCopy } from "../api/serviceFiles";
 import { readRecords, writeRecord } from "../api/storage";
-import { isResetting, recordsInCopy } from "../rules/storage/nativeCopy";
+import { emptyCopy } from "../rules/storage/copyFormat";
 import { COPIED_KEYS, EMPTY, KEYS, serialiseRecord } from "../rules/storage/records";
+import { recordsInCopy, restorableKeys } from "../rules/storage/restore";
 import { eraseEverything } from "./erase";
 
-async function finishReset(mark) {
+async function finishReset() {
   const texts = Object.fromEntries(KEYS.map((key) => [key, null]));
-  return { values: EMPTY, unreadable: [], texts, copy: (await eraseEverything()) ? null : mark };
+  const copy = emptyCopy((await eraseEverything()) ? "absent" : "resetting");
+  return { values: EMPTY, unreadable: [], texts, copy };
 }
 
 /**
@@ -42,11 +44,13 @@ async function withAbsentRestored(stored) {
 export async function loadRecords(keys) {
   const wanted = [...new Set([...COPIED_KEYS, "appState", ...keys])];
   const [stored, copy] = await Promise.all([readRecords(wanted), readCopy()]);
-  if (isResetting(copy)) return finishReset(copy);
+  if (copy.status === "resetting") return finishReset();
 
   const records = await withAbsentRestored({ ...stored, copy });
   // A work line is never stored without a schedule, even an empty one. So this one is lost.
   const hoursLost =
-    records.values.workLine && records.texts.periods === null && !recordsInCopy(copy, 0).periods;
+    records.values.workLine &&
+    records.texts.periods === null &&
+    !restorableKeys(copy).includes("periods");
   return hoursLost ? { ...records, unreadable: [...records.unreadable, "periods"] } : records;
 }

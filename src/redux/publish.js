@@ -1,32 +1,34 @@
-// Keeps the native copy in step with storage. Each function takes records as `loadRecords` gives
-// them, and resolves to the copy that the service then holds.
+// Keeps the copy in step with storage. Each function takes records as `loadRecords` gives them, and
+// resolves to the copy that the service then holds.
 import { succeeds } from "../api/faults";
 import { readCopy, removeCopy, writeCopy } from "../api/serviceFiles";
 import { readRecords } from "../api/storage";
-import { copyFor, isInStep, recordsInCopy } from "../rules/storage/nativeCopy";
+import { copyFor, isInStep } from "../rules/storage/copy";
+import { emptyCopy } from "../rules/storage/copyFormat";
+import { restorableKeys } from "../rules/storage/restore";
 
-/** Resolves to false when the write fails. */
-export async function publish(records) {
-  const copy = copyFor(records);
-  return (await succeeds("writing the copy", writeCopy(copy))) && copy;
-}
-
-/** Takes the copy away, so that every call rings, unless it is all that is left of a record. */
+/** Removes the copy, so that every call rings. It stays if it holds a record that storage cannot give. */
 export async function withdraw({ copy }) {
-  const keys = Object.keys(recordsInCopy(copy, 0));
+  const keys = restorableKeys(copy);
   const { texts, unreadable } = await readRecords(keys);
-  const isSpare = unreadable.length === 0 && keys.every((key) => texts[key] !== null);
-  return isSpare && (await succeeds("removing the copy", removeCopy())) ? null : readCopy();
+  const storageHasAll = unreadable.length === 0 && keys.every((key) => texts[key] !== null);
+  const removed = storageHasAll && (await succeeds("removing the copy", removeCopy()));
+  return removed ? emptyCopy("absent") : readCopy();
 }
 
-/** A copy that cannot be replaced stays if it reads back right. */
+/** Writes the copy. If that fails, the old copy stays when it is in step and is withdrawn when not. */
 export async function publishOrWithdraw(records) {
-  const written = await publish(records);
-  if (written) return written;
+  const wanted = copyFor(records);
+  if (await writeCopy(wanted)) return wanted;
   const copy = await readCopy();
   return isInStep({ ...records, copy }) ? copy : withdraw(records);
 }
 
-/** A copy that could not be read is left alone: it may hold a reset's mark, or the only hours. */
+/**
+ * Writes the copy only if it is out of step. An unchecked copy is left alone, because it may be a
+ * reset's mark or hold the only record of the hours.
+ */
 export const republish = async (records) =>
-  records.copy === undefined || isInStep(records) ? records.copy : publishOrWithdraw(records);
+  records.copy.status === "unchecked" || isInStep(records)
+    ? records.copy
+    : publishOrWithdraw(records);

@@ -3,7 +3,7 @@ import { runHealthChecks } from "../rules/health/checks";
 import { joinShifts } from "../rules/schedule/shifts";
 import { findWorkSim } from "../rules/sims/identity";
 import { workCallOutlook } from "../rules/status/outlook";
-import { isInStep, isResetting } from "../rules/storage/nativeCopy";
+import { isInStep } from "../rules/storage/copy";
 import { blocksDecisions } from "../rules/storage/records";
 
 export const selectPhone = (state) => state.phone;
@@ -22,7 +22,8 @@ export const selectHasNoHours = (state) =>
 /** Whether the service may be acting on something other than what the owner saved. */
 export const selectIsPlanInDoubt = createSelector(
   [selectSaved],
-  (saved) => blocksDecisions(saved.unreadable) || isResetting(saved.copy) || !isInStep(saved),
+  (saved) =>
+    blocksDecisions(saved.unreadable) || saved.copy.status === "resetting" || !isInStep(saved),
 );
 
 export const selectHasStorageTrouble = (state) =>

@@ -1,7 +1,6 @@
 import fs from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 import { crc32 } from "node:zlib";
-import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
 import { PRIVATE_CALL, WORK_LINE, WORK_TONE, copyWith, count, period } from "../support/examples";
 import { startJvmPhone } from "../support/jvmPhone";
 import { CLOSED_HOURS, OPEN_HOURS, install, screened, withJvm } from "../support/withJvm";
@@ -40,7 +39,7 @@ describe("a damaged copy lets the call ring", () => {
 
 test.each([
   ["of an unknown version", { ...copyWith(), version: "2" }, "unknownVersion"],
-  ["marked unreadable", { ...copyWith(), ...UNREADABLE_COPY }, "unreadableStorage"],
+  ["that is suspended", copyWith({}, "suspended"), "unreadableStorage"],
   ["without today's hours", { ...copyWith(), day1: null }, "NullPointerException"],
   ["with hours that make no sense", { ...copyWith(), day1: "nine-five" }, "NumberFormatException"],
 ])("a whole copy %s lets the call ring", async (_, copy, fault) => {

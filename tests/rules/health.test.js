@@ -1,11 +1,12 @@
 import { CHECK_KEYS, checkName, runHealthChecks, worstState } from "../../src/rules/health/checks";
 import { tallyCalls } from "../../src/rules/health/recentCalls";
-import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
+import { emptyCopy } from "../../src/rules/storage/copyFormat";
 import {
   ONBOARDED,
   WORK_TONE,
   decisionNumbered,
   failedCall,
+  heldCopy,
   monday,
   phoneWith,
   savedWith as untested,
@@ -76,7 +77,7 @@ test.each([
     "storage",
     "warn",
     /schedule, activity\. Every call rings\.$/,
-    troubled({ unreadable: ["periods", "activity"], copy: { ...SOUND.copy, ...UNREADABLE_COPY } }),
+    troubled({ unreadable: ["periods", "activity"], copy: heldCopy({}, "suspended") }),
     {},
   ],
   ["storage", "warn", /read: activity\.$/, troubled({ unreadable: ["activity"] }), {}],
@@ -84,7 +85,7 @@ test.each([
     "storage",
     "warn",
     /did not reach.*refused a write/,
-    troubled({ copy: null, writeFailed: true }),
+    troubled({ copy: emptyCopy("absent"), writeFailed: true }),
     {},
   ],
   ["storage", "warn", "latest calls could not be read", troubled({ journalUnreadable: true }), {}],

@@ -1,9 +1,9 @@
 import { flippingMode, workCallOutlook } from "../../src/rules/status/outlook";
-import { UNREADABLE_COPY } from "../../src/rules/storage/nativeCopy";
+import { emptyCopy } from "../../src/rules/storage/copyFormat";
 import {
   WORK_LINE,
   berlin,
-  copyWith,
+  heldCopy,
   dialledAt,
   tested,
   monday,
@@ -37,8 +37,8 @@ test.each([
 });
 
 test.each([
-  ["notPublished", { copy: null }, {}],
-  ["unreadable", { copy: { ...copyWith(), ...UNREADABLE_COPY }, unreadable: ["periods"] }, {}],
+  ["notPublished", { copy: emptyCopy("absent") }, {}],
+  ["unreadable", { copy: heldCopy({}, "suspended"), unreadable: ["periods"] }, {}],
   ["noWorkLine", savedWith({ workLine: null }), {}],
   ["phonePermission", {}, { phonePermission: false }],
   ["role", {}, { roleHeld: false, sims: undefined }],
@@ -53,7 +53,7 @@ test.each([
 });
 
 test.each([
-  ["unchecked", { copy: undefined }, {}],
+  ["unchecked", { copy: emptyCopy("unchecked") }, {}],
   ["unchecked", {}, { zoneUnread: true, now: monday("10:00") }],
   ...["phonePermission", "contactsPermission", "roleHeld", "sims", "emergencyDialling"].map(
     (fact) => ["unchecked", {}, { [fact]: undefined }],
@@ -108,7 +108,7 @@ describe("after an emergency call", () => {
       knownDialling: emergencyDialling.id,
     };
     expect(
-      outlook({ copy: copyWith({ overrides: [override] }) }, { emergencyDialling }),
+      outlook({ copy: heldCopy({ overrides: [override] }) }, { emergencyDialling }),
     ).toMatchObject({
       open: false,
       nextChangeAt: override.endsAt,

@@ -97,10 +97,11 @@ test.each([
     { values: { activity: [decisionNumbered(1)] } },
   ],
   [
-    "The phone lost the app's saved data.",
+    /^The phone lost the app's saved data, and your settings were restored .*\.$/,
     { values: { appState: { ...ONBOARDED, restoredAt: 1 } } },
   ],
-  ["Call screening: Off.", { state: { roleHeld: false } }],
+  ["Call screening: Off.", { state: { roleHeld: false, contactsPermission: false } }],
+  ["Work SIM missing.", { state: { sims: [SIMS[0]], contactsPermission: false } }],
 ])("Home's Health row names its first problem: %s", async (problem, options) => {
   await renderApp(options);
   await sees(problem);

@@ -16,19 +16,47 @@ function plantFiles(...names) {
   }
 }
 
+/** Puts a sample into storage, and returns its keys and records. */
+function plantStorage(name) {
+  const released = Object.entries(JSON.parse(fs.readFileSync(sample(name), "utf8")));
+  for (const [key, record] of released) world.storage.items.set(key, JSON.stringify(record));
+  return released;
+}
+
 test.each([
   ["storage-1.json", "silence overrideOpen"],
   ["storage-1.1.json", "silence overrideOpen"],
   ["storage-1.2.json", "reject overrideClosed"],
 ])("%s opens whole", async (name, outcome) => {
-  const released = Object.entries(JSON.parse(fs.readFileSync(sample(name), "utf8")));
-  for (const [key, record] of released) world.storage.items.set(key, JSON.stringify(record));
+  const released = plantStorage(name);
   await app.start();
   const values = Object.fromEntries(released.map(([key, { data }]) => [keyOf(key), data]));
   values.overrides = [values.overrides].flat();
   expect(app.state().saved).toMatchObject({ values, unreadable: [] });
   expect(selectIsPlanInDoubt(app.state())).toBe(false);
   expect(await app.outcome()).toBe(outcome);
+});
+
+describe("an update on a full disk keeps the copy that screens calls", () => {
+  // A release that left the copy's format alone has no sample of it.
+  const COPIES = {
+    "storage-1.json": "copy-1.properties",
+    "storage-1.1.json": "copy-1.properties",
+    "storage-1.2.json": "copy-1.2.properties",
+  };
+  const samples = fs.readdirSync(sample(".")).filter((name) => name.startsWith("storage"));
+
+  test.each(samples)("with %s", async (name) => {
+    plantStorage(name);
+    plantFiles(COPIES[name]);
+    world.fails = (step) => /^(setItem|publishCopy)/.test(step);
+    // First while the newest override runs, and then when it has expired and cannot be deleted.
+    await app.start();
+    await app.change({ now: monday("19:00") });
+    await app.start();
+    expect(selectIsPlanInDoubt(app.state())).toBe(false);
+    expect([await app.ring(), app.home().open]).toEqual(["reject", false]);
+  });
 });
 
 test("the first release's copy restores erased storage, with its override", async () => {

@@ -1,5 +1,5 @@
 import { zoneTable } from "../../src/mock/zoneTable";
-import { encodeCopy } from "../../src/rules/storage/nativeCopy";
+import { decodeCopy, encodeCopy } from "../../src/rules/storage/copyFormat";
 import { EMPTY, KEYS, storageKey } from "../../src/rules/storage/records";
 
 /** A time in Berlin in winter. 4 January 2027 is a Monday. */
@@ -75,7 +75,12 @@ export const valuesWith = (changes) => ({
   ...changes,
 });
 
-export const copyWith = (changes) => encodeCopy(valuesWith(changes));
+/** The fields of the copy, as the module stores them. */
+export const copyWith = (changes, status = "usable") =>
+  encodeCopy({ status, values: valuesWith(changes) });
+
+/** The same copy as the store holds it. */
+export const heldCopy = (changes, status) => decodeCopy(copyWith(changes, status));
 
 /** The private SIM (id 1) and the work SIM (id 2), in the given call states. */
 export const simsIn = (...callStates) =>
@@ -150,7 +155,7 @@ export const phoneWith = (changes) => ({
 export const savedWith = (changes, more) => ({
   values: valuesWith(changes),
   unreadable: [],
-  copy: copyWith(changes),
+  copy: heldCopy(changes),
   ...more,
 });
 

@@ -5,7 +5,7 @@ import { createStandInPhone } from "../../src/mock/standInPhone";
 import { screenCall } from "../../src/mock/standInService";
 import { withIccIdHash } from "../../src/rules/sims/identity";
 import { nextChange } from "../../src/rules/status/lineStatus";
-import { encodeCopy } from "../../src/rules/storage/nativeCopy";
+import { encodeCopy } from "../../src/rules/storage/copyFormat";
 import { LINES } from "../../src/rules/storage/records";
 import { playHistory, zoneOf } from "./history";
 
@@ -52,7 +52,9 @@ export async function playOnStandIn(given) {
       return screenCall(phone, { direction: "outgoing", handle });
     },
   });
-  await phone.module.publishCopy(fault === "corruptCopy" ? {} : encodeCopy(values));
+  await phone.module.publishCopy(
+    fault === "corruptCopy" ? {} : encodeCopy({ status: "usable", values }),
+  );
   for (const { line, toneUri } of values.ringtones) await phone.module.setRingtone(line, toneUri);
   phone.reboot();
   phone.change({ locked: false });
@@ -92,7 +94,7 @@ async function playOnJvm(jvm, given) {
       await jvm.ring({ direction: "outgoing", handle: dialled });
     },
   });
-  await jvm.call("publishCopy", encodeCopy(values));
+  await jvm.call("publishCopy", encodeCopy({ status: "usable", values }));
   if (fault === "corruptCopy") flipMiddleByte(jvm.copyFile);
   for (const { line, toneUri } of values.ringtones) await jvm.call("setRingtone", line, toneUri);
 

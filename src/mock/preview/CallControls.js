@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { decodeCopy } from "../../rules/storage/nativeCopy";
+import { decodeCopy } from "../../rules/storage/copyFormat";
 import { SIMS, TONES } from "../fixtures";
 import { previewPhone } from "../previewPhone";
 
@@ -17,7 +17,7 @@ export default function CallControls({ state }) {
   const [result, setResult] = useState("No call yet.");
 
   // Until one is picked, the eSIM goes by the name.
-  const workId = (decodeCopy(state.copy).workLine ?? SIMS[1]).subscriptionId;
+  const workId = (decodeCopy(state.copy).values.workLine ?? SIMS[1]).subscriptionId;
   const privateId = SIMS.find((sim) => sim.subscriptionId !== workId).subscriptionId;
 
   async function ring(subscriptionId) {

@@ -1,4 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { emptyCopy } from "../../rules/storage/copyFormat";
 import { EMPTY, KEYS } from "../../rules/storage/records";
 
 const savedSlice = createSlice({
@@ -10,8 +11,8 @@ const savedSlice = createSlice({
     values: EMPTY,
     // The keys whose stored record could not be read. Their values are only for show.
     unreadable: [],
-    // The fields that the service holds: null for no copy, and undefined when they could not be read.
-    copy: null,
+    // What the service holds. rules/storage/copyFormat.js lists its statuses.
+    copy: emptyCopy("absent"),
     // The phone refused the latest write.
     writeFailed: false,
     // The latest read of the journal failed.

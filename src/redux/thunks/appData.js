@@ -1,12 +1,12 @@
 import { noteFault } from "../../api/faults";
-import { clearJournal, markReset, readJournal } from "../../api/serviceFiles";
+import { clearJournal, markReset, readJournal, writeCopy } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
 import { removeRecord, writeRecord } from "../../api/storage";
 import { mergeJournal } from "../../rules/activity/activity";
 import { OwnerMessage } from "../../rules/app/ownerMessage";
 import { tallyCalls } from "../../rules/health/recentCalls";
-import { isResetting } from "../../rules/storage/nativeCopy";
-import { KEYS } from "../../rules/storage/records";
+import { copyWithout } from "../../rules/storage/copy";
+import { KEYS, touchesCopy } from "../../rules/storage/records";
 import { requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
 import { loadRecords } from "../load";
@@ -61,19 +61,24 @@ export const clearActivity = () =>
 /** Overwrites those of the confirmed keys that still cannot be read. */
 export const discardUnreadable = (confirmed) =>
   erasing("Discarding the data", async () => {
-    const { values, unreadable, copy } = await loadRecords(KEYS);
-    // The copy may hold what is about to be given up.
+    const records = await loadRecords(KEYS);
+    const { values, unreadable, copy } = records;
+    // The keys are unreadable by definition, so only the copy's status can forbid this.
     requireWritable({ copy, unreadable: [] }, confirmed);
     const keys = unreadable.filter((key) => confirmed.includes(key));
     // With its hours gone, a work line that stayed chosen would reject every call.
-    if (keys.includes("periods") && !(await writeRecord("workLine", null))) return false;
+    const dropsWorkLine = keys.includes("periods");
+    // The copy loses them first. If storage then erases itself, none of them is restored.
+    const lost = dropsWorkLine ? ["workLine", ...keys] : keys;
+    if (touchesCopy(lost) && !(await writeCopy(copyWithout(lost, records)))) return false;
+    if (dropsWorkLine && !(await writeRecord("workLine", null))) return false;
     if (keys.includes("report")) await deleteReportFile();
     for (const key of keys) if (!(await writeRecord(key, values[key]))) return false;
     return true;
   });
 
 const isReset = (state) =>
-  state.saved.copy !== undefined && !isResetting(state.saved.copy) && !selectIsOnboarded(state);
+  !["unchecked", "resetting"].includes(state.saved.copy.status) && !selectIsOnboarded(state);
 
 /** Every call rings from the mark on. */
 export const resetApp = () =>

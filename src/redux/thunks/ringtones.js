@@ -1,7 +1,6 @@
 import { requestNotifications } from "../../api/permissions";
 import { readChannels, setChannel, tryTone } from "../../api/tones";
 import { toneOf } from "../../rules/ringtones/tones";
-import { valuesInCopy } from "../../rules/storage/nativeCopy";
 import { LINES } from "../../rules/storage/records";
 import { save } from "../commit";
 import { tonesRead } from "../slice/phoneSlice";
@@ -12,8 +11,8 @@ export const syncTones = () => async (dispatch, getState) => {
   const { saved, toneOnTrial } = getState();
   // Coming back from the picker is a resume, which must not delete the channel being tried.
   if (toneOnTrial) return;
-  if (saved.copy !== undefined) {
-    const { ringtones } = valuesInCopy(saved.copy);
+  if (saved.copy.status !== "unchecked") {
+    const { ringtones } = saved.copy.values;
     const uriOf = (line) => toneOf(ringtones, line)?.toneUri ?? null;
     await Promise.all(LINES.map((line) => setChannel(line, uriOf(line))));
   }

@@ -2,7 +2,7 @@ import { isLasting, toneObstacle } from "../ringtones/tones";
 import { findWorkSim } from "../sims/identity";
 import { simKind, slotName } from "../sims/labels";
 import { isUnscreened, workCallOutlook } from "../status/outlook";
-import { isInStep, isResetting } from "../storage/nativeCopy";
+import { isInStep } from "../storage/copy";
 import { LINES, blocksDecisions, recordNames } from "../storage/records";
 import { formatPast } from "../time/labels";
 import { judgeRecentCalls } from "./recentCalls";
@@ -83,32 +83,31 @@ function checkStorage(saved, { zone, now }) {
   const { unreadable, copy, writeFailed, journalUnreadable } = saved;
   const { restoredAt } = saved.values.appState;
   const problems = [
-    isResetting(copy) && "The reset did not finish.",
+    copy.status === "resetting" && "The reset did not finish.",
     unreadable.length > 0 && `Could not read: ${recordNames(unreadable)}.`,
-    copy === undefined && "Could not check which settings call screening is using.",
-    copy !== undefined && !isInStep(saved) && "Your settings did not reach call screening.",
+    copy.status === "unchecked" && "Could not check which settings call screening is using.",
+    copy.status !== "unchecked" &&
+      !isInStep(saved) &&
+      "Your settings did not reach call screening.",
     writeFailed && "The phone refused a write. Its storage may be full.",
     journalUnreadable && "The latest calls could not be read, so Activity may lack some.",
     restoredAt &&
-      `The phone lost the app's saved data. Your work SIM, hours, overrides and tones were restored ${formatPast(zone, restoredAt, now)}.`,
+      `The phone lost the app's saved data, and your settings were restored ${formatPast(zone, restoredAt, now)}.`,
   ].filter(Boolean);
   if (problems.length === 0) return null;
   return { ...warn(problems.join(" ")), stops: blocksDecisions(unreadable) };
 }
 
-/** Of problems in one state, the earlier comes first. A check that gives null has no row. */
+/**
+ * Problems of the same state are listed in this order, which starts with those that let every call
+ * ring. A check that returns null has no row.
+ */
 const CHECKS = {
   phonePermission: factCheck(
     "Phone permission",
     "phonePermission",
     pass("Allowed."),
     stopping(fail("Not allowed. Without it the app cannot tell which SIM rings.")),
-  ),
-  contactsPermission: factCheck(
-    "Contacts permission",
-    "contactsPermission",
-    pass("Allowed."),
-    fail("Not allowed. Saved contacts still ring outside your hours."),
   ),
   role: factCheck(
     "Call screening",
@@ -117,6 +116,12 @@ const CHECKS = {
     stopping(fail("Off. Choose Work Line as your caller ID and spam app.")),
   ),
   workSim: { name: "Work SIM", run: checkWorkSim },
+  contactsPermission: factCheck(
+    "Contacts permission",
+    "contactsPermission",
+    pass("Allowed."),
+    fail("Not allowed. Saved contacts still ring outside your hours."),
+  ),
   storage: { name: "Saved data", run: checkStorage },
   recentCalls: { name: "Recent calls", run: checkRecentCalls },
   tones: { name: "Ringtones", run: checkTones },

@@ -1,17 +1,18 @@
 import { judgeRecentCalls } from "../health/recentCalls";
 import { overrideInForce } from "../override/overrides";
 import { findWorkSim } from "../sims/identity";
-import { copyFor, decodeCopy, isInStep } from "../storage/nativeCopy";
+import { copyFor, isInStep } from "../storage/copy";
 import { lineStatus, nextChange } from "./lineStatus";
 
 // A fact that is undefined could not be checked, and proves nothing either way.
-function failSafeCause(plan, saved, phone) {
-  if (!plan.workLine && !isInStep(saved)) return "notPublished";
-  if (!plan.readable) return "unreadable";
-  if (!plan.workLine) return "noWorkLine";
+function failSafeCause(saved, phone) {
+  const { status, values } = saved.copy;
+  const workLine = status === "usable" && values.workLine;
+  if (!workLine && !isInStep(saved)) return "notPublished";
+  if (!workLine) return status === "suspended" ? "unreadable" : "noWorkLine";
   if (phone.phonePermission === false) return "phonePermission";
   if (phone.roleHeld === false) return "role";
-  return phone.sims && !findWorkSim(plan.workLine, phone.sims) ? "simMissing" : null;
+  return phone.sims && !findWorkSim(workLine, phone.sims) ? "simMissing" : null;
 }
 
 /** Why a call that should be rejected might ring all the same. */
@@ -34,9 +35,9 @@ const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt
  */
 export function workCallOutlook(saved, phone) {
   const { copy, values } = saved;
-  if (copy === undefined) return unknown("unchecked");
-  const plan = { ...decodeCopy(copy), emergencyDialling: phone.emergencyDialling };
-  const failSafe = failSafeCause(plan, saved, phone);
+  if (copy.status === "unchecked") return unknown("unchecked");
+  const plan = { ...copy.values, emergencyDialling: phone.emergencyDialling };
+  const failSafe = failSafeCause(saved, phone);
   if (failSafe) return { open: true, source: "failSafe", cause: failSafe, nextChangeAt: null };
 
   if (phone.zoneUnread) return unknown("unchecked");
@@ -63,7 +64,7 @@ export function workCallOutlook(saved, phone) {
 export function outlookAfter(changes, saved, phone) {
   const values = { ...saved.values, ...changes };
   // A copy that could not be read is not replaced.
-  const copy = saved.copy === undefined ? undefined : copyFor({ ...saved, values });
+  const copy = saved.copy.status === "unchecked" ? saved.copy : copyFor({ ...saved, values });
   return workCallOutlook({ ...saved, values, copy }, phone);
 }
 

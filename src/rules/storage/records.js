@@ -165,6 +165,8 @@ export const DECIDING_KEYS = ["workLine", "periods", "overrides"];
 /** The native copy holds these. */
 export const COPIED_KEYS = [...DECIDING_KEYS, "ringtones"];
 
+export const touchesCopy = (keys) => keys.some((key) => COPIED_KEYS.includes(key));
+
 export const blocksDecisions = (unreadable) =>
   unreadable.some((key) => DECIDING_KEYS.includes(key));
 

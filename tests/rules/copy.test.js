@@ -1,11 +1,7 @@
-import {
-  UNREADABLE_COPY,
-  copyFor,
-  decodeCopy,
-  encodeCopy,
-  recordsInCopy,
-} from "../../src/rules/storage/nativeCopy";
+import { copyFor, isInStep } from "../../src/rules/storage/copy";
+import { decodeCopy, encodeCopy } from "../../src/rules/storage/copyFormat";
 import { EMPTY, serialiseRecord } from "../../src/rules/storage/records";
+import { recordsInCopy } from "../../src/rules/storage/restore";
 import { PRIVATE_TONE, WORK_TONE, copyWith, period, valuesWith } from "../support/examples";
 
 const CHANGES = {
@@ -38,24 +34,46 @@ test("the copy holds these fields and no name or number", () => {
 });
 
 test.each([
-  ["absent", null, true],
+  ["absent", null, false],
   ["damaged", {}, false],
-  ["of a later format", { ...COPY, version: "2" }, false],
-  ["marked unreadable", { ...COPY, ...UNREADABLE_COPY }, false],
-])("a copy that is %s has no work line", (_, copy, readable) => {
-  expect(decodeCopy(copy)).toMatchObject({ readable, workLine: null });
+  ["damaged", { ...COPY, version: "2" }, false],
+  ["resetting", { resetting: "true" }, false],
+  ["suspended", { ...COPY, readable: "false" }, true],
+  ["usable", COPY, true],
+])("the status is %s %#", (status, fields, hasWorkLine) => {
+  const copy = decodeCopy(fields);
+  expect([copy.status, copy.values.workLine !== null]).toEqual([status, hasWorkLine]);
+});
+
+test.each([
+  ["as written", COPY, true],
+  [
+    "without the kinds of end",
+    { ...COPY, overrideEndKind: undefined, override2EndKind: undefined },
+    true,
+  ],
+  ["with a field of a later release", { ...COPY, later: "1" }, true],
+  ["with another end", { ...COPY, overrideEndsAt: "10" }, false],
+  ["that outranks no dialling", { ...COPY, overrideKnownDialling: undefined }, false],
+  ["that is suspended", { ...COPY, readable: "false" }, false],
+])("whether a copy %s is in step", (_, fields, inStep) => {
+  expect(isInStep({ values: valuesWith(CHANGES), unreadable: [], copy: decodeCopy(fields) })).toBe(
+    inStep,
+  );
 });
 
 test("the records made from a copy can be stored, and give the same copy", () => {
-  const records = recordsInCopy(COPY, 7);
+  const records = recordsInCopy(decodeCopy(COPY), 7);
   for (const [key, value] of Object.entries(records))
     expect(serialiseRecord(key, value)).toContain("data");
-  expect(encodeCopy(records)).toEqual(COPY);
+  expect(encodeCopy({ status: "usable", values: records })).toEqual(COPY);
 });
 
 describe("a record that cannot be read", () => {
-  const without = (key, copy) =>
-    copyFor({ values: valuesWith({ ...CHANGES, [key]: EMPTY[key] }), unreadable: [key], copy });
+  function without(key, fields) {
+    const values = valuesWith({ ...CHANGES, [key]: EMPTY[key] });
+    return encodeCopy(copyFor({ values, unreadable: [key], copy: decodeCopy(fields) }));
+  }
 
   test.each(["workLine", "periods", "overrides"])(
     "%s stays in the copy, which lets every call ring",
@@ -69,7 +87,7 @@ describe("a record that cannot be read", () => {
   });
 
   test("never leaves a work line in the copy without its hours", () => {
-    expect(without("periods", null)).toMatchObject(UNREADABLE_COPY);
+    expect(without("periods", null)).toMatchObject({ readable: "false" });
     expect(without("periods", null)).not.toHaveProperty("subscriptionId");
   });
 });
