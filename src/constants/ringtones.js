@@ -1,5 +1,5 @@
 import { PrivateIcon, WorkIcon } from "../assets/icons";
-import { CAUSES } from "../rules/status/sentences";
+import { TONE_OBSTACLES } from "../rules/ringtones/problems";
 import { FIXES } from "./health";
 
 export const TONE_LINES = {
@@ -9,27 +9,11 @@ export const TONE_LINES = {
 
 const IN_NOTIFICATIONS = { settings: "notifications" };
 
-/** By `toneProblem`. `title` stands in for the usual one where the tone may still play. */
-export const TONE_PROBLEMS = {
-  ...Object.fromEntries(
-    Object.entries(CAUSES).map(([key, why]) => [key, { why: `${why}.`, fix: FIXES[key] }]),
-  ),
-  notificationsOff: { why: "The app's notifications are off.", fix: IN_NOTIFICATIONS },
-  channelMuted: { why: "The tone's notification category is silent.", fix: IN_NOTIFICATIONS },
-  notHeard: { why: "On the last call the phone did not play it.", fixedByTrial: true },
-  cannotOpen: { why: "The tone's file is gone or cannot be opened. Pick another tone." },
-  noChannel: { why: "The tone could not be set up. Choose it again." },
-  ringerOff: { why: "The phone is on silent or vibrate, or its volume is off." },
-  doNotDisturb: { why: "Do Not Disturb is on." },
-  bluetooth: { why: "Bluetooth audio is connected." },
-  otherCall: { why: "A call is in progress." },
-  locked: { why: "The phone has not been unlocked since it restarted." },
-  unchecked: { title: "This tone may not play", why: "Could not check it." },
-  contactsPermission: {
-    title: "This tone cannot play for saved contacts",
-    why: "The contacts permission is off.",
-    fix: FIXES.contactsPermission,
-  },
+/** The button for each key of `toneProblem` that has one. "notHeard" is mended by a new trial. */
+export const TONE_FIXES = {
+  ...FIXES,
+  notificationsOff: IN_NOTIFICATIONS,
+  channelMuted: IN_NOTIFICATIONS,
 };
 
 export const PREVIEW_PROBLEMS = {
@@ -50,7 +34,7 @@ export const HEARD_QUESTION = {
 /** `obstacle` is what the trial found, or null when the owner answered no. */
 export function unheardQuestion(obstacle) {
   const title = "The tone was not heard";
-  const why = obstacle === "notHeard" ? "The phone did not play it." : TONE_PROBLEMS[obstacle]?.why;
+  const why = obstacle === "notHeard" ? "The phone did not play it." : TONE_OBSTACLES[obstacle];
   if (obstacle === "cannotOpen") {
     return { title, message: why, actions: [{ label: "OK", value: null, kind: "primary" }] };
   }

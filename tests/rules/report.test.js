@@ -1,16 +1,20 @@
 import { buildReport } from "../../src/rules/diagnostics/report";
-import { WORK_LINE, count, decisionNumbered, monday, phoneWith } from "../support/examples";
+import {
+  WORK_LINE,
+  count,
+  decisionNumbered,
+  monday,
+  phoneWith,
+  savedWith,
+} from "../support/examples";
 
-const report = (changes) =>
+const report = ({ faults = [], unreadable = [], phone = phoneWith(), ...values }) =>
   buildReport({
     device: { appVersion: "1.2.3", model: "Acme One", system: "Android 14 (API 34)" },
     checks: [{ key: "role", state: "pass", detail: "On." }],
-    workLine: WORK_LINE,
-    activity: [],
-    faults: [],
-    unreadable: [],
-    phone: phoneWith(),
-    ...changes,
+    faults,
+    saved: savedWith(values, { unreadable }),
+    phone,
   });
 
 test("the report has the spec's parts, and what each slot reported", () => {
@@ -42,6 +46,10 @@ SIMS
 Slot 1: Physical SIM, O2, private
 Slot 2: eSIM, Trade Telecom, work
 
+TONES
+private: System ringtone
+work: System ringtone
+
 FAULTS IN THE APP (newest first)
 2027-01-04 17:00:00 reading sims: SecurityException
 
@@ -72,14 +80,14 @@ test.each([
 
 test("it can be made with no work line, SIM list or call", () => {
   expect(report({ workLine: null })).toMatch(
-    /O2\n.*Trade Telecom\n\nFAULTS.*\nNone\n\nDECISIONS.*\nNone$/,
+    /O2\n.*Trade Telecom\n\nTONES[^]*\n\nFAULTS.*\nNone\n\nDECISIONS.*\nNone$/,
   );
   expect(report({ phone: phoneWith({ sims: undefined }) })).toContain("SIMS\nCould not check");
 });
 
 test("it does not say None of what it could not look at", () => {
   const phone = phoneWith({ phonePermission: false, sims: [] });
-  expect(report({ phone, unreadable: ["faults", "activity"] })).toMatch(
-    /SIMS\nCannot be seen without the phone permission\n\nFAULTS.*\nCould not all be read\n\nDECISIONS.*\nCould not all be read$/,
+  expect(report({ phone, unreadable: ["ringtones", "faults", "activity"] })).toMatch(
+    /SIMS\nCannot be seen without the phone permission\n\nTONES\nCould not be read\n\nFAULTS.*\nCould not all be read\n\nDECISIONS.*\nCould not all be read$/,
   );
 });

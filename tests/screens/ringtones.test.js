@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { requestPermissionsAsync } from "expo-notifications/build/NotificationPermissions";
 import { SIMS, TONES } from "../../src/mock/fixtures";
-import { decisionNumbered, monday } from "../support/examples";
+import { decisionNumbered, failedCall, monday } from "../support/examples";
 import { moveApp, openFromHome, pass, sees, tap } from "../support/renderApp";
 import { failOn, storedValue, world } from "../support/world";
 
@@ -127,6 +127,14 @@ test.each([
   await open(options);
   expect(row("work")).toHaveTextContent(reason);
   expect(row("private")).not.toHaveTextContent(/This tone/);
+});
+
+test.each([
+  [/^(?!.*cannot play).*This tone may not play/, {}],
+  [/cannot play.*notifications are off/, { notifications: false }],
+])("while recent calls fail, a tone's row says %s", async (words, state) => {
+  await open({ state, values: { activity: [failedCall(1)] } });
+  expect(row("work")).toHaveTextContent(words);
 });
 
 describe("a preview", () => {

@@ -1,8 +1,10 @@
+import { SIMS } from "../../src/mock/fixtures";
 import { clearActivity } from "../../src/redux/thunks/appData";
 import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { appOnJvm } from "../support/appOnJvm";
 import { PRIVATE_CALL, WORK_CALL, count, simsIn } from "../support/examples";
 import { listeningTo } from "../support/withJvm";
+import { world } from "../support/world";
 
 const app = appOnJvm();
 const { phoneState } = listeningTo(app.jvm);
@@ -35,7 +37,11 @@ const FAILURES = [
     /more than one SIM/,
   ],
   ["lists no SIM during a call", screenedWith({ sims: [] }), /listed no SIM/],
-  ["never asks the app", unasked, /without Android asking.*main profile.*another app/],
+  [
+    "never asks the app",
+    unasked,
+    /without Android asking.*hidden callers.*main profile.*another app/,
+  ],
 ];
 
 async function expectRow(state, detail = /./) {
@@ -54,6 +60,16 @@ test("it is not tested until a call to this work SIM has been identified", async
   await expectRow("pass");
   await app.run(chooseWorkSim(app.state().phone.sims[0]));
   await expectRow("warn");
+});
+
+test("a call to a work eSIM that came back under a new id counts as identified", async () => {
+  const withCard = { ...SIMS[1], iccId: "8900000000000000029" };
+  await app.change({ sims: [SIMS[0], withCard] });
+  await app.resume();
+  await app.run(chooseWorkSim(app.state().phone.sims[1]));
+  await app.change({ sims: [SIMS[0], { ...withCard, subscriptionId: 7 }] });
+  await app.ring(7);
+  await expectRow("pass");
 });
 
 describe.each(FAILURES)("a phone that %s", (_, fail, cause) => {
@@ -86,6 +102,13 @@ describe("a failure outlives", () => {
     await app.run(clearActivity());
     await app.start();
     expect(app.values().activity).toEqual([]);
+    await expectRow("fail");
+  });
+
+  test("Clear activity on a full store, which says that it did not finish", async () => {
+    world.fails = (name) => name.startsWith("setItem");
+    await expect(app.run(clearActivity())).rejects.toThrow("did not finish");
+    await app.start();
     await expectRow("fail");
   });
 

@@ -49,11 +49,13 @@ export const clearActivity = () =>
     requireWritable(stored, keys);
     await deleteReportFile();
     for (const key of keys) await removeRecord(key);
-    // What the calls showed of the phone stays. It is written now that there is room for it.
+    // The tally must outlive the calls. It is written only now, when a full store may have room.
     const calls = mergeJournal(stored.values.activity, journal.text ?? "");
-    const recentCalls = tallyCalls(stored.values, calls, getState().phone.sims);
-    if (!stored.unreadable.includes("recentCalls")) await writeRecord("recentCalls", recentCalls);
-    // Last, because it may hold calls that a full store never took.
+    const tally = tallyCalls(stored.values, calls, getState().phone.sims);
+    const isUnsaved =
+      tally !== stored.values.recentCalls && !stored.unreadable.includes("recentCalls");
+    if (isUnsaved && !(await writeRecord("recentCalls", tally))) return false;
+    // The journal goes last, because until here it may be the only record of some calls.
     await clearJournal();
     return true;
   });

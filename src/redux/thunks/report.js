@@ -11,16 +11,13 @@ import { selectHealth } from "../selectors";
 import { refresh } from "./lifecycle";
 
 function reportOf(state, createdAt) {
-  const { values, unreadable, journalUnreadable } = state.saved;
-  const { workLine, activity, faults } = values;
+  const { saved, phone } = state;
   const body = buildReport({
     device: { appVersion: appVersion(), ...describeDevice() },
     checks: selectHealth(state),
-    workLine,
-    activity,
-    faults: mergeFaults(notedFaults(), faults),
-    unreadable: journalUnreadable ? [...unreadable, "activity"] : unreadable,
-    phone: state.phone,
+    faults: mergeFaults(notedFaults(), saved.values.faults),
+    saved,
+    phone,
   });
   return { id: newId(), createdAt, body, sharedAt: null };
 }

@@ -1,6 +1,10 @@
 import { checkName } from "../health/checks";
+import { toneProblem } from "../ringtones/problems";
+import { toneOf } from "../ringtones/tones";
 import { findWorkSim } from "../sims/identity";
 import { simKind, slotName } from "../sims/labels";
+import { workCallOutlook } from "../status/outlook";
+import { LINES } from "../storage/records";
 import { formatTimestamp } from "../time/labels";
 
 const REPORTED_DECISIONS = 50;
@@ -23,6 +27,18 @@ function describeSims(workLine, { phonePermission, sims }) {
   });
 }
 
+// A tone's title is left out, because the owner may have named the file.
+function describeTones(saved, phone) {
+  if (saved.unreadable.includes("ringtones")) return ["Could not be read"];
+  const outlook = workCallOutlook(saved, phone);
+  return LINES.map((line) => {
+    if (!toneOf(saved.values.ringtones, line)) return `${line}: System ringtone`;
+    const problem = toneProblem(line, saved.values, phone, outlook);
+    const words = problem ? `${problem.title}. ${problem.why}` : "Own tone, with no known problem";
+    return `${line}: ${words}`;
+  });
+}
+
 function describeDecision(call, zone) {
   const { at, decision, reason, callerMasked, slots, answerMs, fault, tone } = call;
   const states = slots.map((slot) => `${slotName(slot.slotIndex)} ${slot.callState}`).join(", ");
@@ -39,7 +55,9 @@ function describeDecision(call, zone) {
 const section = (title, lines, separator = "\n") => `${title}\n${lines.join(separator) || "None"}`;
 
 /** Holds no ICCID or hash, subscription id, own number, SIM display name or error message. */
-export function buildReport({ device, checks, workLine, activity, faults, unreadable, phone }) {
+export function buildReport({ device, checks, faults, saved, phone }) {
+  const { workLine, activity } = saved.values;
+  const unreadable = saved.journalUnreadable ? [...saved.unreadable, "activity"] : saved.unreadable;
   const caveat = (key) => (unreadable.includes(key) ? ["Could not all be read"] : []);
   return [
     section("WORK LINE DIAGNOSTIC REPORT", [
@@ -53,6 +71,7 @@ export function buildReport({ device, checks, workLine, activity, faults, unread
       checks.map(({ key, state, detail }) => `${checkName(key)}: ${state}. ${detail}`),
     ),
     section("SIMS", describeSims(workLine, phone)),
+    section("TONES", describeTones(saved, phone)),
     section("FAULTS IN THE APP (newest first)", [
       ...caveat("faults"),
       ...faults.map(

@@ -1,4 +1,4 @@
-import { isLasting, toneObstacle } from "../ringtones/tones";
+import { isLasting, toneObstacle } from "../ringtones/problems";
 import { findWorkSim } from "../sims/identity";
 import { simKind, slotName } from "../sims/labels";
 import { isUnscreened, workCallOutlook } from "../status/outlook";
@@ -41,7 +41,7 @@ function checkWorkSim({ values: { workLine }, unreadable }, { phonePermission, s
 /** By the tally's cause. */
 const CALL_FAILURES = {
   notAsked:
-    "A work call rang without Android asking the app. Check that Work Line is installed in the phone's main profile, not a work profile or second user. If it is, choose another app as your caller ID and spam app, then Work Line again.",
+    "A work call rang without Android asking the app. Some phones never pass on hidden callers. If the caller was not hidden, check that Work Line is installed in the phone's main profile, not a work profile or second user. If it is, choose another app as your caller ID and spam app, then Work Line again.",
   slow: "A call rang because the phone took too long to screen it.",
   error: "A call rang because screening it ended in a fault.",
   noSims: "A call rang because the phone listed no SIM at that moment.",

@@ -1,5 +1,6 @@
-// Whether calls show that screening works on this phone. The tally is a record of its own, so that
-// neither Clear activity nor Activity's limit wipes it.
+// What calls have shown of this phone: whether screening works, and whether each tone is heard. The
+// tally is a record of its own, so that neither Clear activity nor Activity's limit wipes it.
+import { tallyUnheardTones } from "../ringtones/tones";
 import { findWorkSim } from "../sims/identity";
 
 const FAILURES_ONCE_TESTED = 3;
@@ -29,15 +30,12 @@ function failureOf({ reason, fault, slots }) {
 const tallyFor = ({ workLine, recentCalls }) =>
   workLine && recentCalls?.subscriptionId === workLine.subscriptionId ? recentCalls : NO_CALLS;
 
-/** The tally once it has taken in those of `calls`, newest first, that came after its last one. */
-export function tallyCalls(values, calls, sims = []) {
+/** The work SIM's part of the tally, brought up to date with `fresh` calls. */
+function tallyScreening(values, fresh, sims) {
   const { workLine, recentCalls } = values;
-  const seen = calls.findIndex(({ id }) => id === recentCalls?.lastCallId);
-  const fresh = seen < 0 ? calls : calls.slice(0, seen);
-  if (fresh.length === 0) return recentCalls;
-  const lastCallId = fresh[0].id;
-  if (!workLine) return { subscriptionId: null, ...NO_CALLS, ...recentCalls, lastCallId };
+  if (!workLine) return { subscriptionId: null, ...NO_CALLS, ...recentCalls };
 
+  // A work eSIM that was downloaded again rings under a new id.
   const workIds = [workLine, findWorkSim(workLine, sims)].map((sim) => sim?.subscriptionId);
   const wasIdentified = ({ decision, isWorkLine, subscriptionId }) =>
     isWorkLine && decision !== "failSafeAllowed" && workIds.includes(subscriptionId);
@@ -47,7 +45,23 @@ export function tallyCalls(values, calls, sims = []) {
     const failure = failureOf(call);
     return failure ? { ...tally, failures: tally.failures + 1, cause: failure } : tally;
   }, tallyFor(values));
-  return { subscriptionId: workLine.subscriptionId, identifiedAt, failures, cause, lastCallId };
+  return { subscriptionId: workLine.subscriptionId, identifiedAt, failures, cause };
+}
+
+/** The tally with those of `calls` that it has not counted yet. `calls` are newest first. */
+export function tallyCalls(values, calls, sims = []) {
+  const { recentCalls, ringtones } = values;
+  const counted = calls.findIndex(({ id }) => id === recentCalls?.lastCallId);
+  const fresh = counted < 0 ? calls : calls.slice(0, counted);
+  // A tally from before 1.3 has counted no tones, so all the calls are looked at for those.
+  const unheard = recentCalls?.unheardTones;
+  const forTones = unheard ? fresh : calls;
+  if (forTones.length === 0) return recentCalls;
+  return {
+    ...tallyScreening(values, fresh, sims),
+    lastCallId: calls[0].id,
+    unheardTones: tallyUnheardTones(unheard ?? {}, forTones, ringtones),
+  };
 }
 
 /** The work SIM's tally, and whether it is `failing`. */

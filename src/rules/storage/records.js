@@ -99,6 +99,7 @@ const recentCalls = v.object({
   failures: integer,
   cause: v.nullable(text),
   lastCallId: text,
+  unheardTones: v.optional(v.record(v.picklist(LINES), instant)),
 });
 
 const fault = v.object({ at: instant, place: text, kind: text });

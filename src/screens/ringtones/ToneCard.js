@@ -5,16 +5,12 @@ import FixButton from "../../components/FixButton";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import Notice from "../../components/Notice";
-import { PREVIEW_PROBLEMS, TONE_LINES, TONE_PROBLEMS } from "../../constants/ringtones";
+import { PREVIEW_PROBLEMS, TONE_FIXES, TONE_LINES } from "../../constants/ringtones";
 
 export default function ToneCard({ row }) {
   const { label, Icon } = TONE_LINES[row.line];
-  const {
-    title = "This tone cannot play",
-    why,
-    fix,
-    fixedByTrial,
-  } = TONE_PROBLEMS[row.problem] ?? {};
+  const { key, title, why } = row.problem ?? {};
+  const fix = TONE_FIXES[key];
   const play = row.isPlaying ? "Stop" : "Preview";
 
   return (
@@ -23,7 +19,7 @@ export default function ToneCard({ row }) {
       <View style={styles.below}>
         <Notice tint="amber" title={title} text={why}>
           {fix && <FixButton kind="outline" fix={fix} subject={`${label} tone`} />}
-          {fixedByTrial && (
+          {key === "notHeard" && (
             <Button
               kind="outline"
               label="Fix"
