@@ -3,13 +3,13 @@ import { TickIcon } from "../assets/icons";
 import { COLORS } from "../assets/theme/colors";
 import { RADIUS } from "../assets/theme/metrics";
 import AppText from "./AppText";
-import Row from "./Row";
+import OptionGroup from "./OptionGroup";
 import Touchable from "./Touchable";
 
 /** Short options side by side. Those in `chosen` are on, and with `several` they show a tick. */
 export default function Choices({ label, options, chosen, several, onPress, choiceStyle }) {
   return (
-    <Row role={several ? "group" : "radiogroup"} aria-label={label} style={styles.group}>
+    <OptionGroup label={label} several={several} style={styles.group}>
       {options.map((option) => {
         const active = chosen.includes(option.value);
         return (
@@ -28,12 +28,12 @@ export default function Choices({ label, options, chosen, several, onPress, choi
           </Touchable>
         );
       })}
-    </Row>
+    </OptionGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 8 },
+  group: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   choice: {
     flexGrow: 1,
     minWidth: 66,

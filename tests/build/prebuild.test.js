@@ -3,6 +3,7 @@ import path from "node:path";
 import { AndroidConfig, XML } from "expo/config-plugins";
 import { guardMainApplication } from "../../plugins/withScreeningProcess";
 import { expo, inProject, run } from "../../scripts/lib/project";
+import { COLORS } from "../../src/assets/theme/colors";
 import { TYPE } from "../../src/assets/theme/fonts";
 import { autolinking, compileKotlin, scratchFolder } from "../support/androidBuild";
 
@@ -187,6 +188,22 @@ test("it needs Android 12, and has its own icon and splash screen", () => {
   expect(fs.readFileSync(generated("app/src/main/res/values/colors.xml"), "utf8")).toMatch(
     /splashscreen_background">#C2410C/,
   );
+});
+
+test("the window and Android's pickers are light in dark mode too, with our accent", async () => {
+  const read = (name) => fs.readFileSync(generated(`app/src/main/res/values/${name}.xml`), "utf8");
+  const themeColour = (item) => {
+    const name = new RegExp(`<item name="${item}">@color/(\\w+)<`).exec(read("styles"))?.[1];
+    return new RegExp(`<color name="${name}">(#\\w+)<`).exec(read("colors"))?.[1];
+  };
+  expect(read("strings")).toMatch(/expo_system_ui_user_interface_style"[^>]*>light</);
+  expect(["android:windowBackground", "colorAccent"].map(themeColour)).toEqual([
+    COLORS.page,
+    COLORS.orangeDark,
+  ]);
+  // It is this module that applies the style above.
+  const { modules } = await autolinking("resolve");
+  expect(modules.map(({ packageName }) => packageName)).toContain("expo-system-ui");
 });
 
 describe("MainApplication", () => {

@@ -69,3 +69,16 @@ test("TalkBack is told each step of onboarding", async () => {
   await tap("Skip");
   expect(said()).toBe("Last step. Which SIM is for work?");
 });
+
+/** Fabric drops a view that only lays out its children, and the view's label goes with it. */
+const isFlattened = ({ props }) => !props.accessible && props.collapsable !== false;
+
+test.each([
+  [["Days"], [/^Schedule/, "Add hours on Tuesday"]],
+  [["Show"], [/^Activity/]],
+  [["Work line", "End point"], ["Open now"]],
+])("the groups %j keep their labels on Android", async (labels, taps) => {
+  await renderApp();
+  for (const name of taps) await tap(name);
+  expect(labels.filter((label) => isFlattened(screen.getByLabelText(label)))).toEqual([]);
+});

@@ -5,6 +5,7 @@ import Choices from "../../components/Choices";
 import Errors from "../../components/Errors";
 import Footer from "../../components/Footer";
 import Notice from "../../components/Notice";
+import OptionGroup from "../../components/OptionGroup";
 import OptionRow from "../../components/OptionRow";
 import Sheet from "../../components/Sheet";
 import { MODE_LABELS } from "../../constants/lineStatus";
@@ -45,7 +46,7 @@ export default function OverrideScreen({ navigation, route }) {
       />
       {/* Above the options, so that large text never pushes it out of view. */}
       <Notice tint="amber" spoken text={sheet.note} />
-      <View role="radiogroup" aria-label="End point">
+      <OptionGroup label="End point">
         {sheet.rows.map((row) => (
           <View key={row.endKind} ref={row === ticked ? tickedView : null}>
             <OptionRow
@@ -60,7 +61,7 @@ export default function OverrideScreen({ navigation, route }) {
             {row === ticked && fields && <ChosenEndFields {...fields} />}
           </View>
         ))}
-      </View>
+      </OptionGroup>
       <Errors errors={[sheet.error, ticked?.problem]} />
     </Sheet>
   );
