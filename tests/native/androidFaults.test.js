@@ -70,8 +70,7 @@ describe.each([
   /** `play` strikes one call, and returns the answers given. */
   async function forEachCall(play, expected = () => "allow") {
     for (const [place, name] of calls.entries()) {
-      await jvm.send("broadcast", { receiver: "app.workline.screening.tone.SilenceReceiver" });
-      await jvm.send("killFollowers");
+      await jvm.send("forgetCall");
       await jvm.call("clearJournal");
       const answers = await play(place, name);
       await jvm.setFacts({});

@@ -153,6 +153,7 @@ test.each(LOCALES)("a copy saved under %s decides the same under every locale", 
   await install(jvm, changes);
   for (const other of LOCALES) {
     await jvm.call("clearJournal");
+    await jvm.send("forgetCall");
     expect(await screened(jvm, { ...CLOSED_HOURS, locale: other })).toBe(REJECTED);
     expect(await screened(jvm, { ...OPEN_HOURS, locale: other })).toBe(
       "silence allowed/scheduleOpen",

@@ -9,10 +9,14 @@ beforeEach(() => install(jvm, { ringtones: [WORK_TONE] }));
 describe("a trial", () => {
   const TRIED = "content://tones/3";
 
+  // Android plays one notification sound a second.
+  const letSoundsThrough = () => jvm.send("advance", { millis: 1000 });
+
   test("plays just as a call's tone does, and leaves the saved tone working", async () => {
     await screened(jvm, OPEN_HOURS);
     const [onCall] = await jvm.send("ringing");
     await jvm.send("tapAction");
+    await letSoundsThrough();
 
     expect(await jvm.call("startToneTrial", "work", TRIED)).toBeNull();
     expect(await jvm.send("ringing")).toEqual([
@@ -20,6 +24,7 @@ describe("a trial", () => {
     ]);
     await jvm.call("stopToneTrial");
     expect(await sounds()).toEqual([]);
+    await letSoundsThrough();
     expect(await screened(jvm, OPEN_HOURS)).toBe("silence allowed/scheduleOpen");
   });
 
@@ -44,6 +49,7 @@ describe("a trial", () => {
 
   test("saved during a work call leaves that call's tone playing", async () => {
     await jvm.call("startToneTrial", "work", TRIED);
+    await letSoundsThrough();
     expect(await screened(jvm, OPEN_HOURS)).toBe("silence allowed/scheduleOpen");
     await jvm.call("stopToneTrial");
     await jvm.call("setRingtone", "work", TRIED);

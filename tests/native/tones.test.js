@@ -85,7 +85,7 @@ describe("a call is never left silent", () => {
 
   /** `tone` is what the journal says became of it. */
   async function expectPlainAllow(facts, tone, outcome = "allowed/scheduleOpen") {
-    expect(await screened(jvm, { ...OPEN_HOURS, ...facts })).toBe(`allow ${outcome}`);
+    expect(await screened(jvm, { ...STILL, ...facts })).toBe(`allow ${outcome}`);
     expect(await sounds()).toEqual([]);
     expect((await jvm.activity())[0].tone).toBe(tone);
   }
@@ -100,8 +100,8 @@ describe("a call is never left silent", () => {
   );
 
   test("the player starts too late", async () => {
-    await expectPlainAllow({ manualTimer: true, playerDelay: 1201 }, "notHeard");
-    expect((await jvm.activity())[0].answerMs).toBe(1230);
+    await expectPlainAllow({ playerDelay: 1601 }, "notHeard");
+    expect((await jvm.activity())[0].answerMs).toBe(1630);
   });
 
   test("the caller hangs up during screening", () =>
@@ -157,7 +157,8 @@ test("a rejected call plays no tone", async () => {
 
 test.each([
   { playerDelay: 0 },
-  { playerDelay: 1200 },
+  { playerDelay: 1300 },
+  { playerDelay: 1600 },
   { chimeUntil: 80, playerDelay: 200 },
   { usageChanged: true },
   { chimePlaying: true },
@@ -212,13 +213,14 @@ describe("a playing tone", () => {
   test("is followed for a minute and no longer", async () => {
     await simsNow("idle", "ringing");
     await jvm.send("follow");
-    await jvm.send("advance", { millis: 59_700 });
+    await jvm.send("advance", { millis: 59_600 });
     expect(await jvm.send("follow")).toBe(1);
     expect(await jvm.send("follow")).toBe(0);
   });
 
   test("that nothing stopped gives way to the next call's", async () => {
     await jvm.send("killFollowers");
+    await jvm.send("advance", { millis: 20_000 });
     await install(jvm, { ringtones: [WORK_TONE, PRIVATE_TONE] });
     expect(await screened(jvm, PRIVATE)).toBe("silence allowed/notWorkLine");
     expect(await sounds()).toEqual([PRIVATE_TONE.toneUri]);

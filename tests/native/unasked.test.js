@@ -43,6 +43,14 @@ test.each([
   expect(await counted()).toBe(1);
 });
 
+test("a call from before a restart does not hide it", async () => {
+  await jvm.setFacts(OPEN_HOURS);
+  await jvm.ring();
+  // The time since boot is now an hour less than it was at that call.
+  await broadcast("RINGING", { ...OPEN_HOURS, clockCorrectedBy: 60 * MINUTE });
+  expect(await counted()).toBe(1);
+});
+
 test.each([
   ["the role is not held", { roleLost: true }],
   ["the phone permission is off", { phoneDenied: true }],

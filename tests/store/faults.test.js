@@ -39,7 +39,7 @@ test("a muted tone reaches Health and the report, with the time to the answer", 
   await chooseWorkTone();
   await app.change({ now: monday("10:00"), toneMuted: true, manualTimer: true });
   expect(await app.outcome()).toBe("allow scheduleOpen");
-  expect(await report()).toContain("answered in 1230 ms, tone: notHeard");
+  expect(await report()).toContain("answered in 1630 ms, tone: notHeard");
   expect(app.health("tones").state).toBe("warn");
 
   await app.change({ toneMuted: false });

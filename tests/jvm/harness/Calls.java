@@ -111,6 +111,8 @@ final class Calls {
     clock.followers.kill();
     World.calls.clear();
     World.posted.clear();
+    World.mutedUntil = Long.MIN_VALUE;
+    Notices.unsentDeletions.clear();
     Vibrator.fakeUntil = Long.MIN_VALUE;
   }
 }

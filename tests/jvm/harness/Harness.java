@@ -71,6 +71,9 @@ public final class Harness {
       );
       case "broadcast" -> Notices.broadcast(request, calls.clock);
       case "stopSounds" -> World.stopSounds();
+      case "swipe" -> Notices.swipe();
+      case "sendDeletions" -> Notices.sendDeletions();
+      case "forgetCall" -> calls.forgetCall();
       case "tapAction" -> Notices.tapAction();
       case "rewriteForever" -> app.rewriteForever(request);
       case "watch" -> app.watcher.start(app.activity);

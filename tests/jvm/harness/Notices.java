@@ -2,18 +2,27 @@ package harness;
 
 import android.app.Notification;
 import android.app.NotificationChannel;
+import android.app.PendingIntent;
 import android.content.BroadcastReceiver;
 import android.content.Context;
 import android.content.Intent;
 import android.media.AudioAttributes;
+import android.service.notification.StatusBarNotification;
 import app.workline.screening.CallStateReceiver;
 import app.workline.screening.core.Clock;
 import fake.World;
+import java.util.ArrayList;
 import java.util.List;
 import java.util.Map;
+import java.util.Queue;
+import java.util.concurrent.ConcurrentLinkedQueue;
+import java.util.function.Predicate;
 
 /** Plays the system's side of broadcasts and notifications. */
 final class Notices {
+
+  /** The delete intents of notifications that are gone. Android may send them late. */
+  static final Queue<PendingIntent> unsentDeletions = new ConcurrentLinkedQueue<>();
 
   /** `receiver` names a class from the manifest. Without it, registered receivers get the intent. */
   static void broadcast(Map<String, String> request, Clock clock) throws Exception {
@@ -51,6 +60,34 @@ final class Notices {
       .next()
       .fakeNotification.actions[0].actionIntent.fakeIntent;
     deliver(intent.fakeTarget, intent);
+  }
+
+  /** The owner swipes the notification away, which ends its sound. */
+  static void swipe() {
+    remove(posted -> true);
+  }
+
+  /** A timeout counts from the post. */
+  static void timeOut() {
+    remove(posted -> {
+      long timeout = posted.fakeNotification.fakeTimeout;
+      return timeout > 0 && World.uptimeMillis() >= posted.fakePostedAt + timeout;
+    });
+  }
+
+  private static void remove(Predicate<StatusBarNotification> isGone) {
+    for (StatusBarNotification posted : new ArrayList<>(World.posted.values())) {
+      if (!isGone.test(posted)) continue;
+      World.posted.values().remove(posted);
+      PendingIntent deletion = posted.fakeNotification.deleteIntent;
+      if (deletion != null) unsentDeletions.add(deletion);
+    }
+  }
+
+  static void sendDeletions() throws ReflectiveOperationException {
+    for (PendingIntent each; (each = unsentDeletions.poll()) != null; ) {
+      deliver(each.fakeIntent.fakeTarget, each.fakeIntent);
+    }
   }
 
   private static void deliver(Class<?> receiver, Intent intent)

@@ -39,6 +39,7 @@ final class TestClock extends Clock {
   /** A starved watchdog does not notice. */
   synchronized void advance(long millis, boolean starveWatchdog) {
     World.skippedMillis += millis;
-    if (!starveWatchdog) watchdogUptime = World.skippedMillis;
+    if (!starveWatchdog) watchdogUptime = World.uptimeMillis();
+    Notices.timeOut();
   }
 }

@@ -44,6 +44,12 @@ public final class World {
   /** That call has been rejected, so its SIM no longer rings. */
   public static volatile boolean hungUp;
 
+  /** The uptime before which Android drops the sound of a notification. */
+  public static volatile long mutedUntil = Long.MIN_VALUE;
+
+  private static long pausedMillis;
+  private static long lastLookedAt;
+
   private World() {}
 
   public static void stopSounds() {
@@ -51,7 +57,15 @@ public final class World {
   }
 
   public static long uptimeMillis() {
-    return skippedMillis + (is("manualTimer") ? 0 : System.nanoTime() / 1_000_000);
+    return skippedMillis + realMillis();
+  }
+
+  /** Real time, which stands still while the fact `manualTimer` is set. */
+  private static synchronized long realMillis() {
+    long now = System.nanoTime() / 1_000_000;
+    if (is("manualTimer")) pausedMillis += now - lastLookedAt;
+    lastLookedAt = now;
+    return now - pausedMillis;
   }
 
   public static long number(String fact, long otherwise) {
@@ -59,6 +73,7 @@ public final class World {
   }
 
   public static void set(Map<String, String> newFacts) {
+    realMillis();
     facts = newFacts;
     List<SubscriptionInfo> listed = new ArrayList<>();
     while (facts.containsKey("sims." + listed.size() + ".subscriptionId")) {
