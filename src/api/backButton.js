@@ -1,6 +1,6 @@
 import { BackHandler } from "react-native";
 
-/** Takes Android's Back for `listener`. Returns what gives it up. */
+/** Calls `listener` in place of Android's Back. Returns a function that gives Back up again. */
 export function takeBackButton(listener) {
   const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
     listener();

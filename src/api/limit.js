@@ -1,7 +1,7 @@
-/** For a question to the phone. */
+/** The limit for a question to the phone. */
 const READ_LIMIT_MS = 2000;
 
-/** For the disk, which may be slow after a start, and where giving up costs more. */
+/** The disk gets longer. It may be slow just after a start, and giving up on it costs more. */
 export const DISK_LIMIT_MS = 5000;
 
 /** Rejects when `work` takes too long, so that nothing outside the app can freeze it. */

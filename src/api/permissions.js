@@ -6,7 +6,8 @@ export { openSettings as openAppSettings } from "expo-linking";
 
 const { READ_PHONE_STATE, READ_PHONE_NUMBERS, READ_CONTACTS } = PermissionsAndroid.PERMISSIONS;
 
-// The first of each is needed. The phone number only helps the owner tell the SIMs apart.
+// Only the first permission of each group is required. The phone number just helps the owner tell
+// the SIMs apart.
 const GROUPS = {
   phonePermission: [READ_PHONE_STATE, READ_PHONE_NUMBERS],
   contactsPermission: [READ_CONTACTS],

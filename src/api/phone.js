@@ -1,4 +1,4 @@
-// What the phone says of itself. A fact that it would not give in time is undefined.
+// Reads facts about the phone. A fact is undefined when reading it failed or took too long.
 import { withIccIdHash } from "../rules/sims/identity";
 import { emergencyDiallingOf } from "../rules/status/emergency";
 import { DAY } from "../rules/time/clock";
@@ -11,7 +11,10 @@ import CallScreening from "./screening";
 
 const YEAR = 366 * DAY;
 
-/** The table reaches back for Activity's labels, and ahead past the furthest override. */
+/**
+ * The zone's table of clock changes reaches back for Activity's labels, and ahead past the furthest
+ * override.
+ */
 export async function readTime() {
   const asked = CallScreening.getTimeZone(now() - 5 * YEAR, now() + 2 * YEAR);
   return { zone: await orElse("reading the time zone", limited(asked)), now: now() };

@@ -13,10 +13,10 @@ export function readCopy() {
 export const writeCopy = (copy) =>
   succeeds("writing the copy", limited(CallScreening.publishCopy(encodeCopy(copy)), DISK_LIMIT_MS));
 
-/** Removes a reset's mark too. */
+/** Removes the copy, and the reset's mark if there is one. */
 export const removeCopy = () => limited(CallScreening.removeCopy(), DISK_LIMIT_MS);
 
-/** Turns the copy into the mark of a reset, which works on a full disk. */
+/** Renames the copy to the reset's mark. A rename works even on a full disk. */
 export const markReset = () => limited(CallScreening.markReset(), DISK_LIMIT_MS);
 
 let clearings = 0;

@@ -3,12 +3,14 @@ import Share from "react-native-share";
 
 const reportFile = () => new File(Paths.cache, "work-line-report.txt");
 
-// Long enough for a sheet that cannot open to say so.
+// A share sheet that cannot open reports its error within this time.
 const OPENING_MS = 1000;
 
 /**
- * Resolves once the sheet is open. The library's own promise settles only on the way back, and not
- * always then. Its result would tell nothing: most targets report "cancelled" even when they sent it.
+ * Rejects if the share sheet cannot open. Otherwise it usually resolves when the owner comes back,
+ * because timers stop while Android's chooser is up. The timer is there because the library's
+ * promise sometimes never settles. The library's result is ignored: most apps report "cancelled"
+ * even when they sent the file.
  */
 export async function openShareSheet(body) {
   const file = reportFile();

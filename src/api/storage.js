@@ -16,12 +16,15 @@ export const removeRecord = (key) =>
 const writeText = (key, text) =>
   limited(AsyncStorage.setItem(storageKey(key), text), DISK_LIMIT_MS);
 
-/** Resolves to whether the phone took it. A value of the wrong shape is our own fault, and rejects. */
+/**
+ * Resolves to whether the write succeeded. Rejects a value of the wrong shape, which is a bug in
+ * the app and not a full disk.
+ */
 export const writeRecord = async (key, value) =>
   succeeds(`writing ${key}`, writeText(key, serialiseRecord(key, value)));
 
-// A reload mostly finds the same text. Checking 500 calls again is its slowest step, and the same
-// value spares the screens a redraw.
+// A reload mostly finds the same text as before, so each parsed value is kept. That saves checking
+// 500 calls again, and the unchanged value saves the screens a redraw.
 const lastParsed = new Map();
 
 function parseOnce(key, text) {
@@ -31,8 +34,9 @@ function parseOnce(key, text) {
 }
 
 /**
- * Unreadable is not empty: such a key is named in `unreadable`, and its value is only for show.
- * `texts` is what each key holds, null for an absent one.
+ * Resolves to the `values` of `keys` and their stored `texts`, where null means absent. A key that
+ * cannot be read is listed in `unreadable`. Its value is then a default for the screens, and must
+ * never be stored.
  */
 export async function readRecords(keys) {
   const texts = {};
@@ -52,10 +56,10 @@ export async function readRecords(keys) {
   return { values, unreadable, texts };
 }
 
-/** Makes `key` hold `text` again, and resolves to whether it does. */
+/** Undoes a write by putting `text` back under `key`. Resolves to whether the key now holds it. */
 export async function restoreText(key, text) {
   const undo = text === null ? removeRecord(key) : writeText(key, text);
   if (await succeeds(`undoing ${key}`, undo)) return true;
-  // The write that is being undone may never have landed.
+  // The undo failed. That does no harm if the original write failed too.
   return (await orElse(`reading ${key}`, readText(key))) === text;
 }

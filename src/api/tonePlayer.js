@@ -7,8 +7,8 @@ const SYSTEM_RINGTONE = "content://settings/system/ringtone";
 // The default player, ExoPlayer, cannot open the address above.
 const PLAY = { shouldPlay: true, androidImplementation: "MediaPlayer" };
 
-// Once Android has destroyed the activity, expo-av takes the app to be in the background until the
-// process dies, and then plays only in this mode. It is set on the native module directly, because
+// After Android has destroyed the activity once, expo-av believes that the app is in the background
+// for good. It then plays only in this mode. The mode is set on the native module directly, because
 // Audio.setAudioModeAsync also switches the speakerphone.
 const MODE = {
   staysActiveInBackground: true,
@@ -16,13 +16,16 @@ const MODE = {
   interruptionModeAndroid: InterruptionModeAndroid.DuckOthers,
 };
 
-/** Plays a tone, or the phone's own for null. Resolves to its stop function once it is playing. */
+/**
+ * Plays a tone, or the system's ringtone for null. Once it is playing, resolves to a function that
+ * stops it.
+ */
 export async function playTone(uri) {
   await ExponentAV.setAudioMode(MODE);
   const source = { uri: uri ?? SYSTEM_RINGTONE };
   // The last argument is downloadFirst: the tone is on the phone already.
   const { sound, status } = await Audio.Sound.createAsync(source, PLAY, null, false);
-  // Refused the audio focus, expo-av still reports a good load.
+  // expo-av reports a good load even when Android refused it the audio focus.
   if (status.isPlaying) return () => sound.unloadAsync();
   await sound.unloadAsync();
   throw Object.assign(new Error("The tone loaded and did not start"), { code: "notPlaying" });

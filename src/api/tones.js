@@ -4,11 +4,14 @@ import { watchForeground } from "./foreground";
 import { limited } from "./limit";
 import CallScreening from "./screening";
 
-/** A tone left without its channel rings as the system's own, and its row says so. */
+/** A failure is only noted. Calls then use the system's ringtone, and the tone's row says so. */
 export const setChannel = (line, uri) =>
   orElse("setting a tone's channel", limited(CallScreening.setRingtone(line, uri)));
 
-/** For each line its channel, null for none, or undefined when the phone would not say. */
+/**
+ * Maps each line to its notification channel: null for none, and undefined when it could not be
+ * read.
+ */
 export async function readChannels() {
   const read = (line) => orElse("reading a tone", limited(CallScreening.getRingtone(line)));
   return Object.fromEntries(await Promise.all(LINES.map(async (line) => [line, await read(line)])));
@@ -19,16 +22,17 @@ export const pickTone = (currentUri) => CallScreening.pickRingtone(currentUri);
 
 const stopTrial = () => orElse("stopping a tone", limited(CallScreening.stopToneTrial()));
 
-// The module allows a trial the two seconds of a call.
+// The module gives a trial two seconds, as it does a call. This limit is a little longer.
 const TRIAL_LIMIT_MS = 3000;
 
 /**
- * Plays a tone as a call would, for as long as `listen` takes or until the owner leaves the app.
- * Resolves to `{ obstacle, heard }`: why a call would not use it, or else what `listen` gives.
+ * Plays a tone as a call would, until `listen` resolves or the owner leaves the app. Resolves to `{
+ * obstacle, heard }`. `obstacle` is why the tone could not play, and `heard` is the owner's answer
+ * from `listen`.
  */
 export async function tryTone(line, uri, listen) {
   const started = CallScreening.startToneTrial(line, uri);
-  // A start cannot be called off, so the stop waits for it, however late it lands.
+  // A start cannot be cancelled, so stopping waits until the start has finished, however late.
   const stop = () => started.then(stopTrial, stopTrial);
   const unwatch = watchForeground((front) => front || stop());
   try {
@@ -40,6 +44,6 @@ export async function tryTone(line, uri, listen) {
   }
 }
 
-/** The preview follows the media volume, where a call's tone does not. */
+/** The preview plays at the media volume. A call's tone does not. */
 export const isMediaAudible = () =>
   orElse("reading the media volume", limited(CallScreening.isMediaAudible()));

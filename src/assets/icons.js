@@ -1,4 +1,4 @@
-// One by one: the package's index nearly doubles the bundle.
+// Each icon is imported by itself, because the package's index nearly doubles the bundle.
 export { default as AboutIcon } from "lucide-react-native/icons/info";
 export { default as ActivityIcon } from "lucide-react-native/icons/list";
 export { default as AddIcon } from "lucide-react-native/icons/plus";

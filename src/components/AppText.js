@@ -4,7 +4,9 @@ import { TYPE } from "../assets/theme/fonts";
 import { SPARE_WIDTH, spacingFor } from "../assets/theme/textSize";
 import useFontScale from "../hooks/app/useFontScale";
 
-/** `snug` is for a label whose box takes its width from it, as in a button or badge. */
+/**
+ * `snug` is for a label that sets the width of its box, as in a button or badge. See SPARE_WIDTH.
+ */
 export default function AppText({
   type = "body",
   color = COLORS.text,

@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
   },
   active: { backgroundColor: COLORS.orangeDark, borderColor: COLORS.orangeDark },
-  // Out of the flow, so that no chip moves under a finger that is about to tap it.
+  // The tick takes no room, so ticking one chip does not move the others.
   tick: { position: "absolute", top: 4, right: 5 },
 });

@@ -3,7 +3,10 @@ import useFix from "../hooks/health/useFix";
 import Button from "./Button";
 import Notice from "./Notice";
 
-/** `fix` is as in constants/health.js. `subject` tells a screen reader which such button this is. */
+/**
+ * `fix` is an entry of FIXES in constants/health.js. `subject` tells a screen reader what the
+ * button fixes.
+ */
 export default function FixButton({ fix: { route, params, label, ...way }, subject, kind }) {
   const navigation = useNavigation();
   const { refused, fix, error } = useFix(way);

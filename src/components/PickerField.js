@@ -9,8 +9,8 @@ import SystemPicker from "./SystemPicker";
 
 /**
  * A labelled box that opens the system's picker. In `mode` "time" its value is a minute of the day,
- * and with `isEnd` midnight is 24:00. In "date" it is as 2027-01-25, from `today` to `last`
- * in the phone's `zone`.
+ * and with `isEnd` midnight is 24:00. In `mode` "date" its value is written as 2027-01-25, and can
+ * run from `today` to `last`.
  */
 export default function PickerField({ label, ...props }) {
   const isDate = props.mode === "date";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-/** Side by side, and onto further lines when text is long or large. */
+/** Lays its children side by side, and wraps them when text is long or large. */
 export default function Row({ spread, style, ...props }) {
   return <View style={[styles.row, spread && styles.spread, style]} {...props} />;
 }

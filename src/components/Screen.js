@@ -9,10 +9,10 @@ import useToastFloor from "../hooks/app/useToastFloor";
 import Header from "./Header";
 
 /**
- * A header over scrolling content and an optional `footer`. `onBack` replaces going back, and null
- * hides the arrow. A long list passes FlatList as `as`, with its props, and spaces its own rows:
- * a list that draws only some of them cannot account for a gap. `reveal` is a message at the end of
- * the content, which is scrolled to when it appears.
+ * A header over scrolling content, with an optional `footer`. `onBack` replaces going back, and
+ * null hides the arrow. `reveal` is a message at the end of the content, which is scrolled into
+ * view when it appears. A long list passes FlatList as `as`, along with its props. Such a list must
+ * space its own rows, because FlatList cannot measure a gap.
  */
 export default function Screen({
   title,

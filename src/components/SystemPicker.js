@@ -6,13 +6,15 @@ import Touchable from "./Touchable";
 
 // Android's pickers deal in instants. Each mode gives its options, and how to read the result.
 const MODES = {
-  // In UTC no zone can move a time. The library's own minute steps reach into Android's private
-  // views unchecked, so any minute can be picked, and is then rounded.
+  // The time picker works in UTC, so that no zone can move a time. It allows any minute, which is
+  // then rounded. The library's own minute steps rely on Android's private views, which a phone may
+  // lack.
   time: ({ value, isEnd }) => ({
     options: { value: new Date(value * MINUTE), timeZoneName: "UTC" },
     read: (date) => nearestStep(date.getUTCHours() * 60 + date.getUTCMinutes(), isEnd),
   }),
-  // Android shows the bounds in the phone's zone whatever zone is asked for, so dates use that one.
+  // Android shows the first and last date in the phone's zone, whatever zone is asked for. So the
+  // date picker works in that zone.
   date: ({ value, today, last, zone }) => {
     const [opensOn, minimumDate, maximumDate] = [value, today, last].map(
       (date) => new Date(middayOn(zone, date)),

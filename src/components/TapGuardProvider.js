@@ -6,7 +6,7 @@ const GUARD_MS = 350;
 
 /** Covers the app for a moment when asked, so that the second tap of a double tap lands on nothing. */
 export default function TapGuardProvider({ children }) {
-  // A new object each time, so that asking again starts the wait again.
+  // Each request is a new object, so that a second request restarts the wait.
   const [request, setRequest] = useState(null);
   const guard = useCallback(() => setRequest({}), []);
 

@@ -18,7 +18,7 @@ export const REASONS = {
   emergency: "Could be emergency services, so it rang",
 };
 
-/** By `isWorkLine`. */
+/** The name of a call's line, by its `isWorkLine`. */
 export const CALL_LINES = { true: "Work line", false: "Private line", null: "Unknown line" };
 
 export const FILTERS = [

@@ -5,8 +5,8 @@ export const HEALTH_STATES = {
 };
 
 /**
- * What each check's button does: goes to a `route` of ours, or see hooks/health/useFix.js. Saved
- * data has no row, and its notice has its own buttons.
+ * What the button of each check does. It goes to a `route` of the app, or to Android as
+ * hooks/health/useFix.js describes. Saved data has a notice with buttons of its own.
  */
 export const FIXES = {
   phonePermission: { request: "phonePermission", settings: "app" },
@@ -20,7 +20,7 @@ export const FIXES = {
   tones: { route: "Ringtones", label: "See why" },
 };
 
-/** By a check's `cause`, where that calls for another button than its usual one, or for none. */
+/** Causes that call for another button than the usual one. Null means no button. */
 const CAUSE_FIXES = { untested: null, notAsked: { settings: "defaultApps" } };
 
 export const fixFor = ({ key, cause }) => (cause in CAUSE_FIXES ? CAUSE_FIXES[cause] : FIXES[key]);

@@ -1,7 +1,9 @@
 import { FailSafeIcon, RejectedIcon, RingingIcon, UnknownIcon } from "../assets/icons";
 import { HERO } from "../assets/theme/colors";
 
-/** By `lineState`. The sentences that go with them are in rules/status/sentences.js. */
+/**
+ * The look of the status card for each `lineState`. Its sentences are in rules/status/sentences.js.
+ */
 export const LINE_STATES = {
   open: { word: "Open", Icon: RingingIcon, ...HERO.open },
   closed: { word: "Closed", Icon: RejectedIcon, ...HERO.closed },

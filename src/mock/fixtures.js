@@ -47,7 +47,8 @@ export const freshPhone = () => ({
   copy: null,
   journal: [],
   recovery: null,
-  // `clockAt` is its time on the clock as corrected since, and null after a restart.
+  // The latest emergency dialling, as `{ id, at, clockAt }`. `clockAt` stands in for the time since
+  // boot: it moves when the clock is corrected, and is null after a restart.
   emergencyDialling: null,
   channels: {},
   trialChannel: null,

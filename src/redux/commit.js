@@ -25,7 +25,8 @@ export function requireWritable(records, keys) {
   if (why) throw new OwnerMessage(`${why}, so nothing was changed. See Health.`);
 }
 
-// Each of these resolves to what the screens should then show, with the `error` to throw, if any.
+// `rollBack`, `write` and `refuse` each resolve to the records that the screens should then show.
+// The result also has an `error` when the save failed.
 
 async function rollBack(before, keys) {
   let wentBack = true;
@@ -57,8 +58,9 @@ const refuse = async (before, error) => ({
 });
 
 /**
- * Stores the `keys` of `change(values, now)`, all or none: storage in that order, then the native
- * copy, then the screen. Call it inside `exclusive`. When it rejects, the previous values stay.
+ * Stores the `keys` of `change(values, now)`, all or none. It writes storage in the order of
+ * `keys`, then the copy, and then updates the screens. Call it inside `exclusive`. When it rejects,
+ * the previous values stay.
  */
 export async function commitAll(dispatch, keys, change) {
   const before = await loadRecords(keys);
@@ -67,7 +69,7 @@ export async function commitAll(dispatch, keys, change) {
   if (error) throw error;
 }
 
-/** The same for one key, whose value `change` gives. */
+/** `commitAll` for one key. `change` returns just the value of that key. */
 export const commit = (dispatch, key, change) =>
   commitAll(dispatch, [key], async (values, at) => ({ [key]: await change(values, at) }));
 

@@ -9,11 +9,14 @@ async function removeAll() {
   await clearRecovery();
   await deleteReportFile();
   for (const key of KEYS) await removeRecord(key);
-  // The mark goes last, so that it stays for as long as there is anything to come back.
+  // The reset's mark goes last. If any step above fails, the mark makes the next load try again.
   await removeCopy();
 }
 
-/** The steps of a reset after its mark. They can be run again. Resolves to whether all worked. */
+/**
+ * Does the deleting of a reset, once its mark is set. It is safe to repeat. Resolves to whether
+ * every step worked.
+ */
 export function eraseEverything() {
   forgetFaults();
   return succeeds("resetting", removeAll());

@@ -1,4 +1,5 @@
-// What the app finds out for itself, and stores without the owner asking.
+// Findings are what the app learns by itself and stores unasked: new calls, their tally, health
+// results and faults. This file also tidies what is stored.
 import { notedFaults, orElse } from "../api/faults";
 import { deleteReportFile } from "../api/share";
 import { writeRecord } from "../api/storage";
@@ -29,11 +30,11 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
   };
 }
 
-// Ignores `checkedAt`, so that running the same checks again causes no write.
+// The value as text, without `checkedAt`. Running the same checks again then causes no write.
 const contentOf = (value) =>
   JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
 
-/** Writes those that differ from `stored`. The copy holds none of them. */
+/** Writes each finding that differs from `stored`. None of them is part of the copy. */
 export async function writeFindings(dispatch, state, stored) {
   const { activity, recentCalls, appState, faults } = state.saved.values;
   const writes = Object.entries({
@@ -53,12 +54,16 @@ export async function writeFindings(dispatch, state, stored) {
   dispatch(findingsWritten({ failed }));
 }
 
-/** Health reports a write that fails, and the next reload tries again. */
+/**
+ * A failed tidy-up shows no error. Health reports the failed write, and the next reload tries
+ * again.
+ */
 const commitQuietly = (...args) => orElse("tidying up", commit(...args));
 
 /**
- * The work line without a hash that turns out to name no one SIM. One that was restored has only its
- * identity, and gains the rest once its SIM is seen. Returns the same object when nothing changes.
+ * Corrects the work line by the SIMs that are present. It drops an ICCID hash that two SIMs share.
+ * It also fills in the slot and names of a work line that was restored from the copy. Returns the
+ * same object when there is nothing to correct.
  */
 function correctedWorkLine(workLine, sims) {
   if (!workLine) return workLine;
@@ -68,13 +73,16 @@ function correctedWorkLine(workLine, sims) {
   return sim && hasBeenSeen(sim) ? { ...sim, subscriptionId, iccIdHash, chosenAt } : workLine;
 }
 
-/** Erased storage takes the report with it, and leaves the file that was shared. */
+/**
+ * When storage erases itself the report is lost, but its shared file is not. This deletes that
+ * file.
+ */
 export async function deleteStrayReportFile({ values, unreadable }) {
   if (values.report !== null || unreadable.includes("report")) return;
   await orElse("deleting the report file", deleteReportFile());
 }
 
-/** Deletes expired overrides, and mends the work line. */
+/** Deletes expired overrides, and corrects the work line. */
 export async function tidyUp(dispatch, { saved, phone }) {
   if (saved.values.overrides.some((override) => isOverrideExpired(override, phone.now))) {
     await commitQuietly(dispatch, "overrides", ({ overrides }, now) =>

@@ -15,8 +15,8 @@ async function finishReset() {
 }
 
 /**
- * Storage can erase itself at any step, so an absent record never means "none": it is taken from the
- * copy. One that cannot be written back is taken again next time.
+ * Storage can erase itself at any moment, so an absent record never means "none". This restores
+ * each absent record from the copy. If one cannot be written back, the next load restores it again.
  */
 async function withAbsentRestored(stored) {
   const { values, unreadable, copy } = stored;
@@ -26,9 +26,10 @@ async function withAbsentRestored(stored) {
   if (lost.length === 0) return stored;
 
   const appState = { ...values.appState, onboardingDone: true, restoredAt: now() };
-  // The note that Health shows goes first, so that no restore passes without one.
+  // `restoredAt` is written first, so that Health reports even a restore that is cut short.
   const restored = [["appState", appState], ...lost];
   const all = { ...stored, texts, values: { ...values, ...Object.fromEntries(restored) } };
+  // An unreadable record is never overwritten, so the restore stays in memory for now.
   if (unreadable.includes("appState")) return all;
   for (const [key, value] of restored) {
     if (!(await writeRecord(key, value))) return { ...all, writeFailed: true };
@@ -47,7 +48,8 @@ export async function loadRecords(keys) {
   if (copy.status === "resetting") return finishReset();
 
   const records = await withAbsentRestored({ ...stored, copy });
-  // A work line is never stored without a schedule, even an empty one. So this one is lost.
+  // A work line is always stored with a schedule, even an empty one. If the schedule is in neither
+  // storage nor the copy, it has been lost, and counts as unreadable.
   const hoursLost =
     records.values.workLine &&
     records.texts.periods === null &&

@@ -15,7 +15,7 @@ export const selectIsReady = ({ saved, phone }) => saved.loaded && phone.zone !=
 
 export const selectAreHoursUnreadable = ({ saved }) => saved.unreadable.includes("periods");
 
-/** An unreadable schedule is held as empty, and is not. */
+/** An unreadable schedule is held as an empty one, but does not count as having no hours. */
 export const selectHasNoHours = (state) =>
   state.saved.values.periods.length === 0 && !selectAreHoursUnreadable(state);
 
@@ -32,7 +32,10 @@ export const selectHasStorageTrouble = (state) =>
 export const selectIsOnboarded = ({ saved: { values } }) =>
   values.appState.onboardingDone || values.workLine !== null;
 
-/** The work SIM as it is now, for it may have moved or been renamed, or else as it was picked. */
+/**
+ * The work SIM as the phone now reports it, since it may have moved or been renamed. While it is
+ * missing, this is the SIM as it was picked.
+ */
 export function selectWorkSim({ saved, phone }) {
   const { workLine } = saved.values;
   return workLine && (findWorkSim(workLine, phone.sims ?? []) ?? workLine);

@@ -10,7 +10,7 @@ export const createAppStore = () =>
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: createTurns() },
-        // Both walk all 500 decisions at each action in a development build.
+        // In a development build these two checks would walk all 500 calls at each action.
         immutableCheck: false,
         serializableCheck: false,
       }),

@@ -9,6 +9,9 @@ export function createTurns() {
   };
 }
 
-/** Makes a thunk that waits its turn. A slow task holds up every save, so read the phone before it. */
+/**
+ * Makes a thunk that runs in the queue. A slow task delays every save, so read the phone
+ * beforehand.
+ */
 export const exclusive = (task) => (dispatch, getState, inTurn) =>
   inTurn(() => task(dispatch, getState));

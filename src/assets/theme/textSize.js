@@ -3,7 +3,8 @@ export const textSize = (size) => size;
 
 /**
  * Android 15 can draw a label wider than React Native 0.81 measured it, and then drops its last
- * word. A trailing space is measured and need not be drawn, where padding would not widen the line.
+ * word. A trailing space makes the measured width larger. Padding would not help, as it does not
+ * widen the line itself.
  */
 export const SPARE_WIDTH = " ";
 

@@ -15,12 +15,12 @@ const BUSY_AFTER_MS = 150;
 const UNEXPECTED = "That did not work. Try again, and if it goes on, make a report under Health.";
 
 /**
- * `run(thunk, { toast, onDone })` resolves to `{ done, result }`. `toast` is text, or makes it from
- * the result. `onDone(result)` is for moving on, so it is skipped once the owner has gone elsewhere.
- * A second tap while one is running does nothing.
- *
- * A failure stays in `error` until the next run, until the owner leaves, until the storage trouble
- * behind it ends, or until `subject`, what the action is about, changes.
+ * Runs what a button does. `run(thunk, { toast, onDone })` resolves to `{ done, result }`, and does
+ * nothing while an earlier run is going. `toast` is text, or a function that makes text from the
+ * result. `onDone(result)` is for navigating, so it is skipped if the owner has left the screen. A
+ * failure stays in `error` until the next run, or until the owner leaves. It also goes when the
+ * storage trouble behind it ends, or when `subject` changes. `subject` is whatever the action is
+ * about, such as a form's values.
  */
 export default function useAction(subject) {
   const store = useStore();
@@ -52,7 +52,7 @@ export default function useAction(subject) {
   async function run(thunk, { toast, onDone } = {}) {
     if (running.current) return { done: false };
     running.current = true;
-    // What an action changes can move something else under the finger.
+    // An action can change the layout, and so move another control under the owner's finger.
     guard();
     setFailure(null);
     const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);

@@ -10,7 +10,9 @@ export default function useDialog() {
   return useContext(DialogContext);
 }
 
-/** The actions of a question whose yes cannot be undone. It resolves to true for yes. */
+/**
+ * The buttons of a question about something that cannot be undone. `ask` resolves to true for yes.
+ */
 export const dangerous = (yes, no = "Cancel") => [
   { label: yes, value: true, kind: "danger" },
   { label: no, value: null, kind: "quiet" },

@@ -2,7 +2,10 @@ import { createContext, useContext } from "react";
 
 export const FontScaleContext = createContext(1);
 
-/** The phone's text size, from one subscription for all text. */
+/**
+ * The phone's text size. It comes through a context, so that each text need not subscribe by
+ * itself.
+ */
 export default function useFontScale() {
   return useContext(FontScaleContext);
 }

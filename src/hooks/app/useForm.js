@@ -4,8 +4,9 @@ import { selectSaved } from "../../redux/selectors";
 import useAction from "./useAction";
 
 /**
- * `useAction` for a form that closes once it has saved. Its `saved` stands still from the start of
- * the save, or the form would describe its own change as a clash with itself.
+ * `useAction` for a form that closes once it has saved. Its `saved` is frozen from the moment of
+ * submitting. Otherwise the form would briefly report that its change clashes with what was just
+ * stored.
  */
 export default function useForm(subject) {
   const [whenSubmitted, setWhenSubmitted] = useState(null);

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
-/** Returns what goes to Home and leaves nothing over it, or under it: onboarding may be there. */
+/**
+ * Returns a function that makes Home the only screen in the stack. That also removes onboarding
+ * from under it.
+ */
 export default function useGoHome() {
   const navigation = useNavigation();
   return () => {

@@ -9,15 +9,18 @@ import { refresh, tick } from "../../redux/thunks/lifecycle";
 import { overrideAndCallBackEdges } from "../../rules/status/lineStatus";
 import { MINUTE } from "../../rules/time/clock";
 
-/** The schedule flips on the minute, and an override or a call back's day at any moment. */
+/**
+ * Milliseconds until the status could next change. The schedule flips on the minute, but an
+ * override or a call back's 24 hours can end at any second.
+ */
 function untilNextBoundary(plan, at) {
   const edges = overrideAndCallBackEdges(plan).filter((edge) => edge > at);
   return Math.min(MINUTE - (at % MINUTE), ...edges.map((edge) => edge - at));
 }
 
 /**
- * Keeps the store true to the phone while the app is in front. Behind, nothing runs. `obstacle` is
- * why there is nothing true to show: "time", "fault" or null.
+ * Keeps the store up to date while the app is in front. In the background nothing runs. `obstacle`
+ * is why the screens cannot be shown: "time", "fault" or null.
  */
 export default function useLiveState() {
   const dispatch = useDispatch();
@@ -50,7 +53,8 @@ export default function useLiveState() {
 
   useEffect(() => {
     if (!inFront || !ready) return undefined;
-    // Counted from the reading, so that a boundary passed since then is not skipped.
+    // The wait is counted from the last reading of the clock, so that a change since then is not
+    // missed.
     const wait = readAt + untilNextBoundary({ overrides, emergencyDialling }, readAt) - now();
     const timer = setTimeout(() => dispatch(tick()), Math.min(wait, MINUTE));
     return () => clearTimeout(timer);

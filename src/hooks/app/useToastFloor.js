@@ -7,7 +7,7 @@ export const ToastFloorContext = createContext(null);
 export default function useToastFloor() {
   const setFloor = useContext(ToastFloorContext);
   const navigation = useNavigation();
-  // Not state, which would draw each screen a second time as it opens.
+  // The height is a ref and not state, which would draw each screen a second time as it opens.
   const height = useRef(0);
   useFocusEffect(useCallback(() => setFloor(height.current), [setFloor]));
   return ({ nativeEvent }) => {

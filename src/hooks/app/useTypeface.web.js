@@ -1,4 +1,4 @@
-// One import a weight: the package's index would ship all eighteen.
+// Each weight is imported by itself, because the package's index would ship all eighteen.
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";

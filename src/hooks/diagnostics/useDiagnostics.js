@@ -5,7 +5,9 @@ import { createReport, deleteReport, shareReport } from "../../redux/thunks/repo
 import { formatPast } from "../../rules/time/labels";
 import useAction from "../app/useAction";
 
-/** With `create`, a new report is made at once, and the earlier one is never shown in its place. */
+/**
+ * With `create`, a new report is made as the screen opens. The earlier report is hidden meanwhile.
+ */
 export default function useDiagnostics({ create } = {}) {
   const stored = useSelector(selectValue("report"));
   const [outdatedId] = useState(create ? stored?.id : null);

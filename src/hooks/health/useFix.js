@@ -3,8 +3,9 @@ import { askFor, openSettings } from "../../redux/thunks/access";
 import useAction from "../app/useAction";
 
 /**
- * Mends one thing: through Android's dialog for `request`, and through the `settings` screen when
- * there is none or it has been refused. After two refusals Android shows no dialog at all.
+ * What a Fix button does. It first shows Android's dialog for `request`. If there is no such
+ * request, or the owner refused it, it opens the `settings` screen. After two refusals Android
+ * shows no dialog at all.
  */
 export default function useFix({ request, settings }) {
   const [refused, setRefused] = useState(false);

@@ -4,8 +4,9 @@ import { useSelector } from "react-redux";
 import { selectIsOnboarded, selectValue } from "../../redux/selectors";
 
 /**
- * The route at the bottom of the stack, and the `ref` through which it follows storage: wherever the
- * owner is, a reset leads to onboarding, and a work line that is picked or restored leads out of it.
+ * The `name` of the route at the bottom of the stack, and the `ref` to give the navigator. Wherever
+ * the owner is, a reset then leads to onboarding. A work line that is picked or restored leads to
+ * Home.
  */
 export default function useFirstRoute() {
   const ref = useNavigationContainerRef();
@@ -14,7 +15,8 @@ export default function useFirstRoute() {
   const name = onboarded ? "Home" : "Onboarding";
 
   useEffect(() => {
-    // Onboarding counts as done at its last step, from which the owner can still go back.
+    // Onboarding is stored as done when the SIM Picker opens. The owner can still go back from
+    // there, so the stack stays until a SIM is picked.
     if (!ref.isReady() || (onboarded && !hasWorkLine)) return;
     const { routes } = ref.getRootState();
     if (routes[0].name !== name || (!onboarded && routes.length > 1))

@@ -18,7 +18,7 @@ export default function useOnboarding(onDone) {
 
   const goTo = (place) => setPlace({ index: place, asked: false });
   const back = index > 0 ? () => goTo(index - 1) : null;
-  // The last step is another screen, whose Back comes here.
+  // The last step is the SIM Picker, a screen of its own. While it is in front, Back belongs to it.
   useBackButton(useIsFocused() ? back : null);
 
   const next = () =>

@@ -21,7 +21,8 @@ export default function useRingtones() {
   const ask = useDialog();
   const { run, busy, error } = useAction();
 
-  // The ringer, Do Not Disturb and Bluetooth change without a resume.
+  // The ringer, Do Not Disturb and Bluetooth can change without a resume, so they are read again
+  // here.
   useEffect(() => void dispatch(syncTones()), [dispatch]);
 
   async function choose(line, pick) {

@@ -21,7 +21,7 @@ export default function useTonePreview() {
     if (!playing) return undefined;
     let current = true;
     const timer = setTimeout(() => setPlaying(null), PREVIEW_MS);
-    // It would otherwise play on after the owner has left the app.
+    // The tone stops when the owner leaves the app.
     const unwatch = watchForeground((front) => front || setPlaying(null));
     const started = playTone(playing.uri);
     whySilent(started).then((why) => {

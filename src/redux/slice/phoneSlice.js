@@ -9,7 +9,7 @@ const phoneSlice = createSlice({
     timeRead(state, { payload: { zone, now } }) {
       Object.assign(state, { zone: zone ?? state.zone, now, zoneUnread: zone === undefined });
     },
-    /** A slow reading does not replace one that was begun after it. */
+    /** Readings are numbered as they begin. A slow one does not replace a later one. */
     factsRead(state, { payload }) {
       if (payload.reading > state.reading) Object.assign(state, payload);
     },

@@ -9,7 +9,7 @@ const savedSlice = createSlice({
     loaded: false,
     // Each record, by key.
     values: EMPTY,
-    // The keys whose stored record could not be read. Their values are only for show.
+    // The keys whose stored record could not be read. Their values are defaults for the screens.
     unreadable: [],
     // What the service holds. rules/storage/copyFormat.js lists its statuses.
     copy: emptyCopy("absent"),
@@ -19,7 +19,7 @@ const savedSlice = createSlice({
     journalUnreadable: false,
   },
   reducers: {
-    /** Takes any subset of the keys. A flag that is left out stays as it is. */
+    /** Takes the records of some or all keys. A flag that is left out keeps its value. */
     recordsRead(state, { payload }) {
       const { values, unreadable, copy } = payload;
       const { writeFailed = state.writeFailed, journalUnreadable = state.journalUnreadable } =

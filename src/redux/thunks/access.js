@@ -1,10 +1,13 @@
-// Android's own dialogs and screens. None waits its turn: the owner may stay in one for minutes.
+// Opens Android's own dialogs and screens. These stay out of the queue of saves, because the owner
+// may spend minutes in one.
 import { orElse } from "../../api/faults";
 import { openAppSettings, requestPermissions } from "../../api/permissions";
 import CallScreening from "../../api/screening";
 import { refresh } from "./lifecycle";
 
-/** `request` names permissions or "roleHeld". Resolves to whether all of it is held afterwards. */
+/**
+ * `request` lists permissions, or "roleHeld". Resolves to whether the app then holds all of them.
+ */
 export const askFor = (request) => async (dispatch, getState) => {
   if (request.includes("roleHeld")) {
     // Some phones have no such dialog. The caller then offers the settings.

@@ -21,8 +21,9 @@ export const acknowledgeRestore = () =>
   save("appState", ({ appState: { restoredAt, ...appState } }) => appState);
 
 /**
- * Runs `steps`, which resolve to whether they finished. However far they get, the screens and the
- * copy then follow what storage holds. That reload can itself finish the job, which `isDone` tells.
+ * Makes a thunk that deletes data. `steps` resolves to whether it finished. A reload always
+ * follows, so that the screens and the copy match what is left. If that reload can finish the job
+ * itself, `isDone` tells whether it did.
  */
 const erasing = (what, steps, isDone) => async (dispatch, getState) => {
   let finished = false;
@@ -38,7 +39,10 @@ const erasing = (what, steps, isDone) => async (dispatch, getState) => {
     throw new OwnerMessage(`${what} did not finish. Try again.`);
 };
 
-/** The report goes too, as it lists calls. Records are removed, which a full store still allows. */
+/**
+ * Also deletes the report, which lists calls. The records are removed and not overwritten, because
+ * a full store still allows that.
+ */
 export const clearActivity = () =>
   erasing("Clearing activity", async (dispatch, getState) => {
     const keys = ["report", "activity"];
@@ -60,7 +64,7 @@ export const clearActivity = () =>
     return true;
   });
 
-/** Overwrites those of the confirmed keys that still cannot be read. */
+/** Overwrites with defaults each of the `confirmed` keys that still cannot be read. */
 export const discardUnreadable = (confirmed) =>
   erasing("Discarding the data", async () => {
     const records = await loadRecords(KEYS);
@@ -82,6 +86,6 @@ export const discardUnreadable = (confirmed) =>
 const isReset = (state) =>
   !["unchecked", "resetting"].includes(state.saved.copy.status) && !selectIsOnboarded(state);
 
-/** Every call rings from the mark on. */
+/** Every call rings as soon as the reset's mark is set. */
 export const resetApp = () =>
   erasing("The reset", () => markReset().then(eraseEverything), isReset);

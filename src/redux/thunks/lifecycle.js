@@ -14,7 +14,7 @@ import { syncTones } from "./ringtones";
 
 let readings = 0;
 
-/** Runs outside the queue of saves, so that a slow phone holds none up. */
+/** Runs outside the queue of saves, so that a slow phone delays no save. */
 function readPhone(dispatch) {
   const reading = (readings += 1);
   return Promise.all([
@@ -42,14 +42,14 @@ const reload = (journal) =>
     await tidyUp(dispatch, getState());
   });
 
-/** On start, on resume, and when the phone reports a change. */
+/** Reads everything again. It runs on start, on resume, and when the phone reports a change. */
 export const refresh = () => async (dispatch) => {
   const [journal] = await Promise.all([readJournal(), readPhone(dispatch)]);
   await dispatch(reload(journal));
   await dispatch(syncTones());
 };
 
-/** As time passes with the app open. */
+/** Reads the clock and the phone again as time passes with the app open. */
 export const tick = () => async (dispatch, getState) => {
   await readPhone(dispatch);
   await dispatch(exclusive(() => tidyUp(dispatch, getState())));

@@ -9,7 +9,8 @@ import { toneTrialChanged } from "../slice/toneTrialSlice";
 /** Makes the channels match the tones in the copy, then reads why any of them cannot play. */
 export const syncTones = () => async (dispatch, getState) => {
   const { saved, toneOnTrial } = getState();
-  // Coming back from the picker is a resume, which must not delete the channel being tried.
+  // Coming back from Android's tone picker causes a reload. That must not delete the channel of the
+  // tone on trial.
   if (toneOnTrial) return;
   if (saved.copy.status !== "unchecked") {
     const { ringtones } = saved.copy.values;

@@ -12,8 +12,11 @@ function refuseIf(problem) {
   if (problem) throw new OwnerMessage(problem);
 }
 
-/** The hours may have changed while a save waited its turn, so the screen's checks are made again. */
-function changed(periods, change, now, noHoursAgreed) {
+/**
+ * The periods after `change`. The hours may have changed while the save was queued, so this repeats
+ * the screen's checks.
+ */
+function checkedPeriods(periods, change, now, noHoursAgreed) {
   refuseIf(changeProblem(periods, change));
   const after = applyChange(periods, change, now, newId);
   const unasked = after.length === 0 && !noHoursAgreed;
@@ -23,16 +26,16 @@ function changed(periods, change, now, noHoursAgreed) {
 
 /** `change` is as in rules/schedule/changes.js. */
 export const changeHours = (change, { noHoursAgreed } = {}) =>
-  save("periods", ({ periods }, now) => changed(periods, change, now, noHoursAgreed));
+  save("periods", ({ periods }, now) => checkedPeriods(periods, change, now, noHoursAgreed));
 
-/** `hours` is a change to save with it. */
+/** `hours` is a change to the schedule, which is saved together with the SIM. */
 export const chooseWorkSim = (sim, { hours = { remove: [], add: [] }, noHoursAgreed } = {}) =>
   exclusive((dispatch, getState) => {
     const { sims } = getState().phone;
     refuseIf(!canPickFrom(sims) && SECOND_SIM_NEEDED);
     // An empty schedule is stored too, so that load.js can tell it from a lost one.
     return commitAll(dispatch, ["periods", "workLine"], ({ periods }, now) => ({
-      periods: changed(periods, hours, now, noHoursAgreed),
+      periods: checkedPeriods(periods, hours, now, noHoursAgreed),
       workLine: { ...identityOf(sim, sims), chosenAt: now },
     }));
   });

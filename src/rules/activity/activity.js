@@ -12,9 +12,9 @@ function parseLine(line) {
 }
 
 /**
- * Activity, newest first, with the journal's lines that came after the last one it holds. Order is
- * that of arrival, so a clock set back hides no call. Torn lines are passed over, and a line lost
- * from the journal takes nothing out of Activity.
+ * Adds the journal's new calls to Activity, newest first. Calls keep their order of arrival, so
+ * setting the clock back hides none. A half-written line is skipped. Nothing is ever taken out of
+ * Activity.
  */
 export function mergeJournal(activity, journal) {
   const known = new Set(activity.map(({ id }) => id));
@@ -34,7 +34,7 @@ export function mergeJournal(activity, journal) {
   );
 }
 
-/** What Activity keeps of `calls`: the same list, unless it is too long. */
+/** Cuts `calls` to the length that Activity keeps. A list that fits is returned as it is. */
 export const withinLimit = (calls) =>
   calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls;
 

@@ -9,7 +9,8 @@ import { formatTimestamp } from "../time/labels";
 
 const REPORTED_DECISIONS = 50;
 
-// "O2" and "1&1" stay; a name with more digits than that may hold a phone number.
+// A carrier name with more than two digits may hold a phone number, so its digits are hidden. Names
+// such as "O2" and "1&1" stay.
 function safeCarrier(name) {
   const line = name.replace(/\s+/g, " ").trim() || "unknown carrier";
   const digits = /\p{Nd}/gu;
@@ -86,7 +87,7 @@ export function buildReport({ device, checks, faults, saved, phone }) {
           .slice(0, REPORTED_DECISIONS)
           .map((entry) => describeDecision(entry, phone.zone)),
       ],
-      // A call wraps onto several lines on a phone.
+      // Calls are set apart by a blank line, because each wraps onto several lines on a phone.
       "\n\n",
     ),
   ].join("\n\n");

@@ -11,13 +11,16 @@ const pass = (detail) => ({ state: "pass", detail });
 const warn = (detail) => ({ state: "warn", detail });
 const fail = (detail) => ({ state: "fail", detail });
 
-/** Marks a problem that by itself lets every call ring. Whether they do is the outlook's to say. */
-const stopping = (result) => ({ ...result, stops: true });
+/**
+ * Flags a problem that is enough to let every call ring. Its detail then says so, if the outlook
+ * agrees.
+ */
+const lettingAllRing = (result) => ({ ...result, letsAllRing: true });
 
 const UNCHECKED = warn("Could not check.");
 const WORST_FIRST = ["fail", "warn", "pass"];
 
-/** A check of one thing that the phone says is so or not. */
+/** A check of one yes-or-no fact about the phone. */
 const factCheck = (name, fact, ifTrue, ifFalse) => ({
   name,
   run(saved, phone) {
@@ -29,16 +32,16 @@ const factCheck = (name, fact, ifTrue, ifFalse) => ({
 // Details go into the diagnostic report, so they never name a SIM.
 function checkWorkSim({ values: { workLine }, unreadable }, { phonePermission, sims }) {
   if (unreadable.includes("workLine")) return fail("Your choice of work SIM could not be read.");
-  if (!workLine) return stopping(fail("No work SIM is chosen."));
+  if (!workLine) return lettingAllRing(fail("No work SIM is chosen."));
   if (phonePermission === false) return fail("SIMs cannot be seen without the phone permission.");
   if (sims === undefined) return UNCHECKED;
   const sim = findWorkSim(workLine, sims);
   return sim
     ? pass(`Present: ${slotName(sim.slotIndex)}, ${simKind(sim)}.`)
-    : stopping(fail("Work SIM missing."));
+    : lettingAllRing(fail("Work SIM missing."));
 }
 
-/** By the tally's cause. */
+/** The explanation for each cause in the tally of recent calls. */
 const CALL_FAILURES = {
   notAsked:
     "A work call rang without Android asking the app. Some phones never pass on hidden callers. If the caller was not hidden, check that Work Line is installed in the phone's main profile, not a work profile or second user. If it is, choose another app as your caller ID and spam app, then Work Line again.",
@@ -95,7 +98,7 @@ function checkStorage(saved, { zone, now }) {
       `The phone lost the app's saved data, and your settings were restored ${formatPast(zone, restoredAt, now)}.`,
   ].filter(Boolean);
   if (problems.length === 0) return null;
-  return { ...warn(problems.join(" ")), stops: blocksDecisions(unreadable) };
+  return { ...warn(problems.join(" ")), letsAllRing: blocksDecisions(unreadable) };
 }
 
 /**
@@ -107,13 +110,13 @@ const CHECKS = {
     "Phone permission",
     "phonePermission",
     pass("Allowed."),
-    stopping(fail("Not allowed. Without it the app cannot tell which SIM rings.")),
+    lettingAllRing(fail("Not allowed. Without it the app cannot tell which SIM rings.")),
   ),
   role: factCheck(
     "Call screening",
     "roleHeld",
     pass("On."),
-    stopping(fail("Off. Choose Work Line as your caller ID and spam app.")),
+    lettingAllRing(fail("Off. Choose Work Line as your caller ID and spam app.")),
   ),
   workSim: { name: "Work SIM", run: checkWorkSim },
   contactsPermission: factCheck(
@@ -146,14 +149,14 @@ export const CHECK_KEYS = Object.keys(CHECKS);
 
 export const checkName = (key) => CHECKS[key].name;
 
-/** Problems come first. */
+/** Runs every check. Failures come first, then warnings. */
 export function runHealthChecks(saved, phone) {
   const effect = isUnscreened(workCallOutlook(saved, phone)) ? " Every call rings." : "";
   const checks = CHECK_KEYS.flatMap((key) => {
-    const { stops, ...result } = CHECKS[key].run(saved, phone) ?? {};
+    const { letsAllRing, ...result } = CHECKS[key].run(saved, phone) ?? {};
     if (!result.state) return [];
     return [
-      { key, ...result, detail: result.detail + (stops ? effect : ""), checkedAt: phone.now },
+      { key, ...result, detail: result.detail + (letsAllRing ? effect : ""), checkedAt: phone.now },
     ];
   });
   return WORST_FIRST.flatMap((state) => checks.filter((check) => check.state === state));
@@ -161,7 +164,7 @@ export function runHealthChecks(saved, phone) {
 
 export const worstState = (checks) => checks[0].state;
 
-/** The first problem in a few words, or null when there is none. */
+/** The first sentence of the worst problem, or null when there is none. */
 export function firstProblem([{ key, state, detail }]) {
   if (state === "pass") return null;
   const [name, sentence] = [checkName(key), detail.replace(/\. .*/, ".")];

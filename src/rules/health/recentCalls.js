@@ -7,7 +7,10 @@ const FAILURES_ONCE_TESTED = 3;
 
 const NO_CALLS = { identifiedAt: null, failures: 0, cause: null };
 
-/** By the journal's `fault`. Null is a fault that says nothing about the phone. */
+/**
+ * The tally's cause for each fault in the journal. Null means that the fault is not the phone's, so
+ * the call is not counted.
+ */
 const ERROR_CAUSES = {
   notAsked: "notAsked",
   timeout: "slow",
@@ -21,12 +24,13 @@ function failureOf({ reason, fault, slots }) {
   if (reason === "error") return fault in ERROR_CAUSES ? ERROR_CAUSES[fault] : "error";
   if (reason !== "unknownSim") return null;
   if (fault === "noSims") return "noSims";
-  // For a cause that Health names elsewhere, the service stops before it reads any call state.
+  // No call state was read, so the service stopped early, as it does without a permission or the
+  // work SIM. Health has its own rows for those.
   if (slots.every(({ callState }) => callState === "unread")) return null;
   return slots.some(({ callState }) => callState === "ringing") ? "severalRinging" : "noneRinging";
 }
 
-/** A tally says nothing of another work SIM. */
+/** The stored tally counts only while the same SIM is the work line. */
 const tallyFor = ({ workLine, recentCalls }) =>
   workLine && recentCalls?.subscriptionId === workLine.subscriptionId ? recentCalls : NO_CALLS;
 

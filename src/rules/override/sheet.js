@@ -65,7 +65,10 @@ function warnOfCallBack({ open }, { emergencyDialling, now }) {
   return `You called an emergency number. A call back to the work SIM ${fate}.`;
 }
 
-/** What holds for every row: why calls may not do as the override says, and the risk to a call back. */
+/**
+ * The note above the rows. It says why calls may not follow the override, and warns about a call
+ * back.
+ */
 function describeCaveats(outlook, phone) {
   const caveats = [
     isUncertain(outlook) && describeNow(outlook),
@@ -95,9 +98,11 @@ export function describeSheet(choice, saved, phone) {
       : describeOutcome(override, end, before, saved, phone);
     return { endKind, label: end.label, override, problem, ...outcome };
   });
+  // The caveats do not depend on the end, so any row that can be saved will give them.
+  const { after } = rows.find(({ problem }) => !problem);
   return {
     rows,
     ticked: rows.find(({ endKind, offered }) => offered && endKind === choice.endKind) ?? null,
-    note: describeCaveats(rows.find(({ after }) => after).after, phone),
+    note: describeCaveats(after, phone),
   };
 }

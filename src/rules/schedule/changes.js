@@ -1,5 +1,6 @@
-// Every edit of the schedule is a change, `{ remove, add, from }`: lists of shifts, as the screen
-// showed them. `from` is optional, and names shifts that stay but must still be there.
+// Every edit of the schedule is a change, `{ remove, add, from }`. Each is a list of shifts as the
+// screen showed them. `from` is optional. It names shifts that the change leaves alone but relies
+// on, such as those being copied.
 import { DAY_MINUTES } from "../time/clock";
 import { dayName } from "../time/labels";
 import { formatMorning, formatRange } from "./labels";
@@ -16,7 +17,10 @@ import {
 export const MINUTE_STEP = 5;
 export const MAX_PERIODS_PER_DAY = 12;
 
-/** A picked minute in steps. Midnight is 24:00 as an end, and a start stays within its day. */
+/**
+ * Rounds a picked minute to the nearest step. As an end, midnight is 24:00. A start is at most
+ * 23:55.
+ */
 export function nearestStep(minute, isEnd) {
   const step = Math.round(minute / MINUTE_STEP) * MINUTE_STEP;
   return isEnd ? step || DAY_MINUTES : Math.min(step, DAY_MINUTES - MINUTE_STEP);
@@ -42,7 +46,7 @@ function additionProblem(taken, shift) {
   return null;
 }
 
-/** Why `periods` cannot take the change, or null when they can take all of it. */
+/** Why the change cannot be made to `periods`, or null when all of it can. */
 export function changeProblem(periods, { remove, add, from = [] }) {
   const shifts = joinShifts(periods);
   if (![...remove, ...from].every((shift) => holds(shifts, shift))) {
@@ -57,7 +61,10 @@ export function changeProblem(periods, { remove, add, from = [] }) {
   return null;
 }
 
-/** A period that replaces one on its day takes over its id and creation time. */
+/**
+ * The periods after a change. A new period that replaces one on the same day keeps its id and
+ * creation time.
+ */
 export function applyChange(periods, { remove, add }, now, newId) {
   const going = remove.flatMap(splitShift);
   const replaced = periods.filter((period) => holds(going, period));

@@ -1,5 +1,6 @@
-// What the Period Editor holds: `{ weekdays, startMinute, endMinute, original, opening }`. `original`
-// is the shift being edited, if any. `opening` is the hours it opened with, until an End is picked.
+// A draft is what the Period Editor holds: `{ weekdays, startMinute, endMinute, original,
+// initialHours }`. `original` is the shift being edited, or null in Add. `initialHours` is what the
+// editor opened with, and becomes null once the owner picks an End.
 import { DAY_MINUTES, WEEKDAYS } from "../time/clock";
 import { formatMinute } from "../time/labels";
 import { MINUTE_STEP, changeProblem } from "./changes";
@@ -7,27 +8,32 @@ import { formatShifts } from "./labels";
 import { holds, isNight, joinShifts, lengthOf, startingOn } from "./shifts";
 import { suggestHours } from "./suggestion";
 
-/** Edits `shift`, or adds hours starting from `weekday`. */
+/** A draft that edits `shift`, or else one that adds suggested hours on `weekday`. */
 export function openDraft(periods, { shift, weekday }) {
   const { weekdays, startMinute, endMinute } = shift
     ? { ...shift, weekdays: [shift.weekday] }
     : suggestHours(periods, weekday);
-  const opening = { startMinute, endMinute };
-  return { weekdays, ...opening, original: shift ?? null, opening };
+  const initialHours = { startMinute, endMinute };
+  return { weekdays, ...initialHours, original: shift ?? null, initialHours };
 }
 
-/** An End that was not picked follows Start only while Start is past it. */
+/**
+ * Sets the Start. If that is past an End which the owner has not picked, the End moves along too.
+ */
 export function withStart(draft, startMinute) {
-  const { opening } = draft;
-  if (!opening) return { ...draft, startMinute };
-  const isPast = !isNight(opening) && startMinute >= opening.endMinute;
-  const followed = Math.min(startMinute + lengthOf(opening), DAY_MINUTES);
-  return { ...draft, startMinute, endMinute: isPast ? followed : opening.endMinute };
+  const { initialHours } = draft;
+  if (!initialHours) return { ...draft, startMinute };
+  const isPast = !isNight(initialHours) && startMinute >= initialHours.endMinute;
+  const followed = Math.min(startMinute + lengthOf(initialHours), DAY_MINUTES);
+  return { ...draft, startMinute, endMinute: isPast ? followed : initialHours.endMinute };
 }
 
-export const withEnd = (draft, endMinute) => ({ ...draft, endMinute, opening: null });
+export const withEnd = (draft, endMinute) => ({ ...draft, endMinute, initialHours: null });
 
-/** In Edit the days that have the shift, and in Add those with the same hours as `weekday`. */
+/**
+ * The days that one tap can tick. In Edit they are the days that have `shift`. In Add they are the
+ * days with the same hours as `weekday`.
+ */
 export function daysAlike(shifts, { shift, weekday }) {
   const hoursOn = (day) => formatShifts(startingOn(shifts, day));
   return WEEKDAYS.filter((day) =>

@@ -26,7 +26,7 @@ function minutesToFlip(periods, weekMinute) {
   for (const period of periods) {
     const edge = inWeek(period, open ? period.endMinute : period.startMinute) % WEEK_MINUTES;
     const wait = modulo(edge - weekMinute, WEEK_MINUTES);
-    // An end that another period takes up is no flip.
+    // The line does not close at an end where another period starts.
     if (wait < nearest && covers(periods, edge) !== open) nearest = wait;
   }
   return nearest;
@@ -41,7 +41,8 @@ export function nextScheduleFlip(periods, zone, after) {
   const change = nextClockChange(zone, after);
   if (!change || flip < change.at) return flip;
 
-  // Daylight saving moves the clock first, and may itself carry it over an edge.
+  // The clocks change before that flip. The change may itself jump over the start or end of a
+  // period.
   const flips = isScheduledOpen(periods, zone, change.at) !== isScheduledOpen(periods, zone, after);
   return flips ? change.at : nextScheduleFlip(periods, zone, change.at);
 }

@@ -12,7 +12,7 @@ export const lengthOf = (shift) =>
 
 export const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
 
-/** Whether `list` holds this shift, or this period. */
+/** Whether `list` has a shift or period with the same day and hours as `one`. */
 export const holds = (list, one) =>
   list.some((each) => each.weekday === one.weekday && sameHours(each, one));
 
@@ -41,7 +41,8 @@ const periodsOverlap = (a, b) =>
 export const shiftsOverlap = (a, b) =>
   splitShift(a).some((one) => splitShift(b).some((other) => periodsOverlap(one, other)));
 
-// Together they last under 24 hours, so a whole day is never half of a night.
+// Two periods are a night only if together they last under 24 hours. So a whole day is never half
+// of one.
 const makeANight = (evening, morning) =>
   evening.endMinute === DAY_MINUTES &&
   morning.startMinute === 0 &&

@@ -5,7 +5,8 @@ const WORKING_WEEK = [1, 2, 3, 4, 5];
 
 const stretch = (fromHour, toHour, atLeast) => ({ from: fromHour * 60, to: toHour * 60, atLeast });
 
-// Likeliest first. The lunch hour comes only when nothing else in the day is free.
+// Where to look for free time, likeliest first. The lunch hour is suggested only when nothing else
+// is free.
 const STRETCHES = [
   stretch(9, 17, 8 * 60),
   stretch(13, 17, 60),

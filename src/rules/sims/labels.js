@@ -1,4 +1,7 @@
-/** Of a work line restored while its SIM was away, only the identity is known. */
+/**
+ * False for a work line that was restored from the copy while its SIM was away. Its slot and names
+ * are then unknown.
+ */
 export const hasBeenSeen = ({ slotIndex }) => slotIndex >= 0;
 
 export const slotName = (slotIndex) =>

@@ -4,7 +4,8 @@ import { findWorkSim } from "../sims/identity";
 import { copyFor, isInStep } from "../storage/copy";
 import { lineStatus, nextChange } from "./lineStatus";
 
-// A fact that is undefined could not be checked, and proves nothing either way.
+// Why every call rings, or null. A fact that could not be checked is undefined, and is no such
+// cause.
 function failSafeCause(saved, phone) {
   const { status, values } = saved.copy;
   const workLine = status === "usable" && values.workLine;
@@ -16,22 +17,22 @@ function failSafeCause(saved, phone) {
 }
 
 /** Why a call that should be rejected might ring all the same. */
-function doubt(values, { phonePermission, contactsPermission, roleHeld, sims, emergencyDialling }) {
+function causeOfDoubt(
+  values,
+  { phonePermission, contactsPermission, roleHeld, sims, emergencyDialling },
+) {
   if (judgeRecentCalls(values).failing) return "recentCalls";
-  return [phonePermission, contactsPermission, roleHeld, sims, emergencyDialling].includes(
-    undefined,
-  )
-    ? "unchecked"
-    : null;
+  const facts = [phonePermission, contactsPermission, roleHeld, sims, emergencyDialling];
+  return facts.includes(undefined) ? "unchecked" : null;
 }
 
 const unknown = (cause) => ({ open: null, source: "unknown", cause, nextChangeAt: null });
 
 /**
- * What an ordinary work call meets now: `open` is true when it rings, false when it is rejected and
- * null when the app cannot tell. `override` is the one that decides it, if any, and `contactsRing` is
- * set when saved contacts get past a closed line. It is worked out from the copy that the service
- * holds and not from storage, so it stays true when the two could not be brought in step.
+ * The outlook: what an ordinary work call meets now. `open` is true when it rings, false when it is
+ * rejected, and null when the app cannot tell. `override` is the one that decides the call, if any.
+ * `contactsRing` is set when saved contacts get past a closed line. The outlook comes from the copy
+ * and not from storage, so it stays true when the two are out of step.
  */
 export function workCallOutlook(saved, phone) {
   const { copy, values } = saved;
@@ -46,7 +47,7 @@ export function workCallOutlook(saved, phone) {
   const nextChangeAt = nextChange(plan, phone.zone, phone.now);
   if (source === "emergency") return { open, source: "failSafe", cause: source, nextChangeAt };
 
-  const cause = doubt(values, phone);
+  const cause = causeOfDoubt(values, phone);
   if (cause) return open ? { open, source, cause, nextChangeAt: null } : unknown(cause);
   const override = overrideInForce(plan.overrides, phone.now);
   const contactsRing = !open && !phone.contactsPermission;
@@ -63,12 +64,12 @@ export function workCallOutlook(saved, phone) {
 /** The outlook once `changes` to the stored values are saved. */
 export function outlookAfter(changes, saved, phone) {
   const values = { ...saved.values, ...changes };
-  // A copy that could not be read is not replaced.
+  // The app never replaces an unchecked copy.
   const copy = saved.copy.status === "unchecked" ? saved.copy : copyFor({ ...saved, values });
   return workCallOutlook({ ...saved, values, copy }, phone);
 }
 
-/** The key of the outlook in the tables of words and colours. */
+/** The outlook's key in the tables of words and colours. */
 export function lineState({ open, source }) {
   if (source === "unknown" || source === "failSafe") return source;
   return open ? "open" : "closed";
@@ -77,7 +78,7 @@ export function lineState({ open, source }) {
 /** True while something that the owner can mend keeps calls from being screened. */
 export const isUnscreened = ({ source, cause }) => source === "failSafe" && cause !== "emergency";
 
-/** The override that would flip the line, or null when none would. */
+/** The mode of the override that would reverse the outlook, or null when none would. */
 export function flippingMode(outlook) {
   if (isUnscreened(outlook)) return null;
   return outlook.open ? "closed" : "open";

@@ -1,5 +1,5 @@
-// Every sentence that says whether work calls ring. Each is made from an outlook, so that no screen
-// can call the line closed while a call would ring.
+// Sentences that say whether work calls ring now. Each is made from an outlook, so that none calls
+// the line closed while a call would ring.
 import { formatWhen } from "../time/labels";
 import { lineState, outlookAfter } from "./outlook";
 
@@ -22,18 +22,19 @@ export const CAUSES = {
   unchecked: "Could not check the phone",
 };
 
-const exception = ({ contactsRing }) => (contactsRing ? ", but saved contacts still ring" : "");
+const contactsCaveat = ({ contactsRing }) =>
+  contactsRing ? ", but saved contacts still ring" : "";
 
 const effectOf = (outlook) => EFFECTS[lineState(outlook)];
 
-export const describeEffect = (outlook) => effectOf(outlook) + exception(outlook);
+export const describeEffect = (outlook) => effectOf(outlook) + contactsCaveat(outlook);
 
 export const describeNow = (outlook) =>
-  `${effectOf(outlook)} for now${exception(outlook)}.${outlook.cause ? ` ${CAUSES[outlook.cause]}.` : ""}`;
+  `${effectOf(outlook)} for now${contactsCaveat(outlook)}.${outlook.cause ? ` ${CAUSES[outlook.cause]}.` : ""}`;
 
 export const lastsUntilCancelled = ({ override }) => override?.endsAt === null;
 
-/** When the outlook flips, or null when nothing can be promised. */
+/** Says when the line next opens or closes. Null when the outlook cannot promise that. */
 export function describeChange(outlook, { zone, now }) {
   const { open, cause, nextChangeAt } = outlook;
   if (nextChangeAt !== null) {
@@ -47,14 +48,17 @@ const staysClosed = ({ open, nextChangeAt }) => open === false && nextChangeAt =
 
 export const describeNoHours = (outlook) =>
   staysClosed(outlook)
-    ? `No hours set — work line always closed${exception(outlook)}`
+    ? `No hours set — work line always closed${contactsCaveat(outlook)}`
     : `No hours set. ${describeNow(outlook)}`;
 
-/** The warning before `changes` leave `subject`, the work line, with no hours. */
+/**
+ * The warning to show before `changes` are saved with no hours. `subject` is how to name the work
+ * line.
+ */
 export function warnOfNoHours(subject, changes, saved, phone) {
   const after = outlookAfter({ ...changes, periods: [] }, saved, phone);
   const contactsRing = phone.contactsPermission === false;
-  const rejected = `calls to ${subject} are rejected, day and night${exception({ contactsRing })}.`;
+  const rejected = `calls to ${subject} are rejected, day and night${contactsCaveat({ contactsRing })}.`;
   return staysClosed(after)
     ? `With no hours set, ${rejected}`
     : `${describeNow(after)} Once that changes, with no hours set, ${rejected}`;

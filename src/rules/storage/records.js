@@ -113,7 +113,10 @@ const report = v.object({
 
 const versioned = (version, data) => v.object({ version: v.literal(version), data });
 
-/** Each of the `earlier` versions converts itself as it is read. */
+/**
+ * Describes one record. `earlier` lists the schemas of its older versions, which convert the data
+ * as they read it.
+ */
 const record = (name, data, empty, { storedAs, version = 1, earlier = [] } = {}) => ({
   name,
   storedAs,
@@ -154,16 +157,17 @@ const RECORDS = {
 export const KEYS = Object.keys(RECORDS);
 export const EMPTY = Object.fromEntries(KEYS.map((key) => [key, RECORDS[key].empty]));
 
-// An owner with unreadable app state must not be held in an onboarding that cannot be saved.
+// What the screens show in place of an unreadable record. Onboarding counts as done, because an
+// owner with unreadable app state could not save it and would be stuck there.
 export const SHOWN_WHEN_UNREADABLE = {
   ...EMPTY,
   appState: { ...EMPTY.appState, onboardingDone: true },
 };
 
-/** Without any one of these, no call may be rejected. */
+/** If any of these is unreadable, no call may be rejected. */
 export const DECIDING_KEYS = ["workLine", "periods", "overrides"];
 
-/** The native copy holds these. */
+/** The records that the copy holds. */
 export const COPIED_KEYS = [...DECIDING_KEYS, "ringtones"];
 
 export const touchesCopy = (keys) => keys.some((key) => COPIED_KEYS.includes(key));

@@ -1,5 +1,6 @@
-// Instants are epoch milliseconds. A zone is the table the phone reports,
-// `{ id, offset, clockChanges: [{ at, offset }] }`, because Hermes keeps a stale zone in `Date`.
+// Instants are epoch milliseconds. A zone is a table that the phone reports: `{ id, offset,
+// clockChanges: [{ at, offset }] }`. The zone of `Date` is never used, because Hermes keeps the old
+// one after the phone changes zone.
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -19,7 +20,7 @@ export const modulo = (value, size) => ((value % size) + size) % size;
 export const nextClockChange = (zone, after) =>
   zone.clockChanges.find((change) => change.at > after);
 
-/** The instant at which a clock in UTC would show what the phone's clock shows at `at`. */
+/** The date and time that the phone's clock shows at `at`, written as if that clock were in UTC. */
 export function wallClock(zone, at) {
   return at + (zone.clockChanges.findLast((change) => change.at <= at) ?? zone).offset;
 }

@@ -32,7 +32,10 @@ export const dateAt = (zone, at) => clockAt(zone, at).format(ISO_DATE);
 
 export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format(ISO_DATE);
 
-/** "Mon 25 Jan", with the year when it is not today's. Both are as `dateAt` gives them. */
+/**
+ * "Mon 25 Jan", with the year added when it is not this year. Both arguments are written as
+ * 2027-01-25.
+ */
 export const formatDate = (date, today) =>
   dayjs.utc(date).format(date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "ddd D MMM YYYY");
 

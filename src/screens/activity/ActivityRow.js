@@ -25,6 +25,6 @@ function ActivityRow({ entry, time }) {
 export default memo(ActivityRow);
 
 const styles = StyleSheet.create({
-  // Padding, so that it is part of the height that the list measures.
+  // The gap between rows is padding, so that the list measures it as part of the row.
   row: { paddingBottom: 8 },
 });

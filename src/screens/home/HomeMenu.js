@@ -41,5 +41,6 @@ function HomeMenu({ today, rejected, failSafe, health, problem }) {
   );
 }
 
-// Home stays mounted under every screen, and hears each step of a reload.
+// Home stays mounted under every other screen, so without this the menu would redraw at each step
+// of a reload.
 export default memo(HomeMenu);

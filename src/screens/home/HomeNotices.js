@@ -5,7 +5,7 @@ import Notice from "../../components/Notice";
 import StorageNotice from "../../components/StorageNotice";
 import { FIXES, fixFor } from "../../constants/health";
 
-/** Whatever stands between the owner's hours and what calls really meet. */
+/** Warns of anything that keeps calls from following the owner's hours. */
 export default function HomeNotices({ home }) {
   const navigation = useNavigation();
   return (

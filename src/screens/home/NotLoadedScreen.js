@@ -16,7 +16,10 @@ const OBSTACLES = {
   },
 };
 
-/** Stands in for every screen while anything that they said about calls could be wrong. */
+/**
+ * Shown in place of the whole app when it could not load. Any other screen might then say something
+ * untrue about calls.
+ */
 export default function NotLoadedScreen({ obstacle, onRetry }) {
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>

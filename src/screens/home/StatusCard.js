@@ -9,7 +9,7 @@ import { hasBeenSeen, simDetails, simKind, simName } from "../../rules/sims/labe
 import { lineState } from "../../rules/status/outlook";
 import { CAUSES, describeEffect } from "../../rules/status/sentences";
 
-/** Will a work call ring now, why, and until when. */
+/** Says whether a work call would ring now, why, and until when. */
 export default function StatusCard({ outlook, change, sim, untested }) {
   const { word, Icon, ink, gradient } = LINE_STATES[lineState(outlook)];
 

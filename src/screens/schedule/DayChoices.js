@@ -38,6 +38,6 @@ export default function DayChoices({ editor: { draft, alike, toggleDay, tickAlik
 }
 
 const styles = StyleSheet.create({
-  // Four to a line: seven would be too narrow for a thumb.
+  // Four days go on a line, because seven would be too narrow for a thumb.
   day: { flexGrow: 0, width: "23%", minWidth: 0, paddingHorizontal: 0 },
 });
