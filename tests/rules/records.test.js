@@ -10,7 +10,7 @@ import {
 import { MONDAY_HOURS, WORK_LINE, keyOf } from "../support/examples";
 
 const sample = (name) => JSON.parse(fs.readFileSync(`${__dirname}/../released/${name}`, "utf8"));
-const released = sample("storage-1.2.json");
+const released = sample("storage-1.3.json");
 
 const stored = (data, version = 1) => JSON.stringify({ version, data });
 
@@ -20,8 +20,8 @@ test("the stored keys are those of the released format", () => {
   expect(KEYS.map(storageKey)).toEqual(Object.keys(released));
 });
 
-describe.each(["storage-1.json", "storage-1.1.json", "storage-1.2.json"])("in %s", (name) => {
-  test.each(Object.entries(sample(name)))("%s reads whole", (key, record) => {
+describe.each(["1", "1.1", "1.2", "1.3"])("in the sample of release %s", (release) => {
+  test.each(Object.entries(sample(`storage-${release}.json`)))("%s reads whole", (key, record) => {
     const whole = key === "workLine:override" ? [record.data].flat() : record.data;
     expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);
   });

@@ -27,6 +27,7 @@ test.each([
   ["storage-1.json", "silence overrideOpen"],
   ["storage-1.1.json", "silence overrideOpen"],
   ["storage-1.2.json", "reject overrideClosed"],
+  ["storage-1.3.json", "reject overrideClosed"],
 ])("%s opens whole", async (name, outcome) => {
   const released = plantStorage(name);
   await app.start();
@@ -38,11 +39,12 @@ test.each([
 });
 
 describe("an update on a full disk keeps the copy that screens calls", () => {
-  // A release that left the copy's format alone has no sample of it.
+  // The copy that was written beside each sample of storage. That of 1.1 is the same as the first.
   const COPIES = {
     "storage-1.json": "copy-1.properties",
     "storage-1.1.json": "copy-1.properties",
     "storage-1.2.json": "copy-1.2.properties",
+    "storage-1.3.json": "copy-1.3.properties",
   };
   const samples = fs.readdirSync(sample(".")).filter((name) => name.startsWith("storage"));
 
@@ -50,7 +52,7 @@ describe("an update on a full disk keeps the copy that screens calls", () => {
     plantStorage(name);
     plantFiles(COPIES[name]);
     world.fails = (step) => /^(setItem|publishCopy)/.test(step);
-    // First while the newest override runs, and then when it has expired and cannot be deleted.
+    // By 19:00 an override of an hour has expired, and the full disk cannot take its deletion.
     await app.start();
     await app.change({ now: monday("19:00") });
     await app.start();
