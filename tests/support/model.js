@@ -191,7 +191,20 @@ const day = (weekday) =>
     }),
   );
 
-export const anyWeek = fc.tuple(...[7, 3, 1, 6, 2, 5, 4].map(day)).map((days) => days.flat());
+/** Nights that end in the small hours, where a day's end can meet a change of the clocks. */
+const nights = fc
+  .tuple(fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 3 }), fc.integer({ min: 1, max: 8 }))
+  .map(([weekdays, halfHours]) =>
+    weekdays.flatMap((weekday) => [
+      { weekday, startMinute: 1020, endMinute: 1440 },
+      { weekday: (weekday % 7) + 1, startMinute: 0, endMinute: halfHours * 30 },
+    ]),
+  );
+
+export const anyWeek = fc.oneof(
+  { arbitrary: fc.tuple(...[7, 3, 1, 6, 2, 5, 4].map(day)).map((days) => days.flat()), weight: 3 },
+  nights,
+);
 
 const secondsAway = fc.oneof(
   fc.integer({ min: -24, max: 24 }).map((step) => step * 300),
