@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
   words: { flexBasis: 140, flexGrow: 1, rowGap: 2, paddingVertical: 4 },
   name: { flexShrink: 1 },
   chip: {
+    marginVertical: 6,
     paddingHorizontal: 10,
     paddingVertical: 7,
     backgroundColor: COLORS.orangeWash,

@@ -13,8 +13,8 @@ export default function RingtonesScreen() {
         <ToneCard key={row.line} row={row} />
       ))}
       <AppText type="small" color={COLORS.textSoft}>
-        The volume keys do not silence these tones: tap Silence on the notification. Whenever a tone
-        does not play, the phone rings in its usual way.
+        The volume keys do not silence these tones: tap Silence on the notification, or swipe it
+        away. Whenever a tone does not play, the phone rings in its usual way.
       </AppText>
     </Screen>
   );
