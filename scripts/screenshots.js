@@ -5,6 +5,7 @@ import { inProject } from "./lib/project";
 const IN_DOCS = [
   "home-closed",
   "override",
+  "override-day-off",
   "schedule",
   "activity",
   "editor-night",
