@@ -40,7 +40,7 @@ const FACTS = {
   },
 };
 
-export const readFact = (name) => orElse(`reading ${name}`, limited(FACTS[name]()));
+const readFact = (name) => orElse(`reading ${name}`, limited(FACTS[name]()));
 
 export async function readFacts() {
   const facts = Object.keys(FACTS).map(async (name) => [name, await readFact(name)]);

@@ -15,7 +15,7 @@ import {
 } from "./shifts";
 
 export const MINUTE_STEP = 5;
-export const MAX_PERIODS_PER_DAY = 12;
+const MAX_PERIODS_PER_DAY = 12;
 
 /**
  * Rounds a picked minute to the nearest step. As an end, midnight is 24:00. A start is at most

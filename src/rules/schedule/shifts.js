@@ -3,14 +3,14 @@
 // joins and splits them.
 import { DAY_MINUTES } from "../time/clock";
 
-export const dayAfter = (weekday) => (weekday % 7) + 1;
+const dayAfter = (weekday) => (weekday % 7) + 1;
 
 export const isNight = ({ startMinute, endMinute }) => endMinute < startMinute;
 
 export const lengthOf = (shift) =>
   shift.endMinute - shift.startMinute + (isNight(shift) ? DAY_MINUTES : 0);
 
-export const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
+const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
 
 /** Whether `list` has a shift or period with the same day and hours as `one`. */
 export const holds = (list, one) =>
