@@ -1,12 +1,10 @@
 // What the date and time fields of "Until a chosen time" hold before the owner has picked them.
 // ends.js describes `choice` and `context`.
-import { MINUTE_STEP } from "../schedule/changes";
+import { LAST_STEP } from "../schedule/changes";
 import { joinShifts, minuteThatEndsDayBefore, startingOn } from "../schedule/shifts";
 import { DAY, DAY_MINUTES, minuteOfDayAt, weekdayOf } from "../time/clock";
 import { dateAt } from "../time/labels";
 import { movableOverride, startOverride } from "./ends";
-
-const LAST_STEP = DAY_MINUTES - MINUTE_STEP;
 
 /** A whole hour that is one to two hours away. It can lie past midnight. */
 const minuteSoon = ({ zone, now }) => (Math.floor(minuteOfDayAt(zone, now) / 60) + 2) * 60;

@@ -15,6 +15,8 @@ import {
 } from "./shifts";
 
 export const MINUTE_STEP = 5;
+/** The last step before midnight, 23:55. */
+export const LAST_STEP = DAY_MINUTES - MINUTE_STEP;
 const MAX_PERIODS_PER_DAY = 12;
 
 /**
@@ -23,7 +25,7 @@ const MAX_PERIODS_PER_DAY = 12;
  */
 export function nearestStep(minute, isEnd) {
   const step = Math.round(minute / MINUTE_STEP) * MINUTE_STEP;
-  return isEnd ? step || DAY_MINUTES : Math.min(step, DAY_MINUTES - MINUTE_STEP);
+  return isEnd ? step || DAY_MINUTES : Math.min(step, LAST_STEP);
 }
 
 function describeClash(shift, period, other) {

@@ -3,7 +3,7 @@
 // editor opened with, and becomes null once the owner picks an End.
 import { DAY_MINUTES, WEEKDAYS } from "../time/clock";
 import { formatMinute } from "../time/labels";
-import { MINUTE_STEP, changeProblem } from "./changes";
+import { LAST_STEP, MINUTE_STEP, changeProblem } from "./changes";
 import { formatShifts } from "./labels";
 import { holds, isNight, joinShifts, lengthOf, startingOn } from "./shifts";
 import { suggestHours } from "./suggestion";
@@ -69,10 +69,7 @@ export function draftProblem(periods, draft) {
   const { weekdays, startMinute, endMinute } = draft;
   if (weekdays.length === 0 || !weekdays.every((day) => WEEKDAYS.includes(day)))
     return "Choose a day.";
-  if (
-    !isStep(startMinute, 0, DAY_MINUTES - MINUTE_STEP) ||
-    !isStep(endMinute, MINUTE_STEP, DAY_MINUTES)
-  ) {
+  if (!isStep(startMinute, 0, LAST_STEP) || !isStep(endMinute, MINUTE_STEP, DAY_MINUTES)) {
     return "Choose times in 5-minute steps between 00:00 and 24:00.";
   }
   if (endMinute === startMinute) {

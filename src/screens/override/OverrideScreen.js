@@ -44,7 +44,7 @@ export default function OverrideScreen({ navigation, route }) {
         chosen={[sheet.mode]}
         onPress={(mode) => choose({ mode })}
       />
-      {/* Above the options, so that large text never pushes it out of view. */}
+      {/* Above the options, so that it is in view when the sheet opens, even with large text. */}
       <Notice tint="amber" spoken text={sheet.note} />
       <OptionGroup label="End point">
         {sheet.rows.map((row) => (
