@@ -34,6 +34,17 @@ test.each([
   [[{ ...HOLIDAY, mode: "open" }], {}, ["Open until Sun 24 Jan 24:00"]],
   [[override("closed", berlin("2027-01-25T13:00"))], {}, ["Closed until Mon 25 Jan 13:00"]],
   [[override("closed", berlin("2027-01-05T00:00"))], {}, ["Closed until midnight tonight"]],
+  // The clocks change on these two Sundays, which last 23 and 25 hours.
+  [
+    [override("closed", Date.parse("2027-03-29T00:00+02:00"))],
+    { now: berlin("2027-03-27T23:30") },
+    ["Closed until Mon 29 Mar"],
+  ],
+  [
+    [override("closed", berlin("2027-11-01T00:00"))],
+    { now: Date.parse("2027-10-31T00:30+02:00") },
+    ["Closed until midnight tonight"],
+  ],
   [[override("closed", monday("19:00:01"))], {}, ["Closed until 19:00"]],
   [[override("closed")], {}, ["Closed until cancelled"]],
   [[anHour("open")], { now: monday("17:30") }, ["Open until 19:00, Paused"]],

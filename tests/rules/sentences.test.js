@@ -1,6 +1,14 @@
 import { workCallOutlook } from "../../src/rules/status/outlook";
 import { describeChange, describeNoHours, warnOfNoHours } from "../../src/rules/status/sentences";
-import { WORKING_WEEK, berlin, monday, override, phoneWith, savedWith } from "../support/examples";
+import {
+  WORKING_WEEK,
+  berlin,
+  monday,
+  override,
+  period,
+  phoneWith,
+  savedWith,
+} from "../support/examples";
 
 function change(values, facts) {
   const phone = phoneWith(facts);
@@ -31,6 +39,13 @@ test.each([
     "Closes at 00:00",
   ],
   [under("open", monday("19:00:40")), {}, "Closes at 19:00"],
+  [{ periods: [period(2, "00:00", "08:00")] }, {}, "Opens at midnight tonight"],
+  [{ periods: [period(3, "00:00", "08:00")] }, {}, "Opens Wed 6 Jan at 00:00"],
+  [
+    { periods: [period(1, "00:00", "08:00")], ...under("closed", berlin("2027-01-25T00:00")) },
+    {},
+    "Opens Mon 25 Jan at 00:00",
+  ],
 ])("the next change %#", (values, facts, sentence) => {
   expect(change(values, facts)).toBe(sentence);
 });

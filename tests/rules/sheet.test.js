@@ -221,7 +221,8 @@ test("each row's time is when calls really next change, and Already means that n
     const verb = choice.mode === "open" ? "Closes" : "Opens";
     expect(row.offered).toBe(altersACall || ["chosen", "manual"].includes(choice.endKind));
     if (!row.offered) expect(row.text).toBe(`Already ${choice.mode}`);
-    else if (flip) expect(row.text).toBe(`${verb} ${formatWhen(zone, flip, now)}`);
+    else if (flip)
+      expect(row.text).toBe(`${verb} ${formatWhen(zone, flip, now, verb === "Closes")}`);
     else expect(row.text).toMatch(/only after you cancel|No change ahead/);
     seen[row.offered && !flip ? "never" : row.text.split(" ")[0]] += 1;
   }

@@ -1,6 +1,5 @@
 // How stored overrides are named. What calls meet is said by status/sentences.js.
-import { DAY, minuteOfDayAt } from "../time/clock";
-import { dateAt, formatDate, formatUntil } from "../time/labels";
+import { dateAt, formatDate, formatUntil, midnightAhead } from "../time/labels";
 import { overrideInForce, overrideKey, withoutExpired } from "./overrides";
 
 export const OVERRIDE_ACTIONS = { open: "Open now", closed: "Close now" };
@@ -8,10 +7,10 @@ export const OVERRIDE_ACTIONS = { open: "Open now", closed: "Close now" };
 function formatEnd({ mode, endsAt }, { zone, now }) {
   if (endsAt === null) return "cancelled";
   // A holiday is named by the first day back. "Open until Monday" would seem to include Monday.
-  const isHoliday = mode === "closed" && minuteOfDayAt(zone, endsAt) === 0 && endsAt - now > DAY;
+  const isHoliday = mode === "closed" && midnightAhead(zone, endsAt, now) === "later";
   return isHoliday
     ? formatDate(dateAt(zone, endsAt), dateAt(zone, now))
-    : formatUntil(zone, endsAt, now);
+    : formatUntil(zone, endsAt, now, mode === "open");
 }
 
 /** "Open until 17:00", "Closed until Mon 25 Jan" or "Closed until cancelled". */

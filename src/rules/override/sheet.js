@@ -22,8 +22,9 @@ const isUncertain = ({ cause }) => cause !== null && cause !== "emergency";
 
 const isSameOutlook = (a, b) => a.open === b.open && a.nextChangeAt === b.nextChangeAt;
 
-function describeOwnEnd({ endsAt }, { zone, now }) {
-  return endsAt === null ? "Ends when you cancel" : `Ends ${formatWhen(zone, endsAt, now)}`;
+function describeOwnEnd({ mode, endsAt }, { zone, now }) {
+  if (endsAt === null) return "Ends when you cancel";
+  return `Ends ${formatWhen(zone, endsAt, now, mode === "open")}`;
 }
 
 function describeRealChange(outlook, phone) {

@@ -38,7 +38,7 @@ export const lastsUntilCancelled = ({ override }) => override?.endsAt === null;
 export function describeChange(outlook, { zone, now }) {
   const { open, cause, nextChangeAt } = outlook;
   if (nextChangeAt !== null) {
-    return `${open ? "Closes" : "Opens"} ${formatWhen(zone, nextChangeAt, now)}`;
+    return `${open ? "Closes" : "Opens"} ${formatWhen(zone, nextChangeAt, now, open)}`;
   }
   if (cause) return null;
   return lastsUntilCancelled(outlook) ? "Until you cancel" : "No change ahead";

@@ -51,12 +51,22 @@ function dayAndTime(zone, at, now, nearDays) {
   return [formatDay(zone, at, now, nearDays), words(...time)];
 }
 
-/** As `dayAndTime`, but a midnight ahead belongs to the day that it ends. */
-function dayAndTimeAhead(zone, at, now) {
-  if (minuteOfDayAt(zone, at) > 0 || daysBetween(zone, now, at) < 1)
-    return dayAndTime(zone, at, now);
-  const day = formatDay(zone, at - MINUTE, now);
-  return [day, day ? "24:00" : "midnight tonight"];
+/** For a midnight ahead, whether it is "tonight" or a "later" one. Else null. */
+export function midnightAhead(zone, at, now) {
+  const days = daysBetween(zone, now, at);
+  if (minuteOfDayAt(zone, at) > 0 || days < 1) return null;
+  return days === 1 ? "tonight" : "later";
+}
+
+/**
+ * As `dayAndTime`, for a time at which the line `closes` or else opens. A later midnight is 24:00 of
+ * the day that closes, or 00:00 of the day that opens.
+ */
+function dayAndTimeAhead(zone, at, now, closes) {
+  const midnight = midnightAhead(zone, at, now);
+  if (midnight === "tonight") return ["", "midnight tonight"];
+  if (midnight && closes) return [formatDay(zone, at - MINUTE, now), "24:00"];
+  return dayAndTime(zone, at, now);
 }
 
 const withAt = ([day, time]) => words(day, "at", time);
@@ -65,10 +75,11 @@ const withAt = ([day, time]) => words(day, "at", time);
 export const formatInstant = (zone, at, now) => words(...dayAndTime(zone, at, now));
 
 /** A time ahead, to follow "until": "17:00", "midnight tonight", "tomorrow 09:00". */
-export const formatUntil = (zone, at, now) => words(...dayAndTimeAhead(zone, at, now));
+export const formatUntil = (zone, at, now, closes) =>
+  words(...dayAndTimeAhead(zone, at, now, closes));
 
 /** A time ahead, to follow a verb: "at 17:00", "tomorrow at 09:00". */
-export const formatWhen = (zone, at, now) => withAt(dayAndTimeAhead(zone, at, now));
+export const formatWhen = (zone, at, now, closes) => withAt(dayAndTimeAhead(zone, at, now, closes));
 
 /** A past time, to follow a verb. It never says "tomorrow", even after the clock was set back. */
 export const formatPast = (zone, at, now) => withAt(dayAndTime(zone, at, now, PAST_DAYS));
