@@ -168,6 +168,15 @@ test("a chosen time starts at a holiday's end, and moves it", async () => {
   expect(storedValue("overrides")).toMatchObject([{ endsAt: berlin("2027-01-18T00:00") }]);
 });
 
+test("closed for the rest of the day, a chosen time shows today from the start", async () => {
+  const overrides = [override("closed", berlin("2027-01-05T00:00"))];
+  await closeUntilChosen({ values: { overrides } });
+  expect(screen.getByRole("button", { name: "End date, Mon 4 Jan" })).toBeOnTheScreen();
+  await pickTime("End time", 21, 0);
+  await tap("Confirm");
+  expect(storedValue("overrides")).toMatchObject([{ endsAt: monday("21:00") }]);
+});
+
 test("picking today does not leave a time that has passed", async () => {
   await closeUntilChosen();
   await pickTime("End time", 9, 0);

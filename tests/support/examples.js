@@ -33,12 +33,13 @@ export const hours = (weekdays, start, end) => ({
   add: weekdays.map((weekday) => shift(weekday, start, end)),
 });
 
-/** The periods that storage holds for nights from 22:00 to 06:00. */
-export const nightsOn = (...weekdays) =>
-  weekdays.flatMap((day) => [
-    period(day, "22:00", "24:00"),
-    period((day % 7) + 1, "00:00", "06:00"),
-  ]);
+/** The periods that storage holds for nights that start on `weekdays`. */
+export const nights = (weekdays, start, end) =>
+  weekdays.flatMap((day) => [period(day, start, "24:00"), period((day % 7) + 1, "00:00", end)]);
+
+export const nightsOn = (...weekdays) => nights(weekdays, "22:00", "06:00");
+
+export const EVENINGS = nights([7, 1, 2], "17:00", "02:00");
 
 export const WORK_LINE = {
   subscriptionId: 2,

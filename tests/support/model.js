@@ -9,7 +9,7 @@ const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
 const formats = new Map();
 
-function clockAt(timeZone, at) {
+export function clockAt(timeZone, at) {
   if (!formats.has(timeZone)) {
     const options = {
       timeZone,
@@ -242,7 +242,7 @@ function timingsAround([timeZone, change]) {
   };
 }
 
-const anyClockChange = fc.constantFrom(...CLOCK_CHANGES);
+export const anyClockChange = fc.constantFrom(...CLOCK_CHANGES);
 
 /** The part of a case that says when: zone, instant, schedule and override. */
 export const anyTiming = anyClockChange.chain((change) => timingsAround(change).single);

@@ -1,5 +1,6 @@
 // Turns what the owner chose into an override. A choice is `{ mode, endKind }`, and for a chosen
-// time also `untilMinute` and optionally `untilDate`. A context is a plan with `zone` and `now`.
+// time also `untilMinute` and optionally `untilDate`. chosenTime.js may add `unmovedEnd`. A context
+// is a plan with `zone` and `now`.
 import { nextScheduleFlip } from "../schedule/openHours";
 import { minuteThatEndsDayBefore } from "../schedule/shifts";
 import {
@@ -16,7 +17,7 @@ import { dateAt, yearAhead } from "../time/labels";
 import { decidingOverride, isOverrideExpired, overrideKey } from "./overrides";
 
 /** A day ends at midnight, or with the night that began on it. */
-function endOfToday({ periods, zone, now }) {
+export function endOfToday({ periods, zone, now }) {
   const endOfDayBefore = (midnight) =>
     midnight + minuteThatEndsDayBefore(periods, weekdayOf(midnight)) * MINUTE;
   const wall = wallClock(zone, now);
@@ -26,7 +27,8 @@ function endOfToday({ periods, zone, now }) {
   return nextWallTime(zone, now, end);
 }
 
-function chosenEnd({ zone, now }, { untilMinute, untilDate }) {
+function chosenEnd({ zone, now }, { untilMinute, untilDate, unmovedEnd }) {
+  if (unmovedEnd) return unmovedEnd;
   if (!untilDate) return nextClockTime(zone, now, untilMinute);
   const wall = Date.parse(untilDate) + untilMinute * MINUTE;
   // A time that has passed gives an end in the past, which `overrideProblem` refuses.
