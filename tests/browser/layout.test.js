@@ -134,6 +134,14 @@ async function inView(owner, text) {
   return (await message.boundingBox()).y;
 }
 
+async function expectInSheet(owner, text) {
+  const title = await owner
+    .shown(/^Override\s*$/)
+    .last()
+    .boundingBox();
+  expect(await inView(owner, text)).toBeGreaterThan(title.y + title.height);
+}
+
 const HOLIDAY = override("closed", berlin("2027-01-25T00:00"), { startsAt: monday("07:00") });
 
 describe.each(["short", "large"])("on the %s phone, on holiday,", (name) => {
@@ -146,11 +154,19 @@ describe.each(["short", "large"])("on the %s phone, on holiday,", (name) => {
     await owner.startSetUp({ overrides: [HOLIDAY] });
     await owner.tap(button);
     await owner.tap(end, "radio");
-    const title = await owner
-      .shown(/^Override\s*$/)
-      .last()
-      .boundingBox();
-    expect(await inView(owner, warning)).toBeGreaterThan(title.y + title.height);
+    await expectInSheet(owner, warning);
+  });
+});
+
+describe.each(["short", "large"])("on the %s phone", (name) => {
+  const owner = withOwner(PHONES[name]);
+
+  test("a row with all three kinds of cost is in view with Confirm", async () => {
+    const resting = override("closed", monday("08:30"), { startsAt: monday("07:30") });
+    await owner.startSetUp({ overrides: [resting, override("open")] });
+    await owner.tap("Close now");
+    await owner.tap("For the rest of the day", "radio");
+    await expectInSheet(owner, /^Skips Monday.* Ends “.* carries on/);
   });
 });
 

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import readline from "node:readline";
 import { ROOT } from "../../scripts/lib/project";
 import { startBrowser } from "../support/browser";
+import { nights } from "../support/examples";
 
 let npm;
 let browser;
@@ -84,5 +85,27 @@ test("closed for the rest of the day at 07:45, work calls are rejected until nex
     expect(await owner.callAt(local, "work")).toMatch(outcome);
     expect(await owner.ring("private")).toMatch(/^Rang/);
   }
+  expect(owner.trouble).toEqual([]);
+});
+
+test("at 01:10 after a night, the row names Saturday's shift, and another end keeps it", async () => {
+  const owner = await browser.newOwner();
+  await owner.startSetUp({ periods: nights([5, 6, 7], "17:30", "01:00") });
+  await owner.setClock("2027-01-09T00:50");
+  await owner.override("Open now", "For 1 hour");
+  await owner.reads("override", "Open until 01:50");
+  await owner.setClock("2027-01-09T01:10");
+
+  await owner.tap("Close now");
+  await owner.tap("For the rest of the day", "radio");
+  expect(await owner.control("For the rest of the day", "radio").textContent()).toContain(
+    "Skips Saturday 17:30–01:00. Ends “Open until 01:50”.",
+  );
+  await owner.tap("Until the next scheduled change", "radio");
+  await owner.seesNo("Skips");
+  await owner.tap("Confirm");
+  await owner.reads("status", /Closed.*Opens at 17:30/);
+  expect(await owner.callAt("2027-01-09T01:20", "work")).toMatch(/^Rejected/);
+  expect(await owner.callAt("2027-01-09T19:00", "work")).toMatch(/^Rang/);
   expect(owner.trouble).toEqual([]);
 });

@@ -37,27 +37,30 @@ const overridesAround = (now, drawn) =>
       ...(knewOfDialling && { knownDialling: "dialled" }),
     }));
 
-/** Any hours, stored overrides and emergency dialling as a `context`, and a `choice` on the sheet. */
-export const anyOverrideScene = fc
-  .record({
-    timing: anyTiming,
-    drawn: fc.uniqueArray(stored, { maxLength: 4, selector: ({ endsIn }) => endsIn }),
-    dialledIn: fc.option(hoursAway(-30, 2), { freq: 2 }),
-    choice: fc.record({
-      mode,
-      endKind: fc.constantFrom(...END_KINDS),
-      untilMinute: fc.nat(287).map((step) => step * 5),
-    }),
-    daysAhead: fc.nat(3),
-  })
-  .map(({ timing: { timeZone, at, periods }, drawn, dialledIn, choice, daysAhead }) => {
-    const now = Date.parse(at);
-    const zone = zoneTable(timeZone, now - 9 * DAY, now + 30 * DAY);
-    const emergencyDialling =
-      dialledIn === null ? null : { id: "dialled", times: [now + dialledIn] };
-    const untilDate = daysAhead > 1 ? dateAt(zone, now + daysAhead * DAY) : undefined;
-    return {
-      context: { periods, overrides: overridesAround(now, drawn), emergencyDialling, zone, now },
-      choice: { ...choice, untilDate, chosenAt: now },
-    };
-  });
+/** Any stored overrides and emergency dialling as a `context`, and a `choice` on the sheet. */
+export const overrideScenes = (timing) =>
+  fc
+    .record({
+      timing,
+      drawn: fc.uniqueArray(stored, { maxLength: 4, selector: ({ endsIn }) => endsIn }),
+      dialledIn: fc.option(hoursAway(-30, 2), { freq: 2 }),
+      choice: fc.record({
+        mode,
+        endKind: fc.constantFrom(...END_KINDS),
+        untilMinute: fc.nat(287).map((step) => step * 5),
+      }),
+      daysAhead: fc.nat(3),
+    })
+    .map(({ timing: { timeZone, at, periods }, drawn, dialledIn, choice, daysAhead }) => {
+      const now = Date.parse(at);
+      const zone = zoneTable(timeZone, now - 9 * DAY, now + 30 * DAY);
+      const emergencyDialling =
+        dialledIn === null ? null : { id: "dialled", times: [now + dialledIn] };
+      const untilDate = daysAhead > 1 ? dateAt(zone, now + daysAhead * DAY) : undefined;
+      return {
+        context: { periods, overrides: overridesAround(now, drawn), emergencyDialling, zone, now },
+        choice: { ...choice, untilDate, chosenAt: now },
+      };
+    });
+
+export const anyOverrideScene = overrideScenes(anyTiming);

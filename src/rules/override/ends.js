@@ -7,7 +7,7 @@ import {
   DAY,
   HOUR,
   MINUTE,
-  modulo,
+  midnightAt,
   nextClockTime,
   nextWallTime,
   wallClock,
@@ -21,7 +21,7 @@ export function endOfToday({ periods, zone, now }) {
   const endOfDayBefore = (midnight) =>
     midnight + minuteThatEndsDayBefore(periods, weekdayOf(midnight)) * MINUTE;
   const wall = wallClock(zone, now);
-  const lastMidnight = wall - modulo(wall, DAY);
+  const lastMidnight = midnightAt(zone, now);
   // Just after midnight, yesterday's night may still be running.
   const end = [lastMidnight, lastMidnight + DAY].map(endOfDayBefore).find((each) => each > wall);
   return nextWallTime(zone, now, end);

@@ -5,9 +5,9 @@ import { outlookAfter, workCallOutlook } from "../status/outlook";
 import { describeChange, describeNow, lastsUntilCancelled } from "../status/sentences";
 import { formatWhen } from "../time/labels";
 import { withDefaultTime } from "./chosenTime";
+import { describeCosts } from "./costs";
 import { ENDS, END_KINDS, confirmedAt, overrideProblem, startOverride } from "./ends";
-import { overrideKey, withOverride, withoutExpired } from "./overrides";
-import { overrideName } from "./sentences";
+import { withOverride } from "./overrides";
 
 export const overrideContext = ({ values }, { emergencyDialling, zone, now }) => ({
   periods: values.periods,
@@ -32,23 +32,15 @@ function describeRealChange(outlook, phone) {
   return `${outlook.open ? "Closes" : "Opens"} only after you cancel`;
 }
 
-function describeEnded(ended, { replaces }, phone) {
-  const sentences = ended.map((old) => {
-    const verb = overrideKey(old) === replaces ? "Replaces" : "Ends";
-    return `${verb} “${overrideName(old, phone)}”.`;
-  });
-  return sentences.join(" ");
-}
-
 /** What confirming `override` would do. `before` is the outlook without it. */
-function describeOutcome(override, { alwaysOffered }, before, saved, phone) {
-  const stored = withoutExpired(saved.values.overrides, phone.now);
-  const overrides = withOverride(overrideContext(saved, phone), override);
+function describeOutcome(override, { alwaysOffered, isTicked }, before, saved, phone) {
+  const context = overrideContext(saved, phone);
+  const overrides = withOverride(context, override);
   const after = outlookAfter({ overrides }, saved, phone);
-  const ended = stored.filter((old) => !overrides.includes(old));
-  const warning = describeEnded(ended, override, phone) || null;
+  const costs = isTicked ? describeCosts(override, overrides, context) : null;
+  // The first of the overrides is an older one when the new one is not stored.
   if (isUncertain(after))
-    return { after, offered: true, text: describeOwnEnd(override, phone), warning };
+    return { after, offered: true, text: describeOwnEnd(overrides[0], phone), warning: costs };
 
   const already = isSameOutlook(before, after) ? `Already ${override.mode}` : null;
   if (already && !alwaysOffered) return { after, offered: false, text: already, warning: null };
@@ -56,7 +48,7 @@ function describeOutcome(override, { alwaysOffered }, before, saved, phone) {
     after,
     offered: true,
     text: describeRealChange(after, phone),
-    warning: warning ?? (already && `${already}, so this alters no call.`),
+    warning: costs ?? (already && `${already}, so this alters no call.`),
   };
 }
 
@@ -87,17 +79,18 @@ function describeCaveats(outlook, phone) {
 export function describeSheet(choice, saved, phone) {
   const before = workCallOutlook(saved, phone);
   const rows = END_KINDS.map((endKind) => {
+    const isTicked = endKind === choice.endKind;
     // The ticked end is worked out as of the tick, so that it does not roll on once it has passed.
-    const now = endKind === choice.endKind ? choice.chosenAt : phone.now;
+    const now = isTicked ? choice.chosenAt : phone.now;
     const context = overrideContext(saved, { ...phone, now });
     const filled = withDefaultTime({ ...choice, endKind }, context);
     const override = confirmedAt(startOverride(filled, context), phone.now);
     const problem = overrideProblem(override, phone);
-    const end = ENDS[endKind];
+    const { label, alwaysOffered } = ENDS[endKind];
     const outcome = problem
       ? { offered: true }
-      : describeOutcome(override, end, before, saved, phone);
-    return { endKind, label: end.label, override, problem, ...outcome };
+      : describeOutcome(override, { alwaysOffered, isTicked }, before, saved, phone);
+    return { endKind, label, override, problem, ...outcome };
   });
   // The caveats do not depend on the end, so any row that can be saved will give them.
   const { after } = rows.find(({ problem }) => !problem);

@@ -25,6 +25,9 @@ export function wallClock(zone, at) {
   return at + (zone.clockChanges.findLast((change) => change.at <= at) ?? zone).offset;
 }
 
+/** The start of the day that the phone's clock shows at `at`, as `wallClock` gives it. */
+export const midnightAt = (zone, at) => Math.floor(wallClock(zone, at) / DAY) * DAY;
+
 /** Minutes since Monday 00:00 on the phone's clock. */
 export function weekMinuteAt(zone, at) {
   return modulo(Math.floor(wallClock(zone, at) / MINUTE) + EPOCH_WEEK_MINUTE, WEEK_MINUTES);
@@ -54,7 +57,7 @@ export function nextWallTime(zone, after, wall) {
 
 /** The next instant at which the clock turns to `minute`, or jumps over it. */
 export function nextClockTime(zone, after, minute) {
-  const today = Math.floor(wallClock(zone, after) / DAY) * DAY + minute * MINUTE;
+  const today = midnightAt(zone, after) + minute * MINUTE;
   return nextWallTime(zone, after, today) ?? nextWallTime(zone, after, today + DAY);
 }
 

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc";
-import { DAY, MINUTE, minuteOfDayAt, repetitionAt, wallClock } from "./clock";
+import { DAY, MINUTE, midnightAt, minuteOfDayAt, repetitionAt, wallClock } from "./clock";
 
 dayjs.extend(utc);
 
@@ -28,7 +28,10 @@ export function formatDays(weekdays) {
 
 const clockAt = (zone, at) => dayjs.utc(wallClock(zone, at));
 
-export const dateAt = (zone, at) => clockAt(zone, at).format(ISO_DATE);
+/** The date, written as 2027-01-25, of a date and time as `wallClock` gives them. */
+export const dateOf = (wall) => dayjs.utc(wall).format(ISO_DATE);
+
+export const dateAt = (zone, at) => dateOf(wallClock(zone, at));
 
 export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format(ISO_DATE);
 
@@ -39,8 +42,7 @@ export const yearAhead = (zone, now) => clockAt(zone, now).add(1, "year").format
 export const formatDate = (date, today) =>
   dayjs.utc(date).format(date.slice(0, 4) === today.slice(0, 4) ? "ddd D MMM" : "ddd D MMM YYYY");
 
-const daysBetween = (zone, now, at) =>
-  Math.floor(wallClock(zone, at) / DAY) - Math.floor(wallClock(zone, now) / DAY);
+const daysBetween = (zone, now, at) => (midnightAt(zone, at) - midnightAt(zone, now)) / DAY;
 
 const formatDay = (zone, at, now, nearDays = NEAR_DAYS) =>
   nearDays[daysBetween(zone, now, at)] ?? formatDate(dateAt(zone, at), dateAt(zone, now));
