@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { startOverride } from "../../src/rules/override/ends";
+import { ENDS, confirmedAt, startOverride } from "../../src/rules/override/ends";
 import { withOverride } from "../../src/rules/override/overrides";
 import { describeOverrides } from "../../src/rules/override/sentences";
 import {
@@ -81,6 +81,23 @@ describe("a new override", () => {
         endKind: "chosen",
       },
     ]);
+  });
+
+  describe("of a kind that is added to the table", () => {
+    afterEach(() => delete ENDS.twoHours);
+
+    test.each([
+      [true, "20:10"],
+      [false, "20:00"],
+    ])("counted from Confirm: %s, ends at %s", (countsFromConfirm, end) => {
+      ENDS.twoHours = { endsAt: ({ now }) => now + 2 * HOUR, countsFromConfirm };
+      const started = startOverride({ mode: "open", endKind: "twoHours" }, context([]));
+      // The sheet brings it up to date, and then Confirm does.
+      const confirmed = ["18:05", "18:10"].map(monday).reduce(confirmedAt, started);
+      expect(withOverride(context([]), confirmed)).toEqual([
+        { mode: "open", startsAt: monday("18:10"), endsAt: monday(end), endKind: "chosen" },
+      ]);
+    });
   });
 
   test.each([

@@ -37,10 +37,11 @@ function chosenEnd({ zone, now }, { untilMinute, untilDate, unmovedEnd }) {
 
 /**
  * The ends that the sheet lists, in its order. `endsAt` gives null for "until cancelled". An end
- * that is `alwaysOffered` can be ticked even when it would alter no call.
+ * that is `alwaysOffered` can be ticked even when it would alter no call. One that `countsFromConfirm`
+ * keeps its length while the sheet is open, and any other stays as shown.
  */
 export const ENDS = {
-  oneHour: { label: "For 1 hour", endsAt: ({ now }) => now + HOUR },
+  oneHour: { label: "For 1 hour", endsAt: ({ now }) => now + HOUR, countsFromConfirm: true },
   restOfDay: { label: "For the rest of the day", endsAt: endOfToday },
   nextChange: {
     label: "Until the next scheduled change",
@@ -78,15 +79,16 @@ export function startOverride(choice, context) {
     endsAt,
     endKind: storedKind(endKind, endsAt),
     ...(emergencyDialling && { knownDialling: emergencyDialling.id }),
+    ...(ENDS[endKind].countsFromConfirm && { lasts: endsAt - now }),
     ...(moved && { replaces: overrideKey(moved) }),
   };
 }
 
-/** Starts the override at `now`. An hour is counted from then, and any other end stays as shown. */
+/** Starts the override at `now`. If it `lasts` a set time, that is counted from then. */
 export const confirmedAt = (override, now) => ({
   ...override,
   startsAt: now,
-  ...(override.endKind === "oneHour" && { endsAt: ENDS.oneHour.endsAt({ now }) }),
+  ...(override.lasts && { endsAt: now + override.lasts }),
 });
 
 /** Why `override` cannot be saved now, or null when it can. */

@@ -40,8 +40,9 @@ const outlasts = (one, other) => (one.endsAt ?? Infinity) > (other.endsAt ?? Inf
 /**
  * The plan's overrides once a new one is confirmed. It changes nothing after its own end, so each
  * older override that outlasts it is only paused. The exception is the one whose key is `replaces`.
+ * Neither that field nor `lasts` is stored.
  */
-export function withOverride({ overrides, emergencyDialling }, { replaces, ...added }) {
+export function withOverride({ overrides, emergencyDialling }, { replaces, lasts, ...added }) {
   const paused = withoutOverride(overrides, replaces).filter((old) => outlasts(old, added));
   const beneath = { overrides: paused.slice(0, 1), emergencyDialling };
   const isNeedless = decidingOverride(beneath, added.startsAt)?.mode === added.mode;
