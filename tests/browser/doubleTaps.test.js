@@ -1,5 +1,13 @@
 import { SIMS } from "../../src/mock/fixtures";
-import { PRIVATE_TONE, WORK_LINE, decisionNumbered, override, period } from "../support/examples";
+import {
+  PRIVATE_TONE,
+  WORK_LINE,
+  berlin,
+  decisionNumbered,
+  monday,
+  override,
+  period,
+} from "../support/examples";
 import { withOwner } from "../support/withOwner";
 
 const owner = withOwner();
@@ -114,4 +122,21 @@ describe.each([60, 250])("a second tap %d ms later does nothing", (gap) => {
     await doubleTap("Continue", "Skip");
     await isShown("Step 2 of 4");
   });
+});
+
+test("a holiday that slides under a second tap 600 ms later is asked about", async () => {
+  const startsAt = monday("07:30");
+  const holiday = override("closed", berlin("2027-01-25T00:00"), { startsAt });
+  await owner.startSetUp({ overrides: [override("open", monday("08:30"), { startsAt }), holiday] });
+  await owner.settled();
+  await owner.control(/^Cancel override: Open/).click();
+  await owner.page.waitForTimeout(600);
+  await owner.settled();
+  await owner.page.mouse.down();
+  await owner.page.mouse.up();
+
+  await owner.sees("Cancel “Closed until Mon 25 Jan”?");
+  expect(await owner.control("Cancel").count()).toBe(0);
+  await owner.tap("Keep it");
+  expect(await owner.stored("overrides")).toEqual([holiday]);
 });

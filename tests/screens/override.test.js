@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { HOUR, MINUTE } from "../../src/rules/time/clock";
+import { DAY, HOUR, MINUTE } from "../../src/rules/time/clock";
 import { berlin, monday, override, period } from "../support/examples";
 import {
   daysOffered,
@@ -157,7 +157,19 @@ test("an opening during a holiday only pauses it, and each override has its own 
   await tap("Confirm");
   expect(screen.getAllByTestId("override")[1]).toHaveTextContent(/^Closed until Mon 25 JanPaused/);
   await tap("Cancel override: Closed until Mon 25 Jan");
+  await tap("End it now");
   expect(storedValue("overrides")).toMatchObject([{ mode: "open", endKind: "nextChange" }]);
+});
+
+test.each([
+  ["24 hours away", monday("18:00") + DAY, false],
+  ["over 24 hours away", monday("18:01") + DAY, true],
+  ["no date", null, false],
+])("cancelling an override whose end is %s", async (_, endsAt, asks) => {
+  await renderApp({ values: { overrides: [override("open", endsAt)] } });
+  await tap(/^Cancel override/);
+  expect(screen.queryByText(/^Cancel “Open until .*”\?$/) !== null).toBe(asks);
+  expect(storedValue("overrides")).toHaveLength(asks ? 1 : 0);
 });
 
 test("a chosen time starts at a holiday's end, and moves it", async () => {

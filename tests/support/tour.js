@@ -116,6 +116,8 @@ export async function tour(owner, look) {
   await at("ringtones", "This tone cannot play");
   await owner.tap("Back");
   await owner.tap(/^Cancel override: Closed/);
+  await at("cancel-holiday", "Cancel “Closed until Mon 25 Jan”?");
+  await owner.tap("End it now");
   await owner.tap(/^Cancel override: Open/);
   await owner.open("Settings");
   await at("settings", "Reset app");

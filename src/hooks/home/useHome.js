@@ -19,6 +19,7 @@ import { describeChange, describeNoHours } from "../../rules/status/sentences";
 import { blocksDecisions } from "../../rules/storage/records";
 import { weekdayAt } from "../../rules/time/clock";
 import useAction from "../app/useAction";
+import useDialog, { dangerous } from "../app/useDialog";
 
 export default function useHome() {
   const saved = useSelector(selectSaved);
@@ -32,8 +33,19 @@ export default function useHome() {
 
   const { workLine, overrides, activity } = saved.values;
   const { run, busy, error } = useAction(overrides[0]?.id);
+  const ask = useDialog();
   const recentCalls = checks.find(({ key }) => key === "recentCalls");
   const isSetUp = workLine !== null && !blocksDecisions(saved.unreadable);
+
+  async function cancel({ key, name, asksFirst }) {
+    const question = {
+      title: `Cancel “${name}”?`,
+      message: "To have it back, you would need to pick its date again.",
+      actions: dangerous("End it now", "Keep it"),
+    };
+    if (asksFirst && !(await ask(question))) return;
+    await run(cancelOverride(key), { toast: "Override cancelled" });
+  }
 
   return {
     needsWorkSim: outlook.cause === "noWorkLine" && !workLine,
@@ -46,7 +58,7 @@ export default function useHome() {
     canOverride: isSetUp,
     flippingMode: flippingMode(outlook),
     overrides: describeOverrides(overrides, outlook, phone),
-    cancelOverride: (key) => run(cancelOverride(key), { toast: "Override cancelled" }),
+    cancelOverride: cancel,
     noHours: isSetUp && hasNoHours ? describeNoHours(outlook) : null,
     menu: {
       today: hoursUnreadable

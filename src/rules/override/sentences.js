@@ -1,4 +1,5 @@
 // How stored overrides are named. What calls meet is said by status/sentences.js.
+import { DAY } from "../time/clock";
 import { dateAt, formatDate, formatUntil, midnightAhead } from "../time/labels";
 import { overrideInForce, overrideKey, withoutExpired } from "./overrides";
 
@@ -20,12 +21,16 @@ export const overrideName = (override, time) =>
 /** The badge of the override in force, by the outlook's source, when it may not be deciding calls. */
 const BADGES = { failSafe: "Paused", unknown: "Not confirmed" };
 
-/** The `key`, `name` and `badge` of each stored override, newest first. */
+/**
+ * The `key`, `name` and `badge` of each stored override, newest first. Cancelling one `asksFirst` when
+ * its end is a date over 24 hours away.
+ */
 export function describeOverrides(overrides, outlook, phone) {
   const inForce = overrideInForce(overrides, phone.now);
   return withoutExpired(overrides, phone.now).map((override) => ({
     key: overrideKey(override),
     name: overrideName(override, phone),
     badge: override === inForce ? (BADGES[outlook.source] ?? null) : "Paused",
+    asksFirst: override.endsAt !== null && override.endsAt - phone.now > DAY,
   }));
 }

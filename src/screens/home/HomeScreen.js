@@ -46,12 +46,12 @@ export default function HomeScreen({ navigation }) {
       <HomeNotices home={home} />
       {home.overrides.length > 0 && (
         <MenuGroup inset={12}>
-          {home.overrides.map(({ key, name, badge }) => (
+          {home.overrides.map((row) => (
             <OverrideRow
-              key={key}
-              name={name}
-              badge={badge}
-              onCancel={() => home.cancelOverride(key)}
+              key={row.key}
+              name={row.name}
+              badge={row.badge}
+              onCancel={() => home.cancelOverride(row)}
             />
           ))}
         </MenuGroup>
