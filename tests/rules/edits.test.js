@@ -1,12 +1,7 @@
 // The week is modelled as a set of open minutes, and changed only by reading what the screen says.
 import * as fc from "fast-check";
 import { applyChange, changeProblem, copyDayChange } from "../../src/rules/schedule/changes";
-import {
-  describeSave,
-  formatRemoval,
-  warnOfJoins,
-  weekDifference,
-} from "../../src/rules/schedule/difference";
+import { weekDifference } from "../../src/rules/schedule/difference";
 import {
   daysAlike,
   deleteChange,
@@ -17,12 +12,19 @@ import {
   withStart,
 } from "../../src/rules/schedule/draft";
 import { formatShift, formatShifts } from "../../src/rules/schedule/labels";
+import {
+  describeSave,
+  formatRemoval,
+  warnOfJoins,
+  warnOfLosses,
+} from "../../src/rules/schedule/sentences";
 import { isNight, joinShifts, startingOn, without } from "../../src/rules/schedule/shifts";
 import { parseRecord, serialiseRecord } from "../../src/rules/storage/records";
 import { WEEKDAYS, toggleDay } from "../../src/rules/time/clock";
 import { dayName } from "../../src/rules/time/labels";
 import { count, nightsOn, period } from "../support/examples";
 import { anyWeek, seeded } from "../support/model";
+import { anyWorkWeek, modelRange, modelShifts } from "../support/workWeeks";
 
 const STEPS_A_DAY = 288;
 
@@ -37,9 +39,9 @@ const openSteps = (periods) =>
     .flatMap((each) => stepsOf(each.weekday, each.startMinute, each.endMinute))
     .sort((a, b) => a - b);
 
-/** The days that `text` names, one by one or as "Monday to Friday". */
+/** The days that `text` names, one by one or as "Monday to Friday". A night counts by its first. */
 function daysSaid(text) {
-  const named = WEEKDAYS.filter((day) => text.includes(dayName(day)));
+  const named = WEEKDAYS.filter((day) => text.split(" into ")[0].includes(dayName(day)));
   const isRun = /day to [A-Z]/.test(text);
   return isRun ? WEEKDAYS.filter((day) => named[0] <= day && day <= named[1]) : named;
 }
@@ -47,27 +49,32 @@ function daysSaid(text) {
 /** The minutes of each range in `hours`, on each day that `days` names. */
 const stepsSaid = (hours, days) =>
   daysSaid(days).flatMap((day) =>
-    [...hours.matchAll(/(\d\d):(\d\d)–(\d\d):(\d\d)( next day)?/g)].flatMap(
-      ([, a, b, c, d, next]) =>
-        stepsOf(day, a * 60 + Number(b), c * 60 + Number(d) + (next ? 1440 : 0)),
+    [...hours.matchAll(/(nights? of )?(\d\d):(\d\d)–(\d\d):(\d\d)( next day)?/g)].flatMap(
+      ([, night, a, b, c, d, next]) =>
+        stepsOf(day, a * 60 + Number(b), c * 60 + Number(d) + (night || next ? 1440 : 0)),
     ),
   );
 
+const clausesOf = (text) => text.split(/, and |\. /);
+
+const readClauses = (text) =>
+  clausesOf(text)
+    .flatMap((clause) => stepsSaid(clause, clause))
+    .sort((a, b) => a - b);
+
+/** The minutes that the sentences say Save `closes`, `replaces` and `opens`. */
 function readEditor(sentences) {
-  const said = { closes: [], opens: [] };
+  const said = { closes: [], replaces: [], opens: [] };
   for (const sentence of sentences) {
-    const [, closed = "", opened = ""] =
-      /changes (.*?) to (.*) on/.exec(sentence) ?? /removes (.*)|adds (.*)/.exec(sentence);
-    said.closes.push(...stepsSaid(closed, sentence));
-    said.opens.push(...stepsSaid(opened, sentence));
+    const [, old = "", fresh = ""] = /(?:changes (.*?) to|adds) (.*) on/.exec(sentence) ?? [];
+    if (sentence.startsWith("Save removes")) said.closes.push(...readClauses(sentence));
+    said.replaces.push(...stepsSaid(old, sentence));
+    said.opens.push(...stepsSaid(fresh, sentence));
   }
   return said;
 }
 
-const readRemoval = (difference) =>
-  formatRemoval(difference)
-    .split(", and ")
-    .flatMap((clause) => stepsSaid(clause, clause));
+const readRemoval = (difference) => readClauses(formatRemoval(difference));
 
 function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
   let draft = openDraft(periods, tapped);
@@ -129,7 +136,7 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
       const shifts = joinShifts(periods);
       const edit = EDITS[taps.kind](periods, shifts, taps, shifts[taps.place % shifts.length]);
       if (!edit) continue;
-      const closed = new Set(edit.closes);
+      const closed = new Set([...edit.closes, ...(edit.replaces ?? [])]);
       const expected = [...openSteps(periods).filter((step) => !closed.has(step)), ...edit.opens];
 
       const warning = warnOfJoins(weekDifference(periods, edit.change)) ?? "";
@@ -165,4 +172,53 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
   );
   expect(Object.keys(made)).toHaveLength(8);
   expect(Math.min(joins, ...Object.values(made))).toBeGreaterThan(20);
+});
+
+test("the words name the minutes that close, and none that stays open", () => {
+  const seen = { halfANight: 0, wholeNight: 0, copyAsks: 0, copyOnlyAdds: 0, longNight: 0 };
+
+  function holds(periods, taps) {
+    const shifts = joinShifts(periods);
+    const edit = EDITS[taps.kind](periods, shifts, taps, shifts[taps.place % shifts.length]);
+    fc.pre(Boolean(edit));
+    const difference = weekDifference(periods, edit.change);
+    const after = applyChange(periods, edit.change, 2, () => "new");
+    const staysOpen = new Set(openSteps(after));
+    const closes = (step) => !staysOpen.has(step);
+
+    const closing = openSteps(periods).filter(closes);
+    expect(readRemoval(difference).join()).toBe(closing.join());
+    expect(edit.closes.every(closes)).toBe(true);
+
+    const warning = warnOfLosses(difference) ?? "";
+    const lost = periods.filter((each) => openSteps([each]).every(closes));
+    expect(readClauses(warning).join()).toBe(openSteps(lost).join());
+
+    const nightsOf = (week) => modelShifts(week).filter(({ to }) => to > 1440);
+    for (const night of nightsOf(periods)) {
+      const { weekday, from, to } = night;
+      const halves = [stepsOf(weekday, from, 1440), stepsOf(weekday, 1440, to)];
+      const gone = halves.filter((half) => half.every(closes)).length;
+      if (gone > 0) seen[gone === 2 ? "wholeNight" : "halfANight"] += 1;
+      const namesIt = (clause) =>
+        clause.includes(modelRange(night)) && daysSaid(clause).includes(weekday);
+      for (const text of [warning, formatRemoval(difference)]) {
+        expect(clausesOf(text).some(namesIt)).toBe(gone === 2);
+      }
+    }
+
+    // Copy day asks about these two lists.
+    const old = nightsOf(periods).map((night) => JSON.stringify(night));
+    const makesLongNight = nightsOf(after).some(
+      (night) => night.to - night.from >= 16 * 60 && !old.includes(JSON.stringify(night)),
+    );
+    expect(difference.closed.length > 0).toBe(closing.length > 0);
+    expect(difference.longNights.length > 0).toBe(makesLongNight);
+    if (makesLongNight) seen.longNight += 1;
+    if (taps.kind === "copy" && difference.removed.length > 0) {
+      seen[closing.length > 0 ? "copyAsks" : "copyOnlyAdds"] += 1;
+    }
+  }
+  fc.assert(fc.property(anyWorkWeek, anyTaps, holds), seeded(2500));
+  expect(Object.entries(seen).filter(([, times]) => times < 10)).toEqual([]);
 });

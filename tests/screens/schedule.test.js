@@ -61,14 +61,14 @@ test("deleting one period asks first only when it is the last", async () => {
 });
 
 test("copying a day asks before it removes hours, and copies to all days or none", async () => {
-  await openSchedule({ periods: [period(1, "09:00", "12:00"), period(2, "10:00", "11:00")] });
+  await openSchedule({ periods: [period(1, "09:00", "12:00"), period(2, "10:00", "13:00")] });
   await tap("Copy day to… (Monday)");
   await tap(/Tuesday/, "checkbox");
   await tap(/Sunday/, "checkbox");
   await tap("Copy");
-  await sees("This removes 10:00–11:00 from Tuesday.");
+  await sees("This removes 12:00–13:00 from Tuesday.");
   await tap("Cancel");
-  expect(stored()).toEqual(["1 540-720", "2 600-660"]);
+  expect(stored()).toEqual(["1 540-720", "2 600-780"]);
   await tap("Copy");
   await tap("Replace");
   expect(stored()).toEqual(["1 540-720", "2 540-720", "7 540-720"]);
@@ -143,7 +143,7 @@ test("copying over a night names the morning that goes with it", async () => {
   await tap("Copy day to… (Monday)");
   await tap(/Friday/, "checkbox");
   await tap("Copy");
-  await sees("This removes 18:00–24:00 from Friday, and 00:00–14:00 from Saturday.");
+  await sees("This removes the night of 18:00–14:00 from Friday into Saturday.");
 });
 
 test("a copy that meets the next morning as a long night asks, and removes nothing", async () => {
@@ -164,7 +164,9 @@ test("nights that move a day earlier warn of the one that goes", async () => {
   await pickTime("End", 8, 0);
   expect(screen.queryByText(/loses/)).toBeNull();
   await pickTime("Start", 0, 0);
-  await sees("Friday loses 22:00–24:00. Saturday loses 00:00–06:00.");
+  await sees(
+    "Monday to Thursday lose 22:00–24:00. You lose the night of 22:00–06:00 from Friday into Saturday.",
+  );
 });
 
 test("deleting from several days asks first", async () => {

@@ -59,7 +59,7 @@ export async function tour(owner, look) {
   await at("schedule-night", "Saturday night runs until 06:00");
   await owner.tap("Saturday 22:00–06:00 next day");
   await owner.setTime("Start", "00:00");
-  await at("editor-warning", "Sunday loses 00:00–06:00");
+  await at("editor-warning", "You lose the night of 22:00–06:00 from Saturday into Sunday");
   await owner.tap("Back");
   await owner.tap("Monday 09:00–12:00");
   await owner.tap("Tick all 5 days with these hours");
@@ -77,6 +77,17 @@ export async function tour(owner, look) {
   await owner.tap("For the rest of the day", "radio");
   await at("override-day-off", "Opens tomorrow at 09:00");
   await owner.tap("Dismiss");
+  await owner.override("Open now", "Until cancelled");
+  await owner.override("Close now", "For 1 hour");
+  await owner.tap("Close now");
+  await owner.tap("For the rest of the day", "radio");
+  await at("override-costs", "then carries on");
+  await owner.tap("Until a chosen time", "radio");
+  await owner.phone.getByLabel("End date").fill("2027-01-25");
+  await at("override-costs-dated", "Skips your hours from");
+  await owner.tap("Dismiss");
+  await owner.tap(/^Cancel override: Closed/);
+  await owner.tap(/^Cancel override: Open/);
   await owner.setClock("2027-01-04T18:00");
   await owner.ring("work");
   await owner.ring("private");

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { changeHours } from "../../redux/thunks/workLine";
 import { changeProblem, copyDayChange } from "../../rules/schedule/changes";
-import { formatRemoval, warnOfJoins, weekDifference } from "../../rules/schedule/difference";
+import { weekDifference } from "../../rules/schedule/difference";
 import { formatShifts } from "../../rules/schedule/labels";
+import { formatRemoval, warnOfJoins } from "../../rules/schedule/sentences";
 import { startingOn } from "../../rules/schedule/shifts";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
 import useDialog, { dangerous } from "../app/useDialog";
@@ -18,7 +19,7 @@ export default function useCopyDay(source, onDone) {
   const difference = changeProblem(periods, change) ? null : weekDifference(periods, change);
 
   const allowsRemoval = async () =>
-    difference.removed.length === 0 ||
+    difference.closed.length === 0 ||
     ask({
       title: "Replace existing hours?",
       message: `This removes ${formatRemoval(difference)}.`,

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { describeLongNights } from "../../rules/schedule/difference";
+import { describeLongNights } from "../../rules/schedule/sentences";
 import { joinShifts } from "../../rules/schedule/shifts";
 import useDialog from "../app/useDialog";
 import useForm from "../app/useForm";

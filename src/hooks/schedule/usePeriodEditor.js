@@ -2,13 +2,7 @@ import { useState } from "react";
 import { useStore } from "react-redux";
 import { changeHours, chooseWorkSim } from "../../redux/thunks/workLine";
 import { OwnerMessage } from "../../rules/app/ownerMessage";
-import {
-  describeSave,
-  formatRemoval,
-  warnOfJoins,
-  warnOfLosses,
-  weekDifference,
-} from "../../rules/schedule/difference";
+import { weekDifference } from "../../rules/schedule/difference";
 import {
   daysAlike,
   deleteChange,
@@ -18,6 +12,12 @@ import {
   withEnd,
   withStart,
 } from "../../rules/schedule/draft";
+import {
+  describeSave,
+  formatRemoval,
+  warnOfJoins,
+  warnOfLosses,
+} from "../../rules/schedule/sentences";
 import { warnOfNoHours } from "../../rules/status/sentences";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
 import useDialog, { dangerous } from "../app/useDialog";
@@ -51,13 +51,13 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
   }
 
   function deleteQuestion() {
-    const { leavesNoHours, removed } = deleting;
-    if (leavesNoHours) {
-      const message = warnOfNoHours("the work line", {}, saved, store.getState().phone);
-      return { title: "Delete your last hours?", message };
-    }
+    const { leavesNoHours, closed } = deleting;
     const message = `This removes ${formatRemoval(deleting)}.`;
-    return removed.length > 1 ? { title: `Delete from ${removed.length} days?`, message } : null;
+    if (leavesNoHours) {
+      const warning = warnOfNoHours("the work line", {}, saved, store.getState().phone);
+      return { title: "Delete your last hours?", message: `${message} ${warning}` };
+    }
+    return closed.length > 1 ? { title: `Delete from ${closed.length} days?`, message } : null;
   }
 
   async function remove() {

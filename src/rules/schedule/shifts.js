@@ -3,7 +3,7 @@
 // joins and splits them.
 import { DAY_MINUTES } from "../time/clock";
 
-const dayAfter = (weekday) => (weekday % 7) + 1;
+export const dayAfter = (weekday) => (weekday % 7) + 1;
 
 export const isNight = ({ startMinute, endMinute }) => endMinute < startMinute;
 
@@ -22,6 +22,18 @@ export const without = (list, others) => list.filter((each) => !holds(others, ea
 /** The shifts or periods that start on `weekday`, earliest first. */
 export const startingOn = (list, weekday) =>
   list.filter((each) => each.weekday === weekday).sort((a, b) => a.startMinute - b.startMinute);
+
+/** The parts of a period that none of `periods` covers, earliest first. */
+export function uncoveredParts({ weekday, startMinute: from, endMinute: to }, periods) {
+  const parts = [];
+  let startMinute = from;
+  for (const other of [...startingOn(periods, weekday), { startMinute: to, endMinute: to }]) {
+    const endMinute = Math.min(other.startMinute, to);
+    if (startMinute < endMinute) parts.push({ weekday, startMinute, endMinute });
+    startMinute = Math.max(startMinute, other.endMinute);
+  }
+  return parts;
+}
 
 /** The night whose morning falls on `weekday`, if there is one. */
 export const nightInto = (shifts, weekday) =>

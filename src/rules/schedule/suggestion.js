@@ -1,9 +1,13 @@
 import { MINUTE_STEP } from "./changes";
-import { holds, joinShifts, startingOn } from "./shifts";
+import { holds, joinShifts, lengthOf, uncoveredParts } from "./shifts";
 
 const WORKING_WEEK = [1, 2, 3, 4, 5];
 
-const stretch = (fromHour, toHour, atLeast) => ({ from: fromHour * 60, to: toHour * 60, atLeast });
+const stretch = (fromHour, toHour, atLeast) => ({
+  startMinute: fromHour * 60,
+  endMinute: toHour * 60,
+  atLeast,
+});
 
 // Where to look for free time, likeliest first. The lunch hour is suggested only when nothing else
 // is free.
@@ -18,24 +22,15 @@ const STRETCHES = [
   stretch(12, 13, MINUTE_STEP),
 ];
 
-function firstGap(day, { from, to, atLeast }) {
-  let startMinute = from;
-  for (const period of [...day, { startMinute: to, endMinute: to }]) {
-    const endMinute = Math.min(period.startMinute, to);
-    if (endMinute - startMinute >= atLeast) return { startMinute, endMinute };
-    startMinute = Math.max(startMinute, period.endMinute);
-  }
-  return null;
-}
+const firstGap = (periods, { atLeast, ...within }) =>
+  uncoveredParts(within, periods).find((gap) => lengthOf(gap) >= atLeast);
 
 /** The days and times that new hours start out with, when added from `weekday`. */
 export function suggestHours(periods, weekday) {
-  const day = startingOn(periods, weekday);
-  const gaps = STRETCHES.map((each) => firstGap(day, each)).filter(Boolean);
+  const gaps = STRETCHES.map((each) => firstGap(periods, { weekday, ...each })).filter(Boolean);
   // Hours that touch midnight could join the next day's, and be listed as a night.
-  const staysItself = (gap) =>
-    holds(joinShifts([...periods, { weekday, ...gap }]), { weekday, ...gap });
-  const free = gaps.find(staysItself) ?? gaps[0];
+  const staysItself = (gap) => holds(joinShifts([...periods, gap]), gap);
+  const { startMinute, endMinute } = gaps.find(staysItself) ?? gaps[0] ?? STRETCHES[0];
   const isFirst = periods.length === 0 && WORKING_WEEK.includes(weekday);
-  return { weekdays: isFirst ? WORKING_WEEK : [weekday], ...(free ?? firstGap([], STRETCHES[0])) };
+  return { weekdays: isFirst ? WORKING_WEEK : [weekday], startMinute, endMinute };
 }

@@ -1,0 +1,85 @@
+// The words of the Period Editor and of Copy day. Each takes the result of `weekDifference`.
+import { WEEKDAYS } from "../time/clock";
+import { dayName, formatDays } from "../time/labels";
+import { formatLength, formatRange, formatShift } from "./labels";
+import { dayAfter, isNight, lengthOf, startingOn } from "./shifts";
+
+const NUMBERS = ["one", "two", "three", "four", "five", "six", "seven"];
+
+/** Calls `say(words, weekdays)` once for each set of days for which `wordsFor` gives the same words. */
+function byDays(wordsFor, say) {
+  const words = WEEKDAYS.map(wordsFor);
+  return [...new Set(words)].filter(Boolean).map((each) =>
+    say(
+      each,
+      WEEKDAYS.filter((day, index) => words[index] === each),
+    ),
+  );
+}
+
+const hoursOn = (shifts, weekday) => startingOn(shifts, weekday).map(formatShift).join(", ");
+
+/** Calls `say(hours, weekdays)` for the shifts that are not nights. */
+function byHoursWithinADay(shifts, say) {
+  const withinADay = shifts.filter((shift) => !isNight(shift));
+  return byDays((day) => hoursOn(withinADay, day), say);
+}
+
+/** Names each night whole: a single one with both its days, and several by their first days. */
+const nameNights = (shifts) =>
+  byDays(
+    (day) => startingOn(shifts, day).filter(isNight).map(formatRange)[0],
+    (hours, days) =>
+      days.length > 1
+        ? `the nights of ${hours} that start on ${formatDays(days)}`
+        : `the night of ${hours} from ${dayName(days[0])} into ${dayName(dayAfter(days[0]))}`,
+  );
+
+const formatGoing = (shifts) =>
+  [
+    ...byHoursWithinADay(shifts, (hours, days) => `${hours} from ${formatDays(days)}`),
+    ...nameNights(shifts),
+  ].join(", and ");
+
+/** The minutes that close, to follow "removes": "09:00–17:00 from Monday to Friday". */
+export const formatRemoval = ({ closed }) => formatGoing(closed);
+
+/** One sentence for each thing that Save would do. */
+export function describeSave({ removed, added, unreplaced }) {
+  function actionOn(day) {
+    const [old, fresh] = [hoursOn(removed, day), hoursOn(added, day)];
+    const on = startingOn(added, day).some(isNight) ? ", starting on" : " on";
+    return fresh && (old ? `changes ${old} to ${fresh}${on}` : `adds ${fresh}${on}`);
+  }
+  return [
+    ...byDays(actionOn, (action, days) => `Save ${action} ${formatDays(days)}.`),
+    ...(unreplaced.length > 0 ? [`Save removes ${formatGoing(unreplaced)}.`] : []),
+  ];
+}
+
+const countNights = ({ length }) => `${NUMBERS[length - 1]} ${length > 1 ? "nights" : "night"}`;
+
+/** Names each night that comes of two periods meeting, or is null. */
+export const warnOfJoins = ({ joined }) =>
+  byDays(
+    (day) => hoursOn(joined, day),
+    (hours, days) =>
+      `This makes ${countNights(days)} of ${hours}, starting on ${formatDays(days)}.`,
+  ).join(" ") || null;
+
+/** Names each stored period of which no minute stays open, or is null. */
+export function warnOfLosses({ lost }) {
+  const say = (hours, days) =>
+    `${formatDays(days)} ${days.length > 1 ? "lose" : "loses"} ${hours}.`;
+  const nights = nameNights(lost).map((named) => `You lose ${named}.`);
+  return [...byHoursWithinADay(lost, say), ...nights].join(" ") || null;
+}
+
+/** The title and message of the question about new long nights. */
+export const describeLongNights = ({ longNights }) => ({
+  title: `Save a night of ${formatLength(Math.max(...longNights.map(lengthOf)))}?`,
+  message: byDays(
+    (day) => hoursOn(longNights, day),
+    (hours, days) => `Your hours will be ${hours}, starting on ${formatDays(days)}.`,
+  ).join(" "),
+});
