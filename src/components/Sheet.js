@@ -8,17 +8,22 @@ import { BusyContext } from "../hooks/app/useBusy";
 import useFirstFocus from "../hooks/app/useFirstFocus";
 import useReveal from "../hooks/app/useReveal";
 import useTapGuard from "../hooks/app/useTapGuard";
+import useToastFloor from "../hooks/app/useToastFloor";
 import AppText from "./AppText";
 import BusySpinner from "./BusySpinner";
 import Touchable from "./Touchable";
 
-/** The frame of a bottom sheet. `reveal` and `revealAt` are the arguments of `useReveal`. */
-export default function Sheet({ title, busy, reveal, revealAt, footer, children }) {
+/**
+ * The frame of a bottom sheet. `reveal` and `revealAt` are the arguments of `useReveal`. A `tall` sheet
+ * takes the whole height, so that its rows stay in place when its footer grows.
+ */
+export default function Sheet({ title, busy, reveal, revealAt, tall, footer, children }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const titleRef = useFirstFocus();
   const scroll = useReveal(reveal, revealAt);
   const guard = useTapGuard();
+  const onFooterLayout = useToastFloor();
   return (
     <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
       <Pressable
@@ -27,7 +32,7 @@ export default function Sheet({ title, busy, reveal, revealAt, footer, children 
         style={StyleSheet.absoluteFill}
         onPress={navigation.goBack}
       />
-      <View style={styles.sheet}>
+      <View style={[styles.sheet, tall && styles.tall]}>
         <View style={styles.handle} />
         <View style={styles.heading}>
           <AppText ref={titleRef} accessible role="heading" type="title" style={styles.title}>
@@ -39,16 +44,17 @@ export default function Sheet({ title, busy, reveal, revealAt, footer, children 
           </Touchable>
         </View>
         <BusyContext value={busy}>
-          {/* Content that grows moves the options under the finger. */}
+          {/* A change in the size of the list or its content can move a row under the finger. */}
           <ScrollView
             ref={scroll}
+            onLayout={guard}
             onContentSizeChange={guard}
             persistentScrollbar
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-          {footer}
+          <View onLayout={onFooterLayout}>{footer}</View>
         </BusyContext>
       </View>
     </View>
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
+  tall: { flexGrow: 1 },
   handle: {
     alignSelf: "center",
     width: 40,

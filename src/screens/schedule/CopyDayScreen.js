@@ -21,7 +21,7 @@ export default function CopyDayScreen({ navigation, route }) {
   );
 
   return (
-    <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} reveal={error} footer={footer}>
+    <Sheet title={`Copy ${dayName(source)} to…`} busy={busy} reveal={error} tall footer={footer}>
       <AppText type="strong">{hours}</AppText>
       <View style={styles.days}>
         {days.map(({ weekday, hours: own, chosen }) => (
