@@ -166,7 +166,7 @@ describe.each(["short", "large"])("on the %s phone", (name) => {
     await owner.startSetUp({ overrides: [resting, override("open")] });
     await owner.tap("Close now");
     await owner.tap("For the rest of the day", "radio");
-    await expectInSheet(owner, /^Skips Monday.* Ends “.* carries on/);
+    await expectInSheet(owner, /^Skips Monday.*\sEnds “.*\s.* carries on/);
   });
 });
 

@@ -99,7 +99,7 @@ test("at 01:10 after a night, the row names Saturday's shift, and another end ke
   await owner.tap("Close now");
   await owner.tap("For the rest of the day", "radio");
   expect(await owner.control("For the rest of the day", "radio").textContent()).toContain(
-    "Skips Saturday 17:30–01:00. Ends “Open until 01:50”.",
+    "Skips Saturday 17:30–01:00.\nEnds “Open until 01:50”.",
   );
   await owner.tap("Until the next scheduled change", "radio");
   await owner.seesNo("Skips");

@@ -34,7 +34,7 @@ test.each([
     "09T01:10",
     close("restOfDay"),
     { periods: nights([5, 6, 7], "17:30", "01:00"), overrides: [until("open", "09T01:50")] },
-    "Skips Saturday 17:30–01:00. Ends “Open until 01:50”.",
+    "Skips Saturday 17:30–01:00.\nEnds “Open until 01:50”.",
   ],
   [
     "a day off",
@@ -83,21 +83,21 @@ test.each([
     "04T10:00",
     closeUntil("2027-01-26"),
     { overrides: [HOLIDAY] },
-    "Skips Monday 09:00–17:00 (Mon 25 Jan). Replaces “Closed until Mon 25 Jan”.",
+    "Skips Monday 09:00–17:00 (Mon 25 Jan).\nReplaces “Closed until Mon 25 Jan”.",
   ],
   [
     "an earlier date over a paused holiday",
     "04T10:10",
     closeUntil("2027-01-18"),
     { overrides: [until("open", "04T11:00"), HOLIDAY] },
-    "Ends “Open until 11:00”. “Closed until Mon 25 Jan” then carries on.",
+    "Ends “Open until 11:00”.\n“Closed until Mon 25 Jan” then carries on.",
   ],
   [
     "a day off while on call",
     "04T07:45",
     close("restOfDay"),
     { overrides: [until("closed", "04T08:00"), until("open", null)] },
-    "Skips Monday 09:00–17:00. Ends “Closed until 08:00”. “Open until cancelled” then carries on.",
+    "Skips Monday 09:00–17:00.\nEnds “Closed until 08:00”.\n“Open until cancelled” then carries on.",
   ],
   [
     "an hour after an override has expired",
@@ -147,7 +147,7 @@ test("the ticked row names exactly the shifts and overrides that the model finds
       ...ended.map((old) => `${old === moved ? "Replaces" : "Ends"} ${name(old)}.`),
       carriesOn && `${name(carriesOn)} then carries on.`,
     ].filter(Boolean);
-    expect((ticked.warning ?? "").replace(/^Already .*/, "")).toBe(sentences.join(" "));
+    expect((ticked.warning ?? "").replace(/^Already .*/, "")).toBe(sentences.join("\n"));
 
     const days = new Set(skipped.map(({ date }) => date)).size;
     if (sentences.length === 0) seen.nothing += 1;

@@ -16,7 +16,7 @@ function describeSkipped({ first, last, shifts }, { zone, now }) {
 }
 
 /**
- * One sentence for each cost of confirming `override`, or null when it has none. `overrides` are those
+ * One line for each cost of confirming `override`, or null when it has none. `overrides` are those
  * that would then be stored.
  */
 export function describeCosts({ mode, endsAt, replaces }, overrides, context) {
@@ -32,5 +32,5 @@ export function describeCosts({ mode, endsAt, replaces }, overrides, context) {
     ...ended.map((old) => `${overrideKey(old) === replaces ? "Replaces" : "Ends"} ${name(old)}.`),
     carriesOn && `${name(carriesOn)} then carries on.`,
   ];
-  return sentences.filter(Boolean).join(" ") || null;
+  return sentences.filter(Boolean).join("\n") || null;
 }
