@@ -104,6 +104,27 @@ describe("a call is never left silent", () => {
     expect((await jvm.activity())[0].answerMs).toBe(1630);
   });
 
+  test.each([
+    [500, { toneMuted: true }, "allow", "notHeard", 1930],
+    [900, { toneMuted: true }, "allow", "notHeard", 1930],
+    [1100, { toneMuted: true }, "allow", "failed", 1930],
+    [500, { playerDelay: 1400 }, "silence", "played", 1930],
+    // Android's own limit comes first when the call is already old.
+    [0, { toneMuted: true, callAge: 3200 }, "allow", "notHeard", 4400],
+  ])(
+    "posted after %d ms with %j, the wait ends in time",
+    async (millis, facts, answer, tone, answerMs) => {
+      await jvm.setFacts({ ...STILL, ...facts, fault: "hang", faultAt: "openAssetFileDescriptor" });
+      await jvm.send("ring", { direction: "incoming", handle: CALLER });
+      await jvm.send("awaitHang");
+      await jvm.send("advance", { millis });
+      expect(await jvm.send("settle")).toEqual([[answer]]);
+      const [entry] = await jvm.activity();
+      expect([entry.tone, entry.fault, entry.answerMs]).toEqual([tone, undefined, answerMs]);
+      expect(await jvm.send("posted")).toBe(tone === "played" ? 1 : 0);
+    },
+  );
+
   test("the caller hangs up during screening", () =>
     expectPlainAllow({ hangsUpAtTone: true }, "callEnded"));
 

@@ -54,12 +54,14 @@ final class Notices {
   }
 
   static void tapAction() throws ReflectiveOperationException {
-    Intent intent = World.posted
-      .values()
-      .iterator()
-      .next()
-      .fakeNotification.actions[0].actionIntent.fakeIntent;
-    deliver(intent.fakeTarget, intent);
+    send(World.posted.values().iterator().next().fakeNotification.actions[0].actionIntent);
+  }
+
+  /** A broadcast in the background queue can be any time late. Here it never comes. */
+  private static void send(PendingIntent pending) throws ReflectiveOperationException {
+    Intent intent = pending.fakeIntent;
+    boolean inForeground = (intent.fakeFlags & Intent.FLAG_RECEIVER_FOREGROUND) != 0;
+    if (inForeground) deliver(intent.fakeTarget, intent);
   }
 
   /** The owner swipes the notification away, which ends its sound. */
@@ -86,7 +88,7 @@ final class Notices {
 
   static void sendDeletions() throws ReflectiveOperationException {
     for (PendingIntent each; (each = unsentDeletions.poll()) != null; ) {
-      deliver(each.fakeIntent.fakeTarget, each.fakeIntent);
+      send(each);
     }
   }
 
