@@ -206,6 +206,19 @@ test("the window and Android's pickers are light in dark mode too, with our acce
   expect(modules.map(({ packageName }) => packageName)).toContain("expo-system-ui");
 });
 
+test.each([
+  ["is not darkened by force", { forceDarkAllowed: "false" }],
+  [
+    "has the first screen's status bar, with dark icons on the header",
+    { windowLightStatusBar: "true", statusBarColor: "@android:color/transparent" },
+  ],
+])("the theme %s", async (_, items) => {
+  const { getAppThemeGroup, getStylesGroupAsObject } = AndroidConfig.Styles;
+  const styles = await XML.readXMLAsync({ path: generated("app/src/main/res/values/styles.xml") });
+  const theme = getStylesGroupAsObject(styles, getAppThemeGroup());
+  for (const [name, value] of Object.entries(items)) expect(theme[`android:${name}`]).toBe(value);
+});
+
 describe("MainApplication", () => {
   const template = () =>
     run("tar", [
