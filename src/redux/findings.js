@@ -20,7 +20,8 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
   return {
     ...values,
     activity: withinLimit(calls),
-    recentCalls: tallyCalls(values, calls, sims),
+    // A tally that was started without the journal would later take its old calls for new ones.
+    recentCalls: journal === undefined ? values.recentCalls : tallyCalls(values, calls, sims),
     faults: mergeFaults(notedFaults(), faults),
     appState: {
       ...appState,

@@ -1,6 +1,6 @@
 // What calls have shown of this phone: whether screening works, and whether each tone is heard. The
 // tally is a record of its own, so that neither Clear activity nor Activity's limit wipes it.
-import { tallyUnheardTones } from "../ringtones/tones";
+import { sinceToneChosen, tallyUnheardTones } from "../ringtones/tones";
 import { findWorkSim } from "../sims/identity";
 
 const FAILURES_ONCE_TESTED = 3;
@@ -52,19 +52,48 @@ function tallyScreening(values, fresh, sims) {
   return { subscriptionId: workLine.subscriptionId, identifiedAt, failures, cause };
 }
 
-/** The tally with those of `calls` that it has not counted yet. `calls` are newest first. */
+/** The calls that come before the first one that `matches`, or all of them if none does. */
+function newerThan(calls, matches) {
+  const index = calls.findIndex(matches);
+  return index < 0 ? calls : calls.slice(0, index);
+}
+
+/**
+ * Of old `calls`, those that can be counted for this work SIM. A failure from before it was chosen may
+ * be another SIM's, unless it names this one. The calls before such a failure are left out too, or the
+ * check could pass over a failure that was this SIM's.
+ */
+function callsKnownFor(workLine, calls) {
+  if (!workLine) return [];
+  const isDoubtful = (call) =>
+    failureOf(call) &&
+    call.at < workLine.chosenAt &&
+    call.subscriptionId !== workLine.subscriptionId;
+  return newerThan(calls, isDoubtful);
+}
+
+/**
+ * The tally with those of `calls` that it has not counted yet. `calls` are newest first.
+ *
+ * A tally is kept even before the first call, so one that is absent is rebuilt from old calls. Only
+ * then is a call's time compared with when the SIM or tone was chosen, because clocks can move.
+ */
 export function tallyCalls(values, calls, sims = []) {
-  const { recentCalls, ringtones } = values;
-  const counted = calls.findIndex(({ id }) => id === recentCalls?.lastCallId);
-  const fresh = counted < 0 ? calls : calls.slice(0, counted);
-  // A tally from before 1.3 has counted no tones, so all the calls are looked at for those.
+  const { recentCalls, ringtones, workLine } = values;
+  const fresh = recentCalls
+    ? newerThan(calls, ({ id }) => id === recentCalls.lastCallId)
+    : callsKnownFor(workLine, calls);
+  // A tally from before 1.3 has counted no tones.
   const unheard = recentCalls?.unheardTones;
-  const forTones = unheard ? fresh : calls;
-  if (forTones.length === 0) return recentCalls;
+  if (unheard && fresh.length === 0) return recentCalls;
   return {
     ...tallyScreening(values, fresh, sims),
-    lastCallId: calls[0].id,
-    unheardTones: tallyUnheardTones(unheard ?? {}, forTones, ringtones),
+    lastCallId: calls[0]?.id ?? recentCalls?.lastCallId ?? "",
+    unheardTones: tallyUnheardTones(
+      unheard ?? {},
+      unheard ? fresh : sinceToneChosen(calls, ringtones),
+      ringtones,
+    ),
   };
 }
 

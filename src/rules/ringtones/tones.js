@@ -3,8 +3,16 @@ import { LINES } from "../storage/records";
 export const toneOf = (ringtones, line) =>
   ringtones.find((tone) => tone.line === line && tone.toneUri !== null) ?? null;
 
-/** Tells one choice of a tone from the next. It is only compared for equality, as clocks can move. */
+/** Tells one choice of a tone from the next. */
 const choiceOf = (tone) => tone.chosenAt ?? 0;
+
+const isOnLine = ({ isWorkLine }, line) => isWorkLine === (line === "work");
+
+/** The calls that came after their line's tone was chosen. */
+export const sinceToneChosen = (calls, ringtones) =>
+  calls.filter((call) =>
+    ringtones.some((tone) => isOnLine(call, tone.line) && call.at >= choiceOf(tone)),
+  );
 
 /**
  * `unheard` maps each line whose last call did not play its tone to that choice of tone. Returns it
@@ -13,8 +21,7 @@ const choiceOf = (tone) => tone.chosenAt ?? 0;
 export function tallyUnheardTones(unheard, calls, ringtones) {
   const entries = LINES.map((line) => {
     const last = calls.find(
-      ({ isWorkLine, tone }) =>
-        isWorkLine === (line === "work") && (tone === "played" || tone === "notHeard"),
+      (call) => isOnLine(call, line) && ["played", "notHeard"].includes(call.tone),
     );
     if (!last) return [line, unheard[line]];
     const chosen = toneOf(ringtones, line);

@@ -21,7 +21,8 @@ export function recordsInCopy({ values }, now, keys = COPIED_KEYS) {
     periods:
       (workLine || periods.length > 0) && withIds(periods, { createdAt: now, updatedAt: now }),
     overrides: overrides.length > 0 && withIds(overrides),
-    ringtones: tones.length > 0 && tones.map((tone) => ({ ...tone, toneTitle: null })),
+    ringtones:
+      tones.length > 0 && tones.map((tone) => ({ ...tone, toneTitle: null, chosenAt: now })),
     workLine: workLine && { ...UNSEEN_SIM, ...workLine, chosenAt: now },
   };
   return Object.fromEntries(

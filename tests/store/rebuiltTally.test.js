@@ -1,0 +1,96 @@
+import { save } from "../../src/redux/commit";
+import { chooseWorkSim } from "../../src/redux/thunks/workLine";
+import { serialiseRecord, storageKey } from "../../src/rules/storage/records";
+import { appOnJvm } from "../support/appOnJvm";
+import { WORK_TONE, monday, simsIn } from "../support/examples";
+import { eraseStorage, failOn, storeText, storedValue, world } from "../support/world";
+
+const app = appOnJvm();
+
+const setClock = (time) => app.change({ now: monday(time) });
+
+async function chooseTone(toneUri) {
+  await app.run(save("ringtones", (values, chosenAt) => [{ ...WORK_TONE, toneUri, chosenAt }]));
+  await app.resume();
+}
+
+async function failedCall() {
+  await app.jvm.setFacts({ ...app.facts(), sims: simsIn("idle", "idle") });
+  await app.jvm.ring();
+  await app.change({});
+  await app.resume();
+}
+
+const loseTally = () => world.storage.items.delete(storageKey("recentCalls"));
+
+function loseTalliedTones() {
+  const { unheardTones, ...tally } = storedValue("recentCalls");
+  storeText("recentCalls", serialiseRecord("recentCalls", tally));
+}
+
+async function eraseWithJournalUnread() {
+  eraseStorage();
+  failOn("readJournal");
+  await app.start();
+  failOn();
+}
+
+const LOSSES = [
+  ["an update from 1.1", loseTally],
+  ["an erasure", eraseStorage],
+  ["an erasure and a failed read of the journal", eraseWithJournalUnread],
+];
+
+beforeEach(async () => {
+  await setClock("10:00");
+  await app.setUp();
+});
+
+test.each([...LOSSES, ["an update from 1.2", loseTalliedTones]])(
+  "after %s, an old call is not blamed on a tone that was chosen since",
+  async (_, lose) => {
+    await chooseTone("content://tones/1");
+    await app.change({ toneMuted: true, manualTimer: true });
+    await app.outcome();
+    expect(app.health("tones").state).toBe("warn");
+    await setClock("11:00");
+    await chooseTone("content://tones/3");
+    await lose();
+    await app.start();
+    expect(app.health("tones")).toBeUndefined();
+  },
+);
+
+test.each(LOSSES)(
+  "after %s, an old call is not blamed on a work SIM that was chosen since",
+  async (_, lose) => {
+    await failedCall();
+    expect(app.health("recentCalls").state).toBe("fail");
+    await setClock("11:00");
+    await app.run(chooseWorkSim(app.state().phone.sims[0]));
+    await lose();
+    await app.start();
+    expect(app.health("recentCalls").cause).toBe("untested");
+  },
+);
+
+test.each([
+  ["an update", 0, "pass", loseTally],
+  ["an update", 3, "fail", loseTally],
+  ["an erasure", 0, "pass", eraseStorage],
+  // The time of the choice is lost, so the failures can be neither counted nor passed over.
+  ["an erasure", 3, "warn", eraseStorage],
+])("after %s, an identified call and %d failures give: %s", async (_, failures, state, lose) => {
+  await app.outcome();
+  for (let call = 0; call < failures; call += 1) await failedCall();
+  await setClock("11:00");
+  lose();
+  await app.start();
+  expect(app.health("recentCalls").state).toBe(state);
+});
+
+test("the first call counts although the clock was set back to before the SIM was chosen", async () => {
+  await setClock("09:00");
+  await failedCall();
+  expect(app.health("recentCalls").state).toBe("fail");
+});
