@@ -17,6 +17,7 @@ export const TONE_FIXES = {
 };
 
 export const PREVIEW_PROBLEMS = {
+  notOpened: "The preview could not open this tone. Its file may be gone.",
   notPlaying:
     "The preview did not play. Another app may be using the sound, so try again in a moment.",
   mediaMuted: "The preview follows the media volume, which is off. Turn it up and try again.",

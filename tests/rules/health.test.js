@@ -3,11 +3,14 @@ import { tallyCalls } from "../../src/rules/health/recentCalls";
 import { emptyCopy } from "../../src/rules/storage/copyFormat";
 import {
   ONBOARDED,
+  PRIVATE_TONE,
   WORK_TONE,
   decisionNumbered,
+  dialledAt,
   failedCall,
   heldCopy,
   monday,
+  override,
   phoneWith,
   savedWith as untested,
   tested,
@@ -113,6 +116,37 @@ test("a phone on vibrate is not unhealthy", () => {
   expect(
     checkOf("tones", WITH_TONE, { tones: { work: { problem: "ringerOff" } } }),
   ).toBeUndefined();
+});
+
+test("two tones that cannot play are plural", () => {
+  const saved = savedWith({ ringtones: [WORK_TONE, PRIVATE_TONE] });
+  expect(checkOf("tones", saved, { tones: { work: null, private: null } }).detail).toMatch(
+    /^The private and work tones cannot play/,
+  );
+});
+
+describe.each([
+  ["untested", null],
+  ["failing", tested(3)],
+])("with recent calls %s, a test call is advised only if it can work", (_, recentCalls) => {
+  const DIALLED = { emergencyDialling: dialledAt(monday("16:00")) };
+
+  test.each([
+    [{}, {}, /Call (both|your)/],
+    [{ workLine: null }, {}, /once you have chosen a work SIM/],
+    [{}, { sims: [] }, /once calls are being screened/],
+    [{}, { roleHeld: false }, /once calls are being screened/],
+    [{}, DIALLED, /once the 24 hours/],
+    [
+      { overrides: [override("closed", null, { knownDialling: "dialled" })] },
+      DIALLED,
+      /Call (both|your)/,
+    ],
+  ])("%j %j: %s", (values, phone, advice) => {
+    expect(checkOf("recentCalls", savedWith({ recentCalls, ...values }), phone).detail).toMatch(
+      advice,
+    );
+  });
 });
 
 test("failures come first, then warnings", () => {

@@ -165,10 +165,14 @@ describe("a preview", () => {
   });
 
   test.each([
-    ["the player refuses the tone", /did not play/, { before: () => failOn("loadSound") }],
+    [
+      "the tone's file is gone",
+      /^(?!.*Another app).*could not open/,
+      { before: () => failOn("loadSound") },
+    ],
     [
       "it loads without the audio focus",
-      /did not play/,
+      /did not play.*Another app/,
       { before: () => (world.hasAudioFocus = false) },
     ],
     ["the media volume is off", /media volume/, { state: { mediaMuted: true } }],

@@ -168,6 +168,11 @@ export async function tour(owner, look) {
   await owner.page.evaluate(() => localStorage.setItem("workLine:periods", "{"));
   await owner.page.reload();
   await at("home-unreadable", "Discard unreadable data");
+
+  await owner.page.evaluate(() => localStorage.setItem("workLine:activity", "{"));
+  await owner.page.reload();
+  await owner.open("Activity");
+  await at("activity-unreadable", "so they are not listed");
 }
 
 const LONG_NAME = "Telekommunikationsgesellschaft für Handwerk & Gewerbe <b>AG!";

@@ -10,7 +10,7 @@ import {
   selectWorkSim,
 } from "../../redux/selectors";
 import { cancelOverride } from "../../redux/thunks/workLine";
-import { countRecent } from "../../rules/activity/activity";
+import { countRecent, isActivityIncomplete } from "../../rules/activity/activity";
 import { firstProblem, worstState } from "../../rules/health/checks";
 import { describeOverrides } from "../../rules/override/sentences";
 import { formatToday } from "../../rules/schedule/labels";
@@ -66,6 +66,7 @@ export default function useHome() {
         : formatToday(shifts, weekdayAt(phone.zone, phone.now)),
       rejected: countRecent(activity, "rejected", phone.now),
       failSafe: countRecent(activity, "failSafeAllowed", phone.now),
+      callsUnread: isActivityIncomplete(saved),
       health: worstState(checks),
       problem: firstProblem(checks),
     },

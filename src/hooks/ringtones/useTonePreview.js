@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { orElse } from "../../api/faults";
+import { noteFault, orElse } from "../../api/faults";
 import { watchForeground } from "../../api/foreground";
 import { limited } from "../../api/limit";
 import { playTone } from "../../api/tonePlayer";
@@ -8,7 +8,12 @@ import { isMediaAudible } from "../../api/tones";
 const PREVIEW_MS = 5000;
 
 async function whySilent(started) {
-  if (!(await orElse("previewing a tone", limited(started)))) return "notPlaying";
+  try {
+    await limited(started);
+  } catch (fault) {
+    noteFault("previewing a tone", fault);
+    return fault.code === "notPlaying" ? "notPlaying" : "notOpened";
+  }
   return (await isMediaAudible()) === false ? "mediaMuted" : null;
 }
 

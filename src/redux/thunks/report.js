@@ -37,8 +37,8 @@ export const shareReport = () => async (dispatch, getState) => {
   throw new OwnerMessage("The share sheet was opened, but the app could not make a note of it.");
 };
 
-export const deleteReport = () =>
-  save("report", async () => {
-    await deleteReportFile();
-    return null;
-  });
+/** The record goes first, so that a refused write changes nothing. */
+export const deleteReport = () => async (dispatch) => {
+  await dispatch(save("report", () => null));
+  await deleteReportFile();
+};

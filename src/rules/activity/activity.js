@@ -38,6 +38,10 @@ export function mergeJournal(activity, journal) {
 export const withinLimit = (calls) =>
   calls.length > ACTIVITY_LIMIT ? calls.slice(0, ACTIVITY_LIMIT) : calls;
 
+/** True when Activity may lack calls, because its record or the journal could not be read. */
+export const isActivityIncomplete = ({ unreadable, journalUnreadable }) =>
+  journalUnreadable || unreadable.includes("activity");
+
 export const RECENT_DAYS = 7;
 
 export const countRecent = (activity, decision, now) =>

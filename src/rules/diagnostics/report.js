@@ -1,3 +1,4 @@
+import { isActivityIncomplete } from "../activity/activity";
 import { checkName } from "../health/checks";
 import { toneProblem } from "../ringtones/problems";
 import { toneOf } from "../ringtones/tones";
@@ -58,8 +59,7 @@ const section = (title, lines, separator = "\n") => `${title}\n${lines.join(sepa
 /** Holds no ICCID or hash, subscription id, own number, SIM display name or error message. */
 export function buildReport({ device, checks, faults, saved, phone }) {
   const { workLine, activity } = saved.values;
-  const unreadable = saved.journalUnreadable ? [...saved.unreadable, "activity"] : saved.unreadable;
-  const caveat = (key) => (unreadable.includes(key) ? ["Could not all be read"] : []);
+  const caveat = (isIncomplete) => (isIncomplete ? ["Could not all be read"] : []);
   return [
     section("WORK LINE DIAGNOSTIC REPORT", [
       `Created: ${formatTimestamp(phone.zone, phone.now)} (${phone.zone.id})`,
@@ -74,7 +74,7 @@ export function buildReport({ device, checks, faults, saved, phone }) {
     section("SIMS", describeSims(workLine, phone)),
     section("TONES", describeTones(saved, phone)),
     section("FAULTS IN THE APP (newest first)", [
-      ...caveat("faults"),
+      ...caveat(saved.unreadable.includes("faults")),
       ...faults.map(
         ({ at, place, kind }) => `${formatTimestamp(phone.zone, at)} ${place}: ${kind}`,
       ),
@@ -82,7 +82,7 @@ export function buildReport({ device, checks, faults, saved, phone }) {
     section(
       `DECISIONS (last ${REPORTED_DECISIONS}, newest first)`,
       [
-        ...caveat("activity"),
+        ...caveat(isActivityIncomplete(saved)),
         ...activity
           .slice(0, REPORTED_DECISIONS)
           .map((entry) => describeDecision(entry, phone.zone)),

@@ -52,15 +52,24 @@ const CALL_FAILURES = {
   severalRinging: "A call rang because the phone showed more than one SIM as ringing.",
 };
 
-function checkRecentCalls({ values }, { zone, now }) {
+/** What a test call must wait for before it can show anything, or null. */
+function testMustWait(outlook) {
+  if (outlook.cause === "noWorkLine") return "Test it once you have chosen a work SIM.";
+  if (outlook.cause === "emergency")
+    return "Test it once the 24 hours after your emergency call are over.";
+  return isUnscreened(outlook) ? "Test it once calls are being screened." : null;
+}
+
+function checkRecentCalls({ values }, { zone, now }, outlook) {
   const { failing, cause, failures, identifiedAt } = judgeRecentCalls(values);
+  const wait = testMustWait(outlook);
   if (failing) {
     const why = CALL_FAILURES[cause] ?? CALL_FAILURES.error;
-    return { ...fail(`${why} Call your work number to test again.`), cause };
+    return { ...fail(`${why} ${wait ?? "Call your work number to test again."}`), cause };
   }
   if (identifiedAt === null) {
     const advice =
-      "Call both numbers from another phone, and check that each call shows in Activity.";
+      wait ?? "Call both numbers from another phone, and check that each call shows in Activity.";
     return { ...warn(`Not tested yet. ${advice}`), cause: "untested" };
   }
   const since = failures > 0 ? ` Since then ${failures} could not be screened.` : "";
@@ -79,7 +88,8 @@ function checkRecovery(saved, { recovery, roleHeld, zone, now }) {
 function checkTones({ values }, phone) {
   const lines = LINES.filter((line) => isLasting(toneObstacle(line, values, phone)));
   if (lines.length === 0) return null;
-  return warn(`The ${lines.join(" and ")} tone cannot play. Calls use the system ringtone.`);
+  const tones = lines.length > 1 ? "tones" : "tone";
+  return warn(`The ${lines.join(" and ")} ${tones} cannot play. Calls use the system ringtone.`);
 }
 
 function checkStorage(saved, { zone, now }) {
@@ -151,9 +161,10 @@ export const checkName = (key) => CHECKS[key].name;
 
 /** Runs every check. Failures come first, then warnings. */
 export function runHealthChecks(saved, phone) {
-  const effect = isUnscreened(workCallOutlook(saved, phone)) ? " Every call rings." : "";
+  const outlook = workCallOutlook(saved, phone);
+  const effect = isUnscreened(outlook) ? " Every call rings." : "";
   const checks = CHECK_KEYS.flatMap((key) => {
-    const { letsAllRing, ...result } = CHECKS[key].run(saved, phone) ?? {};
+    const { letsAllRing, ...result } = CHECKS[key].run(saved, phone, outlook) ?? {};
     if (!result.state) return [];
     return [
       { key, ...result, detail: result.detail + (letsAllRing ? effect : ""), checkedAt: phone.now },

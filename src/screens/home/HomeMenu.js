@@ -7,13 +7,16 @@ import MenuRow from "../../components/MenuRow";
 import { HEALTH_STATES } from "../../constants/health";
 import { RECENT_DAYS } from "../../rules/activity/activity";
 
-const counted = (count, thing) => `${count || "No"} ${thing}${count === 1 ? "" : "s"}`;
+const counted = (count, thing) => `${count || "no"} ${thing}${count === 1 ? "" : "s"}`;
 
-function HomeMenu({ today, rejected, failSafe, health, problem }) {
+function HomeMenu({ today, rejected, failSafe, callsUnread, health, problem }) {
   const navigation = useNavigation();
   const { tint, summary } = HEALTH_STATES[health];
-  const rang = failSafe > 0 ? `, and ${counted(failSafe, "call")} rang by fail-safe` : "";
-  const lately = `${counted(rejected, "work call")} rejected in ${RECENT_DAYS} days${rang}`;
+  // The row speaks of the list, because calls may have been cleared from it or dropped off its end.
+  const rang = failSafe > 0 ? ` and ${counted(failSafe, "fail-safe call")}` : "";
+  const lately = callsUnread
+    ? "Some calls could not be read"
+    : `Lists ${counted(rejected, "rejected call")}${rang} from the last ${RECENT_DAYS} days`;
 
   const link = (route, Icon, description, badges) => (
     <MenuRow
