@@ -4,9 +4,9 @@ import { restoreText, writeRecord } from "../api/storage";
 import { OwnerMessage } from "../rules/app/ownerMessage";
 import { copyFor } from "../rules/storage/copy";
 import { recordNames, touchesCopy } from "../rules/storage/records";
-import { loadRecords } from "./load";
+import { loadSaved } from "./load";
 import { publishOrWithdraw, republish, withdraw } from "./publish";
-import { recordsRead } from "./slice/savedSlice";
+import { savedRead } from "./slice/savedSlice";
 import { exclusive } from "./turns";
 
 const IF_FULL = "If the phone's storage is full, free some";
@@ -20,12 +20,12 @@ function whyUnwritable({ unreadable, copy }, keys) {
 }
 
 /** Throws when one of `keys` must not be changed. */
-export function requireWritable(records, keys) {
-  const why = whyUnwritable(records, keys);
+export function requireWritable(saved, keys) {
+  const why = whyUnwritable(saved, keys);
   if (why) throw new OwnerMessage(`${why}, so nothing was changed. See Health.`);
 }
 
-// `rollBack`, `write` and `refuse` each resolve to the records that the screens should then show.
+// `rollBack`, `write` and `refuse` each resolve to the saved data that the screens should then show.
 // The result also has an `error` when the save failed.
 
 async function rollBack(before, keys) {
@@ -63,9 +63,9 @@ const refuse = async (before, error) => ({
  * the previous values stay.
  */
 export async function commitAll(dispatch, keys, change) {
-  const before = await loadRecords(keys);
+  const before = await loadSaved(keys);
   const { error, ...shown } = await write(before, keys, change).catch((why) => refuse(before, why));
-  dispatch(recordsRead({ ...shown, now: now() }));
+  dispatch(savedRead({ ...shown, now: now() }));
   if (error) throw error;
 }
 

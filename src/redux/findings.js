@@ -35,8 +35,8 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
 const contentOf = (value) =>
   JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
 
-/** Writes each finding that differs from `stored`. None of them is part of the copy. */
-export async function writeFindings(dispatch, state, stored) {
+/** Writes each finding that differs from the saved data `before` it. None is part of the copy. */
+export async function writeFindings(dispatch, state, before) {
   const { activity, recentCalls, appState, faults } = state.saved.values;
   const writes = Object.entries({
     activity,
@@ -45,13 +45,13 @@ export async function writeFindings(dispatch, state, stored) {
     faults,
     health: selectHealth(state),
   })
-    .filter(([key]) => !stored.unreadable.includes(key))
+    .filter(([key]) => !before.unreadable.includes(key))
     .filter(
       ([key, value]) =>
-        value !== stored.values[key] && contentOf(value) !== contentOf(stored.values[key]),
+        value !== before.values[key] && contentOf(value) !== contentOf(before.values[key]),
     )
     .map(([key, value]) => writeRecord(key, value));
-  const failed = (await Promise.all(writes)).includes(false) || Boolean(stored.writeFailed);
+  const failed = (await Promise.all(writes)).includes(false) || Boolean(before.writeFailed);
   dispatch(findingsWritten({ failed }));
 }
 

@@ -1,4 +1,4 @@
-// Start reading here. Every save and every reload begins with `loadRecords`, and then has publish.js
+// Start reading here. Every save and every reload begins with `loadSaved`, and then has publish.js
 // bring the native copy into step. slice/savedSlice.js says what each part of the result means.
 import { now } from "../api/clock";
 import { readCopy } from "../api/serviceFiles";
@@ -18,17 +18,17 @@ async function finishReset() {
  * Storage can erase itself at any moment, so an absent record never means "none". This restores
  * each absent record from the copy. If one cannot be written back, the next load restores it again.
  */
-async function withAbsentRestored(stored) {
-  const { values, unreadable, copy } = stored;
-  const texts = { ...stored.texts };
+async function withAbsentRestored(saved) {
+  const { values, unreadable, copy } = saved;
+  const texts = { ...saved.texts };
   const absent = COPIED_KEYS.filter((key) => texts[key] === null);
   const lost = Object.entries(recordsInCopy(copy, now(), absent));
-  if (lost.length === 0) return stored;
+  if (lost.length === 0) return saved;
 
   const appState = { ...values.appState, onboardingDone: true, restoredAt: now() };
   // `restoredAt` is written first, so that Health reports even a restore that is cut short.
   const restored = [["appState", appState], ...lost];
-  const all = { ...stored, texts, values: { ...values, ...Object.fromEntries(restored) } };
+  const all = { ...saved, texts, values: { ...values, ...Object.fromEntries(restored) } };
   // An unreadable record is never overwritten, so the restore stays in memory for now.
   if (unreadable.includes("appState")) return all;
   for (const [key, value] of restored) {
@@ -42,17 +42,17 @@ async function withAbsentRestored(stored) {
  * Reads `keys`, the copied records and the copy itself. It finishes a reset that was cut short, and
  * restores what storage has lost. Call it inside `exclusive`.
  */
-export async function loadRecords(keys) {
+export async function loadSaved(keys) {
   const wanted = [...new Set([...COPIED_KEYS, "appState", ...keys])];
-  const [stored, copy] = await Promise.all([readRecords(wanted), readCopy()]);
+  const [records, copy] = await Promise.all([readRecords(wanted), readCopy()]);
   if (copy.status === "resetting") return finishReset();
 
-  const records = await withAbsentRestored({ ...stored, copy });
+  const saved = await withAbsentRestored({ ...records, copy });
   // A work line is always stored with a schedule, even an empty one. If the schedule is in neither
   // storage nor the copy, it has been lost, and counts as unreadable.
   const hoursLost =
-    records.values.workLine &&
-    records.texts.periods === null &&
+    saved.values.workLine &&
+    saved.texts.periods === null &&
     !restorableKeys(copy).includes("periods");
-  return hoursLost ? { ...records, unreadable: [...records.unreadable, "periods"] } : records;
+  return hoursLost ? { ...saved, unreadable: [...saved.unreadable, "periods"] } : saved;
 }

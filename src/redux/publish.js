@@ -1,4 +1,4 @@
-// Keeps the copy in step with storage. Each function takes records as `loadRecords` gives them, and
+// Keeps the copy in step with storage. Each function takes `saved` as `loadSaved` gives them, and
 // resolves to the copy that the service then holds.
 import { succeeds } from "../api/faults";
 import { readCopy, removeCopy, writeCopy } from "../api/serviceFiles";
@@ -17,18 +17,16 @@ export async function withdraw({ copy }) {
 }
 
 /** Writes the copy. If that fails, the old copy stays when it is in step and is withdrawn when not. */
-export async function publishOrWithdraw(records) {
-  const wanted = copyFor(records);
+export async function publishOrWithdraw(saved) {
+  const wanted = copyFor(saved);
   if (await writeCopy(wanted)) return wanted;
   const copy = await readCopy();
-  return isInStep({ ...records, copy }) ? copy : withdraw(records);
+  return isInStep({ ...saved, copy }) ? copy : withdraw(saved);
 }
 
 /**
  * Writes the copy only if it is out of step. An unchecked copy is left alone, because it may be a
  * reset's mark or hold the only record of the hours.
  */
-export const republish = async (records) =>
-  records.copy.status === "unchecked" || isInStep(records)
-    ? records.copy
-    : publishOrWithdraw(records);
+export const republish = async (saved) =>
+  saved.copy.status === "unchecked" || isInStep(saved) ? saved.copy : publishOrWithdraw(saved);

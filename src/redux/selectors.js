@@ -20,14 +20,14 @@ export const selectHasNoHours = (state) =>
   state.saved.values.periods.length === 0 && !selectAreHoursUnreadable(state);
 
 /** Whether the service may be acting on something other than what the owner saved. */
-export const selectIsPlanInDoubt = createSelector(
+export const selectIsCopyInDoubt = createSelector(
   [selectSaved],
   (saved) =>
     blocksDecisions(saved.unreadable) || saved.copy.status === "resetting" || !isInStep(saved),
 );
 
 export const selectHasStorageTrouble = (state) =>
-  state.saved.writeFailed || state.saved.unreadable.length > 0 || selectIsPlanInDoubt(state);
+  state.saved.writeFailed || state.saved.unreadable.length > 0 || selectIsCopyInDoubt(state);
 
 export const selectIsOnboarded = ({ saved: { values } }) =>
   values.appState.onboardingDone || values.workLine !== null;

@@ -6,7 +6,8 @@ import {
   clearActivity,
   discardUnreadable,
 } from "../../src/redux/thunks/appData";
-import { changeHours, chooseWorkSim } from "../../src/redux/thunks/workLine";
+import { changeHours } from "../../src/redux/thunks/hours";
+import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { count, hours, monday } from "../support/examples";

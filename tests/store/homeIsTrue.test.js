@@ -3,12 +3,9 @@ import * as fc from "fast-check";
 import { SIMS } from "../../src/mock/fixtures";
 import { selectHealth, selectShifts } from "../../src/redux/selectors";
 import { discardUnreadable, resetApp } from "../../src/redux/thunks/appData";
-import {
-  cancelOverride,
-  chooseWorkSim,
-  confirmOverride,
-  changeHours,
-} from "../../src/redux/thunks/workLine";
+import { changeHours } from "../../src/redux/thunks/hours";
+import { cancelOverride, confirmOverride } from "../../src/redux/thunks/overrides";
+import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { OwnerMessage } from "../../src/rules/app/ownerMessage";
 import { END_KINDS } from "../../src/rules/override/ends";
 import { OVERRIDE_MODES, overrideKey } from "../../src/rules/override/overrides";

@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { cancelOverride } from "../../src/redux/thunks/workLine";
+import { cancelOverride } from "../../src/redux/thunks/overrides";
 import { overrideKey } from "../../src/rules/override/overrides";
 import { DAY, HOUR } from "../../src/rules/time/clock";
 import { appOnJvm } from "../support/appOnJvm";

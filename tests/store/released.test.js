@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
-import { selectIsPlanInDoubt } from "../../src/redux/selectors";
+import { selectIsCopyInDoubt } from "../../src/redux/selectors";
 import { appOnJvm } from "../support/appOnJvm";
 import { berlin, keyOf, monday } from "../support/examples";
 import { world } from "../support/world";
@@ -34,7 +34,7 @@ test.each([
   const values = Object.fromEntries(released.map(([key, { data }]) => [keyOf(key), data]));
   values.overrides = [values.overrides].flat();
   expect(app.state().saved).toMatchObject({ values, unreadable: [] });
-  expect(selectIsPlanInDoubt(app.state())).toBe(false);
+  expect(selectIsCopyInDoubt(app.state())).toBe(false);
   expect(await app.outcome()).toBe(outcome);
 });
 
@@ -56,7 +56,7 @@ describe("an update on a full disk keeps the copy that screens calls", () => {
     await app.start();
     await app.change({ now: monday("19:00") });
     await app.start();
-    expect(selectIsPlanInDoubt(app.state())).toBe(false);
+    expect(selectIsCopyInDoubt(app.state())).toBe(false);
     expect([await app.ring(), app.home().open]).toEqual(["reject", false]);
   });
 });

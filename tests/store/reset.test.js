@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { save } from "../../src/redux/commit";
 import { resetApp } from "../../src/redux/thunks/appData";
-import { changeHours } from "../../src/redux/thunks/workLine";
+import { changeHours } from "../../src/redux/thunks/hours";
 import { KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_TONE, count, hours } from "../support/examples";

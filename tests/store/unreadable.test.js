@@ -2,8 +2,9 @@ import { save } from "../../src/redux/commit";
 import { clearActivity, discardUnreadable, finishOnboarding } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
 import { clearTone } from "../../src/redux/thunks/ringtones";
-import { chooseWorkSim, changeHours } from "../../src/redux/thunks/workLine";
-import { DECIDING_KEYS, KEYS } from "../../src/rules/storage/records";
+import { changeHours } from "../../src/redux/thunks/hours";
+import { chooseWorkSim } from "../../src/redux/thunks/workLine";
+import { KEYS_NEEDED_TO_REJECT, KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { WORK_LINE, hours } from "../support/examples";
 import { failOn, storeText, storedText, storedValue, world } from "../support/world";
@@ -37,7 +38,7 @@ describe("with a closed work line", () => {
       const held = storedText(key);
       await app.start();
 
-      const decides = DECIDING_KEYS.includes(key);
+      const decides = KEYS_NEEDED_TO_REJECT.includes(key);
       expect(await app.outcome()).toBe(decides ? "allow error" : "reject scheduleClosed");
       expect(app.home()).toMatchObject({ open: decides, cause: decides ? "unreadable" : null });
       expect(app.health("storage").state).toBe("warn");

@@ -2,12 +2,9 @@ import { SIMS } from "../../src/mock/fixtures";
 import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
-import {
-  cancelOverride,
-  chooseWorkSim,
-  confirmOverride,
-  changeHours,
-} from "../../src/redux/thunks/workLine";
+import { changeHours } from "../../src/redux/thunks/hours";
+import { cancelOverride, confirmOverride } from "../../src/redux/thunks/overrides";
+import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { startOverride } from "../../src/rules/override/ends";
 import { overrideKey } from "../../src/rules/override/overrides";
 import { overrideContext } from "../../src/rules/override/sheet";

@@ -2,7 +2,7 @@ import { useSelector } from "react-redux";
 import {
   selectHasStorageTrouble,
   selectHealth,
-  selectIsPlanInDoubt,
+  selectIsCopyInDoubt,
   selectSaved,
 } from "../../redux/selectors";
 import { acknowledgeRestore, discardUnreadable } from "../../redux/thunks/appData";
@@ -15,7 +15,7 @@ export default function useStorageProblem() {
   const { values, unreadable, journalUnreadable } = useSelector(selectSaved);
   const check = useSelector(selectHealth).find(({ key }) => key === "storage");
   const canRetry = useSelector(selectHasStorageTrouble) || journalUnreadable;
-  const affectsCalls = useSelector(selectIsPlanInDoubt);
+  const affectsCalls = useSelector(selectIsCopyInDoubt);
   const ask = useDialog();
   const { run, error } = useAction();
 

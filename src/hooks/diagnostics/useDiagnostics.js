@@ -9,9 +9,9 @@ import useAction from "../app/useAction";
  * With `create`, a new report is made as the screen opens. The earlier report is hidden meanwhile.
  */
 export default function useDiagnostics({ create } = {}) {
-  const stored = useSelector(selectValue("report"));
-  const [outdatedId] = useState(create ? stored?.id : null);
-  const report = stored?.id === outdatedId ? null : stored;
+  const record = useSelector(selectValue("report"));
+  const [outdatedId] = useState(create ? record?.id : null);
+  const report = record?.id === outdatedId ? null : record;
   const { zone, now } = useSelector(selectPhone);
   const { run, busy, error } = useAction();
   const [createOnOpening] = useState(() => () => create && run(createReport()));

@@ -9,7 +9,7 @@ import {
   selectShifts,
   selectWorkSim,
 } from "../../redux/selectors";
-import { cancelOverride } from "../../redux/thunks/workLine";
+import { cancelOverride } from "../../redux/thunks/overrides";
 import { countRecent, isActivityIncomplete } from "../../rules/activity/activity";
 import { firstProblem, worstState } from "../../rules/health/checks";
 import { describeOverrides } from "../../rules/override/sentences";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { selectPhone } from "../../redux/selectors";
-import { confirmOverride } from "../../redux/thunks/workLine";
+import { confirmOverride } from "../../redux/thunks/overrides";
 import { withDate, withDefaultTime } from "../../rules/override/chosenTime";
 import { describeSheet, overrideContext } from "../../rules/override/sheet";
 import { describeEffect } from "../../rules/status/sentences";

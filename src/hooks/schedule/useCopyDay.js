@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { changeHours } from "../../redux/thunks/workLine";
+import { changeHours } from "../../redux/thunks/hours";
 import { changeProblem, copyDayChange } from "../../rules/schedule/changes";
 import { weekDifference } from "../../rules/schedule/difference";
 import { formatShifts } from "../../rules/schedule/labels";

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useStore } from "react-redux";
-import { changeHours, chooseWorkSim } from "../../redux/thunks/workLine";
+import { changeHours } from "../../redux/thunks/hours";
+import { chooseWorkSim } from "../../redux/thunks/workLine";
 import { OwnerMessage } from "../../rules/app/ownerMessage";
 import { weekDifference } from "../../rules/schedule/difference";
 import {

@@ -1,5 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { recordsRead } from "./savedSlice";
+import { savedRead } from "./savedSlice";
 
 // What the phone last reported: see api/phone.js.
 const phoneSlice = createSlice({
@@ -18,7 +18,7 @@ const phoneSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(recordsRead, (state, { payload: { now } }) => {
+    builder.addCase(savedRead, (state, { payload: { now } }) => {
       state.now = now;
     }),
 });

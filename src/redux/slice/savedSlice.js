@@ -20,7 +20,7 @@ const savedSlice = createSlice({
   },
   reducers: {
     /** Takes the records of some or all keys. A flag that is left out keeps its value. */
-    recordsRead(state, { payload }) {
+    savedRead(state, { payload }) {
       const { values, unreadable, copy } = payload;
       const { writeFailed = state.writeFailed, journalUnreadable = state.journalUnreadable } =
         payload;
@@ -36,5 +36,5 @@ const savedSlice = createSlice({
   },
 });
 
-export const { recordsRead, findingsWritten } = savedSlice.actions;
+export const { savedRead, findingsWritten } = savedSlice.actions;
 export default savedSlice.reducer;

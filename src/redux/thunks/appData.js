@@ -9,7 +9,7 @@ import { copyWithout } from "../../rules/storage/copy";
 import { KEYS, touchesCopy } from "../../rules/storage/records";
 import { requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
-import { loadRecords } from "../load";
+import { loadSaved } from "../load";
 import { selectIsOnboarded } from "../selectors";
 import { exclusive } from "../turns";
 import { refresh } from "./lifecycle";
@@ -46,18 +46,18 @@ const erasing = (what, steps, isDone) => async (dispatch, getState) => {
 export const clearActivity = () =>
   erasing("Clearing activity", async (dispatch, getState) => {
     const keys = ["report", "activity"];
-    const [stored, journal] = await Promise.all([
-      loadRecords([...keys, "recentCalls"]),
+    const [saved, journal] = await Promise.all([
+      loadSaved([...keys, "recentCalls"]),
       readJournal(),
     ]);
-    requireWritable(stored, keys);
+    requireWritable(saved, keys);
     await deleteReportFile();
     for (const key of keys) await removeRecord(key);
     // The tally must outlive the calls. It is written only now, when a full store may have room.
-    const calls = mergeJournal(stored.values.activity, journal.text ?? "");
-    const tally = tallyCalls(stored.values, calls, getState().phone.sims);
+    const calls = mergeJournal(saved.values.activity, journal.text ?? "");
+    const tally = tallyCalls(saved.values, calls, getState().phone.sims);
     const isUnsaved =
-      tally !== stored.values.recentCalls && !stored.unreadable.includes("recentCalls");
+      tally !== saved.values.recentCalls && !saved.unreadable.includes("recentCalls");
     if (isUnsaved && !(await writeRecord("recentCalls", tally))) return false;
     // The journal goes last, because until here it may be the only record of some calls.
     await clearJournal();
@@ -67,8 +67,8 @@ export const clearActivity = () =>
 /** Overwrites with defaults each of the `confirmed` keys that still cannot be read. */
 export const discardUnreadable = (confirmed) =>
   erasing("Discarding the data", async () => {
-    const records = await loadRecords(KEYS);
-    const { values, unreadable, copy } = records;
+    const saved = await loadSaved(KEYS);
+    const { values, unreadable, copy } = saved;
     // The keys are unreadable by definition, so only the copy's status can forbid this.
     requireWritable({ copy, unreadable: [] }, confirmed);
     const keys = unreadable.filter((key) => confirmed.includes(key));
@@ -76,7 +76,7 @@ export const discardUnreadable = (confirmed) =>
     const dropsWorkLine = keys.includes("periods");
     // The copy loses them first. If storage then erases itself, none of them is restored.
     const lost = dropsWorkLine ? ["workLine", ...keys] : keys;
-    if (touchesCopy(lost) && !(await writeCopy(copyWithout(lost, records)))) return false;
+    if (touchesCopy(lost) && !(await writeCopy(copyWithout(lost, saved)))) return false;
     if (dropsWorkLine && !(await writeRecord("workLine", null))) return false;
     if (keys.includes("report")) await deleteReportFile();
     for (const key of keys) if (!(await writeRecord(key, values[key]))) return false;

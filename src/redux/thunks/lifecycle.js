@@ -4,11 +4,11 @@ import { readFacts, readTime } from "../../api/phone";
 import { readJournal } from "../../api/serviceFiles";
 import { KEYS } from "../../rules/storage/records";
 import { deleteStrayReportFile, tidyUp, withFindings, writeFindings } from "../findings";
-import { loadRecords } from "../load";
+import { loadSaved } from "../load";
 import { republish } from "../publish";
 import { selectIsReady } from "../selectors";
 import { factsRead, timeRead } from "../slice/phoneSlice";
-import { recordsRead } from "../slice/savedSlice";
+import { savedRead } from "../slice/savedSlice";
 import { exclusive } from "../turns";
 import { syncTones } from "./ringtones";
 
@@ -26,19 +26,19 @@ function readPhone(dispatch) {
 /** Reads storage, republishes the copy, and merges `journal` into Activity. */
 const reload = (journal) =>
   exclusive(async (dispatch, getState) => {
-    const stored = await loadRecords(KEYS);
-    const copy = await republish(stored);
+    const saved = await loadSaved(KEYS);
+    const copy = await republish(saved);
     const isStale = journal.isStale();
     const values = isStale
-      ? stored.values
-      : withFindings(stored.values, journal.text, getState().phone);
+      ? saved.values
+      : withFindings(saved.values, journal.text, getState().phone);
     const journalUnreadable = journal.text === undefined;
-    dispatch(recordsRead({ ...stored, copy, values, journalUnreadable, now: now() }));
+    dispatch(savedRead({ ...saved, copy, values, journalUnreadable, now: now() }));
 
     if (isStale || !selectIsReady(getState())) return;
     // The screens are already up to date, so a fault from here on is only noted for the report.
-    await orElse("storing findings", writeFindings(dispatch, getState(), stored));
-    await deleteStrayReportFile(stored);
+    await orElse("storing findings", writeFindings(dispatch, getState(), saved));
+    await deleteStrayReportFile(saved);
     await tidyUp(dispatch, getState());
   });
 

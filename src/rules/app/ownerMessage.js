@@ -2,3 +2,8 @@
 export class OwnerMessage extends Error {
   name = "OwnerMessage";
 }
+
+/** Throws `problem` as a message for the owner, if there is one. */
+export function refuseIf(problem) {
+  if (problem) throw new OwnerMessage(problem);
+}

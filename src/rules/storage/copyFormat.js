@@ -1,4 +1,4 @@
-// The module stores the copy as a flat map of strings, which docs/storage.md lists. Plan.java reads
+// The module stores the copy as a flat map of strings, which docs/storage.md lists. Copy.java reads
 // the same fields. The app holds the copy as `{ status, values }`, where the status is one of:
 //
 //   usable     The service screens calls by the values.

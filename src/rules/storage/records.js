@@ -165,15 +165,15 @@ export const SHOWN_WHEN_UNREADABLE = {
 };
 
 /** If any of these is unreadable, no call may be rejected. */
-export const DECIDING_KEYS = ["workLine", "periods", "overrides"];
+export const KEYS_NEEDED_TO_REJECT = ["workLine", "periods", "overrides"];
 
 /** The records that the copy holds. */
-export const COPIED_KEYS = [...DECIDING_KEYS, "ringtones"];
+export const COPIED_KEYS = [...KEYS_NEEDED_TO_REJECT, "ringtones"];
 
 export const touchesCopy = (keys) => keys.some((key) => COPIED_KEYS.includes(key));
 
 export const blocksDecisions = (unreadable) =>
-  unreadable.some((key) => DECIDING_KEYS.includes(key));
+  unreadable.some((key) => KEYS_NEEDED_TO_REJECT.includes(key));
 
 export const storageKey = (key) => `workLine:${RECORDS[key].storedAs ?? key}`;
 
@@ -190,8 +190,8 @@ export const isRecord = (key, data) =>
   v.is(RECORDS[key].schema, { version: RECORDS[key].version, data });
 
 /** Throws on anything but a whole record of a known version. */
-export function parseRecord(key, stored) {
-  return stored === null ? EMPTY[key] : v.parse(RECORDS[key].schema, JSON.parse(stored)).data;
+export function parseRecord(key, json) {
+  return json === null ? EMPTY[key] : v.parse(RECORDS[key].schema, JSON.parse(json)).data;
 }
 
 /** Throws rather than write something that `parseRecord` would refuse. */
