@@ -79,6 +79,14 @@ describe("a swipe", () => {
     expect(await isQuiet()).toBe(true);
   });
 
+  test("that is reported while the tone is being posted again still ends in silence", async () => {
+    await jvm.send("swipe");
+    await jvm.setFacts({ ...WORK, fault: "hang", faultAt: "notify" });
+    await jvm.send("sendDeletionsAtHang");
+    await follow();
+    expect(await isQuiet()).toBe(true);
+  });
+
   test("that is reported during the next call leaves that call's tone playing, and watched", async () => {
     await jvm.send("swipe");
     await silencedCall(PRIVATE);

@@ -54,11 +54,10 @@ describe("a trial", () => {
     await jvm.call("stopToneTrial");
     await jvm.call("setRingtone", "work", TRIED);
     expect(await sounds()).toEqual([WORK_TONE.toneUri]);
-    expect(await jvm.call("getRingtone", "work")).toMatchObject({ uri: TRIED });
 
     await phoneState("IDLE");
     await jvm.call("setRingtone", "work", TRIED);
-    expect(await jvm.send("channels")).toHaveLength(1);
+    expect(await jvm.send("channelSounds")).toEqual([TRIED]);
   });
 
   test("finds a channel that comes back muted", async () => {
@@ -69,18 +68,22 @@ describe("a trial", () => {
   });
 });
 
+test("while a call rings through a line's old channel, the new one is reported", async () => {
+  await screened(jvm, OPEN_HOURS);
+  await jvm.send("muteChannels");
+  await jvm.call("setRingtone", "work", "content://tones/3");
+  expect(await jvm.send("channelSounds")).toEqual([WORK_TONE.toneUri, "content://tones/3"]);
+  expect(await jvm.call("getRingtone", "work")).toEqual({ problem: null });
+});
+
 test("a new tone gets a new channel, and the other line's stays", async () => {
   await jvm.call("setRingtone", "private", PRIVATE_TONE.toneUri);
   await jvm.call("setRingtone", "work", "content://tones/3");
-  expect(await jvm.call("getRingtone", "work")).toEqual({
-    uri: "content://tones/3",
-    problem: null,
-  });
-  expect(await jvm.send("channels")).toHaveLength(2);
+  expect(await jvm.send("channelSounds")).toEqual([PRIVATE_TONE.toneUri, "content://tones/3"]);
 
   await jvm.call("setRingtone", "work", null);
   expect(await jvm.call("getRingtone", "work")).toBeNull();
-  expect(await jvm.call("getRingtone", "private")).toMatchObject({ uri: PRIVATE_TONE.toneUri });
+  expect(await jvm.send("channelSounds")).toEqual([PRIVATE_TONE.toneUri]);
 });
 
 test.each([

@@ -1,8 +1,15 @@
 import { copyFor, isInStep } from "../../src/rules/storage/copy";
-import { decodeCopy, encodeCopy } from "../../src/rules/storage/copyFormat";
-import { EMPTY, serialiseRecord } from "../../src/rules/storage/records";
+import { decodeCopy, emptyCopy, encodeCopy } from "../../src/rules/storage/copyFormat";
+import { EMPTY, parseRecord, serialiseRecord } from "../../src/rules/storage/records";
 import { recordsInCopy } from "../../src/rules/storage/restore";
-import { PRIVATE_TONE, WORK_TONE, copyWith, period, valuesWith } from "../support/examples";
+import {
+  PRIVATE_TONE,
+  WORK_LINE,
+  WORK_TONE,
+  copyWith,
+  period,
+  valuesWith,
+} from "../support/examples";
 
 const CHANGES = {
   periods: [period(1, "13:00", "17:00"), period(1, "09:00", "12:00")],
@@ -62,11 +69,51 @@ test.each([
   );
 });
 
-test("the records made from a copy can be stored, and give the same copy", () => {
+test.each([
+  ["absent", true],
+  ["damaged", false],
+  ["unchecked", false],
+])("with nothing stored, a copy that is %s is in step: %s", (status, inStep) => {
+  expect(isInStep({ values: EMPTY, unreadable: [], copy: emptyCopy(status) })).toBe(inStep);
+});
+
+test("the records made from a copy read back from storage whole, and give the same copy", () => {
   const records = recordsInCopy(decodeCopy(COPY), 7);
-  for (const [key, value] of Object.entries(records))
-    expect(serialiseRecord(key, value)).toContain("data");
-  expect(encodeCopy({ status: "usable", values: records })).toEqual(COPY);
+  const readBack = Object.fromEntries(
+    Object.entries(records).map(([key, value]) => [
+      key,
+      parseRecord(key, serialiseRecord(key, value)),
+    ]),
+  );
+  expect(readBack).toEqual(records);
+  expect(encodeCopy({ status: "usable", values: readBack })).toEqual(COPY);
+});
+
+/** `value`, which adds to `paths` the path of each field that is read from it, present or not. */
+function watched(value, paths, path = []) {
+  if (value === null || typeof value !== "object") return value;
+  if (Array.isArray(value)) return value.map((each) => watched(each, paths, [...path, 0]));
+  return new Proxy(value, {
+    get(target, name) {
+      paths.push([...path, name]);
+      return watched(target[name], paths, [...path, name]);
+    },
+  });
+}
+
+// The encoder is watched, so a new field is found even if no example has a value for it.
+test("every field that is encoded into the copy is decoded", () => {
+  const values = valuesWith({
+    ...CHANGES,
+    workLine: { ...WORK_LINE, iccIdHash: "a".repeat(64) },
+    ringtones: [WORK_TONE, PRIVATE_TONE],
+  });
+  const paths = [];
+  const fields = encodeCopy({ status: "usable", values: watched(values, paths) });
+  const decoded = decodeCopy(fields);
+  expect(paths).toContainEqual(["overrides", 0, "knownDialling"]);
+  for (const path of paths) expect(decoded.values).toHaveProperty(path);
+  expect(encodeCopy(decoded)).toEqual(fields);
 });
 
 describe("a record that cannot be read", () => {

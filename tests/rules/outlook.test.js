@@ -1,4 +1,4 @@
-import { flippingMode, workCallOutlook } from "../../src/rules/status/outlook";
+import { flippingMode, outlookAfter, workCallOutlook } from "../../src/rules/status/outlook";
 import { emptyCopy } from "../../src/rules/storage/copyFormat";
 import {
   WORK_LINE,
@@ -65,6 +65,14 @@ test.each([
     source: "unknown",
     cause,
     nextChangeAt: null,
+  });
+});
+
+test("nothing is promised of a change while the copy is unchecked", () => {
+  const saved = savedWith({}, { copy: emptyCopy("unchecked") });
+  expect(outlookAfter({ periods: [] }, saved, phoneWith())).toMatchObject({
+    open: null,
+    cause: "unchecked",
   });
 });
 

@@ -98,6 +98,16 @@ describe("with a closed work line", () => {
     expect(storedText("report")).toBe("{");
   });
 
+  test("a discard that cannot take the record out of the copy leaves storage alone", async () => {
+    storeText("periods", "{");
+    failOn("publishCopy");
+    await expect(app.run(discardUnreadable(["periods"]))).rejects.toThrow("did not finish");
+    expect([storedText("periods"), storedValue("workLine")]).toMatchObject([
+      "{",
+      { subscriptionId: 2 },
+    ]);
+  });
+
   test("discarding the schedule does not leave a line that is always closed", async () => {
     storeText("periods", "{");
     await app.run(discardUnreadable(["periods"]));

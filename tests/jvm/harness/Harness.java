@@ -73,6 +73,7 @@ public final class Harness {
       case "stopSounds" -> World.stopSounds();
       case "swipe" -> Notices.swipe();
       case "sendDeletions" -> Notices.sendDeletions();
+      case "sendDeletionsAtHang" -> Notices.sendDeletionsAtHang();
       case "forgetCall" -> calls.forgetCall();
       case "tapAction" -> Notices.tapAction();
       case "rewriteForever" -> app.rewriteForever(request);
@@ -103,6 +104,11 @@ public final class Harness {
       case "skippedMillis" -> World.skippedMillis;
       case "posted" -> World.posted.size();
       case "channels" -> List.copyOf(World.channels.keySet());
+      case "channelSounds" -> World.channels
+        .values()
+        .stream()
+        .map(channel -> channel.getSound().toString())
+        .toList();
       case "module" -> app.invoke(request);
       case "visit" -> app.visit(request);
       case "changes" -> app.changes;

@@ -10,6 +10,7 @@ import android.media.AudioAttributes;
 import android.service.notification.StatusBarNotification;
 import app.workline.screening.CallStateReceiver;
 import app.workline.screening.core.Clock;
+import fake.Fault;
 import fake.World;
 import java.util.ArrayList;
 import java.util.List;
@@ -90,6 +91,20 @@ final class Notices {
     for (PendingIntent each; (each = unsentDeletions.poll()) != null; ) {
       send(each);
     }
+  }
+
+  /** Sends them while the next Android call that hangs is under way, and then lets that call go on. */
+  static void sendDeletionsAtHang() {
+    new Thread(() -> {
+      Fault.hung.acquireUninterruptibly();
+      try {
+        sendDeletions();
+      } catch (ReflectiveOperationException fault) {
+        throw new IllegalStateException(fault);
+      } finally {
+        Fault.released.release();
+      }
+    }).start();
   }
 
   private static void deliver(Class<?> receiver, Intent intent)
