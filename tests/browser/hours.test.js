@@ -185,3 +185,21 @@ test("a form that has saved never describes its own change as a clash, even for 
   expect(drawn).toContain("Save adds");
   expect(drawn).not.toMatch(/Ends “|Already|Overlaps/);
 });
+
+test("the guide's Saturday morning, set on Friday, rings from 08:00 to 12:00 only", async () => {
+  await owner.startSetUp();
+  await owner.setClock("2027-01-08T17:10");
+  await owner.tap("Open now");
+  await owner.tap("Until a chosen time", "radio");
+  await owner.phone.getByLabel("End date").fill("2027-01-09");
+  await owner.setTime("End time", "12:00");
+  await owner.tap("Confirm");
+  await owner.tap("Close now");
+  await owner.tap("Until a chosen time", "radio");
+  await owner.setTime("End time", "08:00");
+  await owner.tap("Confirm");
+  await owner.reads("status", "Opens tomorrow at 08:00");
+  expect(await owner.callAt("2027-01-09T07:55", "work")).toMatch(/^Rejected/);
+  expect(await owner.callAt("2027-01-09T08:05", "work")).toMatch(/^Rang/);
+  expect(await owner.callAt("2027-01-09T12:05", "work")).toMatch(/^Rejected/);
+});

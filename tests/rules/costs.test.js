@@ -48,14 +48,14 @@ test.each([
     "08T16:00",
     closeUntil("2027-01-25"),
     {},
-    "Skips your hours from Mon 11 Jan to Fri 22 Jan.",
+    "Skips hours from Mon 11 Jan to Fri 22 Jan.",
   ],
   [
     "a year off",
     "04T18:00",
     closeUntil("2028-01-04"),
     {},
-    "Skips your hours from Tue 5 Jan to Mon 3 Jan 2028.",
+    "Skips hours from Tue 5 Jan to Mon 3 Jan 2028.",
   ],
   [
     "coming back early from a holiday",
@@ -120,7 +120,7 @@ function skipsSaid(skipped, today) {
   const [first, last] = [skipped[0], skipped.at(-1)];
   if (!first) return null;
   if (first.date !== last.date) {
-    return `Skips your hours from ${dateSaid(first.date)} to ${dateSaid(last.date)}.`;
+    return `Skips hours from ${dateSaid(first.date)} to ${dateSaid(last.date)}.`;
   }
   const date = first.date - today >= 7 * 86_400_000 ? ` (${dateSaid(first.date)})` : "";
   const ranges = skipped.map(({ range }) => range).join(", ");

@@ -9,7 +9,7 @@ test("after Clear activity, Home speaks of the list and not of the week", async 
   await tap(/^Clear activity/);
   await tap("Clear");
   await tap("Back");
-  await sees("Lists no rejected calls from the last 7 days");
+  await sees("Lists no rejected calls in the last 7 days");
 });
 
 test.each(["getItem activity", "readJournal"])(

@@ -85,7 +85,7 @@ test("calls that could not be screened show on Home with their cause, and lead t
   });
   expectStatus(/Unknown.*Work calls may ring.*Recent calls could not be screened/);
   await sees(/^A call rang because the phone took too long/);
-  await sees("Lists 1 rejected call and 3 fail-safe calls from the last 7 days");
+  await sees("Lists 1 rejected call and 3 fail-safe calls in the last 7 days");
   await tap("Make a report");
   await sees(/Recent calls: fail/);
 });

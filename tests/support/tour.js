@@ -84,7 +84,7 @@ export async function tour(owner, look) {
   await at("override-costs", "then carries on");
   await owner.tap("Until a chosen time", "radio");
   await owner.phone.getByLabel("End date").fill("2027-01-25");
-  await at("override-costs-dated", "Skips your hours from");
+  await at("override-costs-dated", "Skips hours from");
   await owner.tap("Dismiss");
   await owner.tap(/^Cancel override: Closed/);
   await owner.tap(/^Cancel override: Open/);

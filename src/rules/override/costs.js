@@ -9,7 +9,7 @@ import { skippedShifts } from "./skippedShifts";
 // It never says "today" or "tomorrow", which mislead just after midnight.
 function describeSkipped({ first, last, shifts }, { zone, now }) {
   const [from, to] = [first, last].map((day) => formatDate(dateOf(day), dateAt(zone, now)));
-  if (first !== last) return `Skips your hours from ${from} to ${to}.`;
+  if (first !== last) return `Skips hours from ${from} to ${to}.`;
   // A week ahead, the weekday alone would be taken for a nearer one.
   const date = first - midnightAt(zone, now) >= 7 * DAY ? ` (${from})` : "";
   return `Skips ${dayName(weekdayOf(first))} ${shifts.map(formatRange).join(", ")}${date}.`;

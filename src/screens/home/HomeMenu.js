@@ -16,7 +16,7 @@ function HomeMenu({ today, rejected, failSafe, callsUnread, health, problem }) {
   const rang = failSafe > 0 ? ` and ${counted(failSafe, "fail-safe call")}` : "";
   const lately = callsUnread
     ? "Some calls could not be read"
-    : `Lists ${counted(rejected, "rejected call")}${rang} from the last ${RECENT_DAYS} days`;
+    : `Lists ${counted(rejected, "rejected call")}${rang} in the last ${RECENT_DAYS} days`;
 
   const link = (route, Icon, description, badges) => (
     <MenuRow
