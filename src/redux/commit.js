@@ -1,7 +1,7 @@
 import { now } from "../api/clock";
 import { writeCopy } from "../api/serviceFiles";
 import { restoreText, writeRecord } from "../api/storage";
-import { OwnerMessage } from "../rules/app/ownerMessage";
+import { OwnerMessage, refuseIf } from "../rules/app/ownerMessage";
 import { copyFor } from "../rules/storage/copy";
 import { recordNames, touchesCopy } from "../rules/storage/records";
 import { loadSaved } from "./load";
@@ -22,7 +22,7 @@ function whyUnwritable({ unreadable, copy }, keys) {
 /** Throws when one of `keys` must not be changed. */
 export function requireWritable(saved, keys) {
   const why = whyUnwritable(saved, keys);
-  if (why) throw new OwnerMessage(`${why}, so nothing was changed. See Health.`);
+  refuseIf(why && `${why}, so nothing was changed. See Health.`);
 }
 
 // `rollBack`, `write` and `refuse` each resolve to the saved data that the screens should then show.

@@ -1,22 +1,16 @@
 import { save } from "../../src/redux/commit";
 import { clearActivity } from "../../src/redux/thunks/appData";
 import { createReport } from "../../src/redux/thunks/report";
-import { serialiseRecord } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
-import { WORK_TONE, monday, simsIn } from "../support/examples";
+import { monday, simsIn } from "../support/examples";
 import { receiver } from "../support/withJvm";
-import { failOn, storeText, storedText, storedValue, world } from "../support/world";
+import { failOn, loseTalliedTones, storedText, world } from "../support/world";
 
 const app = appOnJvm();
 
 async function report() {
   await app.run(createReport());
   return app.values().report.body;
-}
-
-async function chooseWorkTone() {
-  await app.run(save("ringtones", (values, chosenAt) => [{ ...WORK_TONE, chosenAt }]));
-  await app.resume();
 }
 
 beforeEach(() => app.setUp());
@@ -29,14 +23,12 @@ test.each([
   [{ sims: simsIn("idle", "idle") }, /unknownSim .*Slot 1 idle, Slot 2 idle/],
   [{ sims: [] }, /unknownSim .*fault: noSims/],
 ])("the report says why a call with %j could not be screened", async (facts, line) => {
-  await app.jvm.setFacts({ ...app.facts(), ...facts });
-  await app.jvm.ring();
-  await app.change({});
+  await app.ringWith(facts);
   expect(await report()).toMatch(line);
 });
 
 test("a muted tone reaches Health and the report, with the time to the answer", async () => {
-  await chooseWorkTone();
+  await app.chooseWorkTone();
   await app.change({ now: monday("10:00"), toneMuted: true, manualTimer: true });
   expect(await app.outcome()).toBe("allow scheduleOpen");
   expect(await report()).toContain("answered in 1630 ms, tone: notHeard");
@@ -55,7 +47,7 @@ describe("the warning of a muted tone", () => {
 
   beforeEach(async () => {
     await app.change({ now: monday("11:00") });
-    await chooseWorkTone();
+    await app.chooseWorkTone();
   });
 
   test("outlives Clear activity", async () => {
@@ -73,14 +65,13 @@ describe("the warning of a muted tone", () => {
   test("goes when the tone is chosen again, although the clock was set back", async () => {
     await mutedCall(monday("12:00"));
     await app.change({ now: monday("10:00") });
-    await chooseWorkTone();
+    await app.chooseWorkTone();
     expect(app.health("tones")).toBeUndefined();
   });
 
   test("is kept from release 1.2, whose tally did not hold it", async () => {
     await mutedCall(monday("12:00"));
-    const { unheardTones, ...tally } = storedValue("recentCalls");
-    storeText("recentCalls", serialiseRecord("recentCalls", tally));
+    loseTalliedTones();
     await app.start();
     expect(app.health("tones").state).toBe("warn");
   });
@@ -91,13 +82,13 @@ test.each([
   [{ doNotDisturb: true }, "This tone cannot play. Do Not Disturb is on."],
   [{}, "Own tone, with no known problem"],
 ])("with %j the report says of the work tone: %s", async (facts, words) => {
-  await chooseWorkTone();
+  await app.chooseWorkTone();
   await app.change(facts);
   expect(await report()).toContain(`TONES\nprivate: System ringtone\nwork: ${words}`);
 });
 
 test("one failed read of the ringtones changes nothing", async () => {
-  await chooseWorkTone();
+  await app.chooseWorkTone();
   await app.change({ now: monday("10:00") });
   failOn("getItem ringtones");
   await app.resume();
@@ -106,7 +97,7 @@ test("one failed read of the ringtones changes nothing", async () => {
 });
 
 test("a copy that cannot be read leaves the tone's channel alone", async () => {
-  await chooseWorkTone();
+  await app.chooseWorkTone();
   await app.change({ now: monday("10:00") });
   failOn("readCopy");
   await app.resume();

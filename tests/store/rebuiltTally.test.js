@@ -1,32 +1,19 @@
-import { save } from "../../src/redux/commit";
 import { chooseWorkSim } from "../../src/redux/thunks/workLine";
-import { serialiseRecord, storageKey } from "../../src/rules/storage/records";
+import { storageKey } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
-import { WORK_TONE, monday, simsIn } from "../support/examples";
-import { eraseStorage, failOn, storeText, storedValue, world } from "../support/world";
+import { monday, simsIn } from "../support/examples";
+import { eraseStorage, failOn, loseTalliedTones, world } from "../support/world";
 
 const app = appOnJvm();
 
 const setClock = (time) => app.change({ now: monday(time) });
 
-async function chooseTone(toneUri) {
-  await app.run(save("ringtones", (values, chosenAt) => [{ ...WORK_TONE, toneUri, chosenAt }]));
-  await app.resume();
-}
-
 async function failedCall() {
-  await app.jvm.setFacts({ ...app.facts(), sims: simsIn("idle", "idle") });
-  await app.jvm.ring();
-  await app.change({});
+  await app.ringWith({ sims: simsIn("idle", "idle") });
   await app.resume();
 }
 
 const loseTally = () => world.storage.items.delete(storageKey("recentCalls"));
-
-function loseTalliedTones() {
-  const { unheardTones, ...tally } = storedValue("recentCalls");
-  storeText("recentCalls", serialiseRecord("recentCalls", tally));
-}
 
 async function eraseWithJournalUnread() {
   eraseStorage();
@@ -49,12 +36,12 @@ beforeEach(async () => {
 test.each([...LOSSES, ["an update from 1.2", loseTalliedTones]])(
   "after %s, an old call is not blamed on a tone that was chosen since",
   async (_, lose) => {
-    await chooseTone("content://tones/1");
+    await app.chooseWorkTone("content://tones/1");
     await app.change({ toneMuted: true, manualTimer: true });
     await app.outcome();
     expect(app.health("tones").state).toBe("warn");
     await setClock("11:00");
-    await chooseTone("content://tones/3");
+    await app.chooseWorkTone("content://tones/3");
     await lose();
     await app.start();
     expect(app.health("tones")).toBeUndefined();

@@ -10,9 +10,7 @@ const app = appOnJvm();
 const { phoneState } = listeningTo(app.jvm);
 
 const screenedWith = (facts) => async () => {
-  await app.jvm.setFacts({ ...app.facts(), sims: WORK_CALL, ...facts });
-  expect(await app.jvm.ring()).toEqual(["allow"]);
-  await app.change({});
+  expect(await app.ringWith({ sims: WORK_CALL, ...facts })).toEqual(["allow"]);
 };
 
 async function unasked() {

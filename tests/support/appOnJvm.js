@@ -1,4 +1,5 @@
 import { SIMS } from "../../src/mock/fixtures";
+import { save } from "../../src/redux/commit";
 import { selectHealth, selectOutlook } from "../../src/redux/selectors";
 import { createAppStore } from "../../src/redux/store";
 import { refresh } from "../../src/redux/thunks/lifecycle";
@@ -8,7 +9,7 @@ import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { startOverride } from "../../src/rules/override/ends";
 import { overrideKey } from "../../src/rules/override/overrides";
 import { overrideContext } from "../../src/rules/override/sheet";
-import { hours, monday } from "./examples";
+import { WORK_TONE, hours, monday } from "./examples";
 import { withJvm } from "./withJvm";
 import { resetWorld, restartProcess, world } from "./world";
 
@@ -76,6 +77,19 @@ export function appOnJvm() {
       const answers = await jvm.ring({ handle });
       await app.change({});
       return answers.join("+");
+    },
+
+    /** The service's answers to a call during which the phone has these `changes` to its facts. */
+    async ringWith(changes) {
+      await jvm.setFacts({ ...facts, ...changes });
+      const answers = await jvm.ring();
+      await app.change({});
+      return answers;
+    },
+
+    async chooseWorkTone(toneUri = WORK_TONE.toneUri) {
+      await app.run(save("ringtones", (values, chosenAt) => [{ ...WORK_TONE, toneUri, chosenAt }]));
+      await app.resume();
     },
 
     dial: (handle) => jvm.ring({ direction: "outgoing", handle }),

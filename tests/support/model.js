@@ -3,6 +3,7 @@ import * as fc from "fast-check";
 import { END_KINDS } from "../../src/rules/override/ends";
 import { OVERRIDE_MODES } from "../../src/rules/override/overrides";
 import { historyOf } from "./history";
+import { isNight } from "./workWeeks";
 
 const MINUTE = 60_000;
 const DAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
@@ -69,8 +70,8 @@ function workingDate({ periods, timeZone }, at) {
   const { date, weekday, minute } = clockAt(timeZone, at);
   const morning = periods.find((p) => p.weekday === weekday && p.startMinute === 0);
   const evening = periods.find((p) => (p.weekday % 7) + 1 === weekday && p.endMinute === 1440);
-  const isNight = morning && evening && 1440 - evening.startMinute + morning.endMinute < 1440;
-  const daysBack = isNight && minute < morning.endMinute ? 1 : 0;
+  const hadNight = morning && evening && isNight(evening, morning);
+  const daysBack = hadNight && minute < morning.endMinute ? 1 : 0;
   return Date.parse(date) - daysBack * 1440 * MINUTE;
 }
 

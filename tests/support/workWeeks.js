@@ -28,7 +28,7 @@ export const anyWorkWeek = fc
   .tuple(sevenOf(anyDay), sevenOf(fc.oneof(fc.constant(0), fc.nat(6))))
   .map(([days, picks]) => picks.map((pick) => days[pick]).flatMap(periodsOn));
 
-const isNight = (evening, morning) =>
+export const isNight = (evening, morning) =>
   (evening.weekday % 7) + 1 === morning.weekday &&
   evening.endMinute === 1440 &&
   morning.startMinute === 0 &&

@@ -1,6 +1,6 @@
 import { forgetFaults } from "../../src/api/faults";
 import { createMemoryStorage } from "../../src/mock/memoryStorage";
-import { storageKey } from "../../src/rules/storage/records";
+import { serialiseRecord, storageKey } from "../../src/rules/storage/records";
 
 /** What lies behind the libraries that androidLibraries.js replaces. */
 export const world = {};
@@ -64,6 +64,12 @@ export const failOn = (...names) => (world.fails = (name) => names.includes(name
 export const storedText = (key) => world.storage.items.get(storageKey(key));
 export const storedValue = (key) => JSON.parse(storedText(key)).data;
 export const storeText = (key, text) => world.storage.items.set(storageKey(key), text);
+
+/** Leaves the stored tally as release 1.2 kept it. */
+export function loseTalliedTones() {
+  const { unheardTones, ...tally } = storedValue("recentCalls");
+  storeText("recentCalls", serialiseRecord("recentCalls", tally));
+}
 
 export const eraseStorage = () => world.storage.items.clear();
 

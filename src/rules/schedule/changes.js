@@ -8,7 +8,7 @@ import {
   holds,
   isNight,
   joinShifts,
-  shiftsOverlap,
+  overlapsPeriod,
   splitShift,
   startingOn,
   without,
@@ -38,7 +38,7 @@ function describeClash(shift, period, other) {
 
 function additionProblem(taken, shift) {
   for (const period of splitShift(shift)) {
-    const clash = taken.find((other) => shiftsOverlap(other, period));
+    const clash = taken.find((other) => overlapsPeriod(other, period));
     if (clash) return describeClash(shift, period, clash);
     if (startingOn(taken.flatMap(splitShift), period.weekday).length >= MAX_PERIODS_PER_DAY) {
       const nights = [shift, ...taken].some(isNight) ? " A night counts on both its days." : "";

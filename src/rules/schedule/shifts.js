@@ -50,8 +50,8 @@ export function splitShift({ weekday, startMinute, endMinute }) {
 const periodsOverlap = (a, b) =>
   a.weekday === b.weekday && a.startMinute < b.endMinute && b.startMinute < a.endMinute;
 
-export const shiftsOverlap = (a, b) =>
-  splitShift(a).some((one) => splitShift(b).some((other) => periodsOverlap(one, other)));
+export const overlapsPeriod = (shift, period) =>
+  splitShift(shift).some((own) => periodsOverlap(own, period));
 
 // Two periods are a night only if together they last under 24 hours. So a whole day is never half
 // of one.
