@@ -20,7 +20,7 @@ test("the stored keys are those of the released format", () => {
   expect(KEYS.map(storageKey)).toEqual(Object.keys(released));
 });
 
-describe.each(["1", "1.1", "1.2", "1.3"])("in the sample of release %s", (release) => {
+describe.each(["1", "1.1", "1.2", "1.3", "1.3.1"])("in the sample of release %s", (release) => {
   test.each(Object.entries(sample(`storage-${release}.json`)))("%s reads whole", (key, record) => {
     const whole = key === "workLine:override" ? [record.data].flat() : record.data;
     expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);

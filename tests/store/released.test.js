@@ -28,6 +28,7 @@ test.each([
   ["storage-1.1.json", "silence overrideOpen"],
   ["storage-1.2.json", "reject overrideClosed"],
   ["storage-1.3.json", "reject overrideClosed"],
+  ["storage-1.3.1.json", "reject overrideClosed"],
 ])("%s opens whole", async (name, outcome) => {
   const released = plantStorage(name);
   await app.start();
@@ -45,6 +46,7 @@ describe("an update on a full disk keeps the copy that screens calls", () => {
     "storage-1.1.json": "copy-1.properties",
     "storage-1.2.json": "copy-1.2.properties",
     "storage-1.3.json": "copy-1.3.properties",
+    "storage-1.3.1.json": "copy-1.3.1.properties",
   };
   const samples = fs.readdirSync(sample(".")).filter((name) => name.startsWith("storage"));
 
