@@ -109,3 +109,29 @@ test("at 01:10 after a night, the row names Saturday's shift, and another end ke
   expect(await owner.callAt("2027-01-09T19:00", "work")).toMatch(/^Rang/);
   expect(owner.trouble).toEqual([]);
 });
+
+test("a holiday that is set in Berlin and shortened from London ends before its first day back", async () => {
+  const owner = await browser.newOwner();
+  const travelTo = (zone) => owner.panel.getByLabel("Time zone").selectOption(zone);
+  async function closeUntil(date) {
+    await owner.tap("Close now");
+    await owner.tap("Until a chosen time", "radio");
+    await owner.phone.getByLabel("End date").fill(date);
+    await owner.tap("Confirm");
+  }
+
+  await owner.setUp();
+  await owner.setClock("2027-01-08T17:10");
+  await closeUntil("2027-01-25");
+  await owner.reads("override", "Closed until Mon 25 Jan");
+  await travelTo("Europe/London");
+  await owner.reads("override", "Closed until Sun 24 Jan 23:00");
+  await closeUntil("2027-01-20");
+  await owner.reads("override", "Closed until Wed 20 Jan");
+  await travelTo("Europe/Berlin");
+
+  expect(await owner.callAt("2027-01-19T16:00", "work")).toMatch(/^Rejected/);
+  expect(await owner.ring("private")).toMatch(/^Rang/);
+  expect(await owner.callAt("2027-01-20T09:00", "work")).toMatch(/^Rang/);
+  expect(owner.trouble).toEqual([]);
+});

@@ -55,6 +55,13 @@ export async function renderApp({ fresh, values, state, before } = {}) {
   return phone;
 }
 
+/** Mounts the app afresh on the same phone, as Android does when it makes the activity again. */
+export async function remountApp() {
+  screen.unmount();
+  render(<Root />);
+  await pass(0);
+}
+
 /** A press here would go through the tap guard, which only a real screen has: see tests/browser. */
 export async function tap(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));

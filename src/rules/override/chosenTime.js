@@ -4,7 +4,7 @@ import { LAST_STEP } from "../schedule/changes";
 import { joinShifts, minuteThatEndsDayBefore, startingOn } from "../schedule/shifts";
 import { DAY_MINUTES, minuteOfDayAt, weekdayOf } from "../time/clock";
 import { dateAt } from "../time/labels";
-import { endOfToday, movableOverride, startOverride } from "./ends";
+import { chosenEnd, endOfToday, movableOverride } from "./ends";
 
 /** A whole hour that is one to two hours away. It can lie past midnight. */
 const minuteSoon = ({ zone, now }) => (Math.floor(minuteOfDayAt(zone, now) / 60) + 2) * 60;
@@ -21,40 +21,54 @@ function minuteOn(date, mode, context) {
 }
 
 /**
- * The end at which the fields start, or null. It is the end that would be moved, if that lies beyond
- * the rest of the day. A nearer one is passed over, so that "back at 13:00" means today and a holiday
- * inherits no time.
+ * The override at whose end the fields start, or null. It is the one that would be moved, if it ends
+ * beyond the rest of the day. A nearer end is passed over, so that "back at 13:00" means today and a
+ * holiday inherits no time.
  */
-function startingEnd(mode, context) {
-  const endsAt = movableOverride(mode, context)?.endsAt;
-  return endsAt && endsAt > endOfToday(context) ? endsAt : null;
+function startingOverride(mode, context) {
+  const override = movableOverride(mode, context);
+  return override?.endsAt && override.endsAt > endOfToday(context) ? override : null;
 }
 
-function withFieldsOf(endsAt, choice, zone) {
-  const date = dateAt(zone, endsAt);
-  const { untilDate = date, untilMinute = minuteOfDayAt(zone, endsAt) } = choice;
-  // A date and a time cannot name the second of two hours when the clocks go back. So an end that the
-  // owner has not moved is passed on as an instant.
-  const isUnmoved = untilDate === date && choice.untilMinute === undefined;
-  return { ...choice, untilDate, untilMinute, ...(isUnmoved && { unmovedEnd: endsAt }) };
-}
+const hasPassed = (time, context) => chosenEnd(context, time) <= context.now;
 
-/** `choice` with a time, and perhaps a date, wherever the owner has picked none. */
-export function withDefaultTime(choice, context) {
-  const { mode, untilDate } = choice;
-  const endsAt = startingEnd(mode, context);
-  if (endsAt) return withFieldsOf(endsAt, choice, context.zone);
-  const minute = untilDate ? minuteOn(untilDate, mode, context) : minuteSoon(context) % DAY_MINUTES;
-  return { ...choice, untilMinute: choice.untilMinute ?? minute };
+/**
+ * The minute that the owner picked for the end that is being `moved`, or null. It counts only while the
+ * clock still shows it at that end, and it has not passed on `untilDate`.
+ */
+function minutePickedBefore(moved, untilDate, context) {
+  if (!moved || moved.pickedMinute !== minuteOfDayAt(context.zone, moved.endsAt)) return null;
+  const untilMinute = moved.pickedMinute;
+  return hasPassed({ untilDate, untilMinute }, context) ? null : untilMinute;
 }
 
 /**
- * `choice` once the owner picks a date. A picked time that has passed on that date is dropped, unless
- * the fields started at an end. Picking one of those never changes the other.
+ * `choice` with a time, and perhaps a date, wherever the owner has picked none. Its `pickedMinute` is
+ * null unless the owner picked that time, either now or when they set the end that is being moved.
+ */
+export function withDefaultTime(choice, context) {
+  const { mode, untilDate } = choice;
+  const moved = startingOverride(mode, context);
+  const { untilMinute: pickedMinute = minutePickedBefore(moved, untilDate, context) } = choice;
+  const filledWith = (minute) => ({ ...choice, pickedMinute, untilMinute: pickedMinute ?? minute });
+
+  if (untilDate) return filledWith(minuteOn(untilDate, mode, context));
+  if (!moved) return filledWith(minuteSoon(context) % DAY_MINUTES);
+  return {
+    ...filledWith(minuteOfDayAt(context.zone, moved.endsAt)),
+    untilDate: dateAt(context.zone, moved.endsAt),
+    // A date and a time cannot name the second of two hours when the clocks go back. So an end that the
+    // owner has not moved is passed on as an instant.
+    ...(choice.untilMinute === undefined && { unmovedEnd: moved.endsAt }),
+  };
+}
+
+/**
+ * `choice` once the owner picks a date. A picked time that has passed on that date becomes null, so
+ * that the earlier pick which it replaced does not come back.
  */
 export function withDate(choice, untilDate, context) {
   const dated = { ...choice, untilDate };
-  if (startingEnd(choice.mode, context)) return dated;
-  const { endsAt } = startOverride(withDefaultTime(dated, context), context);
-  return endsAt > context.now ? dated : { ...dated, untilMinute: undefined };
+  const isDropped = choice.untilMinute !== undefined && hasPassed(dated, context);
+  return isDropped ? { ...dated, untilMinute: null } : dated;
 }

@@ -1,6 +1,6 @@
 // Turns what the owner chose into an override. A choice is `{ mode, endKind }`, and for a chosen
-// time also `untilMinute` and optionally `untilDate`. chosenTime.js may add `unmovedEnd`. A context
-// is a plan with `zone` and `now`.
+// time also `untilMinute` and optionally `untilDate`. chosenTime.js may add `unmovedEnd` and
+// `pickedMinute`. A context is a plan with `zone` and `now`.
 import { nextScheduleFlip } from "../schedule/openHours";
 import { minuteThatEndsDayBefore } from "../schedule/shifts";
 import {
@@ -27,7 +27,7 @@ export function endOfToday({ periods, zone, now }) {
   return nextWallTime(zone, now, end);
 }
 
-function chosenEnd({ zone, now }, { untilMinute, untilDate, unmovedEnd }) {
+export function chosenEnd({ zone, now }, { untilMinute, untilDate, unmovedEnd }) {
   if (unmovedEnd) return unmovedEnd;
   if (!untilDate) return nextClockTime(zone, now, untilMinute);
   const wall = Date.parse(untilDate) + untilMinute * MINUTE;
@@ -69,15 +69,17 @@ export function movableOverride(mode, context) {
 
 /** The override that `choice` makes at `context.now`, as `withOverride` takes it. */
 export function startOverride(choice, context) {
-  const { mode, endKind } = choice;
+  const { mode, endKind, pickedMinute = null } = choice;
   const { now, emergencyDialling } = context;
   const endsAt = ENDS[endKind].endsAt(context, choice);
-  const moved = endKind === "chosen" && movableOverride(mode, context);
+  const isChosen = endKind === "chosen";
+  const moved = isChosen && movableOverride(mode, context);
   return {
     mode,
     startsAt: now,
     endsAt,
     endKind: storedKind(endKind, endsAt),
+    ...(isChosen && pickedMinute !== null && { pickedMinute }),
     ...(emergencyDialling && { knownDialling: emergencyDialling.id }),
     ...(ENDS[endKind].countsFromConfirm && { lasts: endsAt - now }),
     ...(moved && { replaces: overrideKey(moved) }),

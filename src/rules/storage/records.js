@@ -42,6 +42,8 @@ const override = v.pipe(
     endsAt: v.nullable(instant),
     endKind: v.picklist(STORED_END_KINDS),
     knownDialling: v.optional(text),
+    // The minute of the day that the owner picked for the end. It decides no call, so the copy lacks it.
+    pickedMinute: v.optional(between(0, DAY_MINUTES)),
   }),
   v.check(({ startsAt, endsAt, endKind }) =>
     endKind === "manual" ? endsAt === null : endsAt !== null && startsAt < endsAt,
