@@ -31,9 +31,12 @@ function findFaults(phone) {
   }
 
   const buttons = [...phone.querySelectorAll("button")].filter((each) => each.offsetWidth > 0);
+  // A sheet that has just grown can bring the tap guard back, after the test has waited for it to go.
+  const topAt = (x, y) =>
+    document.elementsFromPoint(x, y).find((each) => each.dataset.testid !== "tap-guard");
   // A disabled button takes no pointer events, so the point falls on what holds it.
   const isOnTop = (button, [x, y]) =>
-    (button.disabled ? button.parentElement : button).contains(document.elementFromPoint(x, y));
+    (button.disabled ? button.parentElement : button).contains(topAt(x, y));
   const edgesOf = (button) => {
     const { left, right, top, bottom } = button.getBoundingClientRect();
     return [top + 2, bottom - 2].map((y) => [(left + right) / 2, y]);
