@@ -205,7 +205,7 @@ describe("with 200% text on a short phone", () => {
     await owner.open("Schedule");
     await owner.tap("Friday 22:00–06:00 next day");
     await owner.setTime("Start", "00:00");
-    const warning = await owner.shown("You lose the night").boundingBox();
+    const warning = await owner.shown("Save removes the night").boundingBox();
     const footer = await owner.phone.getByTestId("footer").last().boundingBox();
     const save = await owner.control("Save").boundingBox();
     expect(warning.y).toBeGreaterThan(footer.y);

@@ -16,7 +16,7 @@ import {
   describeSave,
   formatRemoval,
   warnOfJoins,
-  warnOfLosses,
+  warnOfSave,
 } from "../../src/rules/schedule/sentences";
 import { isNight, joinShifts, startingOn, without } from "../../src/rules/schedule/shifts";
 import { parseRecord, serialiseRecord } from "../../src/rules/storage/records";
@@ -62,12 +62,15 @@ const readClauses = (text) =>
     .flatMap((clause) => stepsSaid(clause, clause))
     .sort((a, b) => a - b);
 
-/** The minutes that the sentences say Save `closes`, `replaces` and `opens`. */
-function readEditor(sentences) {
-  const said = { closes: [], replaces: [], opens: [] };
-  for (const sentence of sentences) {
+/** The sentence of the editor's warning that says what closes, if there is one. */
+const removalWarnedOf = (difference) =>
+  /Save removes [^.]*/.exec(warnOfSave(difference))?.[0] ?? "";
+
+/** The minutes that the editor says Save `closes`, `replaces` and `opens`. */
+function readEditor(difference) {
+  const said = { closes: readClauses(removalWarnedOf(difference)), replaces: [], opens: [] };
+  for (const sentence of describeSave(difference)) {
     const [, old = "", fresh = ""] = /(?:changes (.*?) to|adds) (.*) on/.exec(sentence) ?? [];
-    if (sentence.startsWith("Save removes")) said.closes.push(...readClauses(sentence));
     said.replaces.push(...stepsSaid(old, sentence));
     said.opens.push(...stepsSaid(fresh, sentence));
   }
@@ -87,7 +90,7 @@ function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
 function saving(periods, shifts, draft) {
   if (draftProblem(periods, draft)) return false;
   const change = saveChange(shifts, draft);
-  return { change, ...readEditor(describeSave(weekDifference(periods, change))) };
+  return { change, ...readEditor(weekDifference(periods, change)) };
 }
 
 /** Each gives the change and what the screen said of it, or false when the screen refuses. */
@@ -174,7 +177,7 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
   expect(Math.min(joins, ...Object.values(made))).toBeGreaterThan(20);
 });
 
-test("the words name the minutes that close, and none that stays open", () => {
+test("the minutes that a warning or question names are the minutes that close", () => {
   const seen = { halfANight: 0, wholeNight: 0, copyAsks: 0, copyOnlyAdds: 0, longNight: 0 };
 
   function holds(periods, taps) {
@@ -188,11 +191,9 @@ test("the words name the minutes that close, and none that stays open", () => {
 
     const closing = openSteps(periods).filter(closes);
     expect(readRemoval(difference).join()).toBe(closing.join());
-    expect(edit.closes.every(closes)).toBe(true);
-
-    const warning = warnOfLosses(difference) ?? "";
-    const lost = periods.filter((each) => openSteps([each]).every(closes));
-    expect(readClauses(warning).join()).toBe(openSteps(lost).join());
+    const warning = removalWarnedOf(difference);
+    expect(readClauses(warning).join()).toBe(closing.join());
+    expect(warning !== "").toBe(closing.length > 0);
 
     const nightsOf = (week) => modelShifts(week).filter(({ to }) => to > 1440);
     for (const night of nightsOf(periods)) {

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { nights, nightsOn, period } from "../support/examples";
+import { WORKING_WEEK, nights, nightsOn, period } from "../support/examples";
 import { openFromHome, pickTime, sees, tap } from "../support/renderApp";
 
 const openSchedule = (...periods) =>
@@ -10,11 +10,52 @@ async function copyMondayTo(...days) {
   for (const day of days) await tap(day, "checkbox");
 }
 
-test("shortening an evening warns of the morning that goes with it", async () => {
+test.each([
+  ["09:00–17:00", "09:00–16:30", WORKING_WEEK, "16:30–17:00 from Monday to Friday"],
+  [
+    "23:00–07:00 next day",
+    "06:00–14:00",
+    nights([1, 2, 3, 4, 5], "23:00", "07:00"),
+    "the nights of 23:00–06:00 that start on Monday to Thursday, and the night of 23:00–07:00 from Friday into Saturday",
+  ],
+  [
+    "19:30–08:00 next day",
+    "07:30–20:00",
+    nights([1, 2, 3, 4, 5], "19:30", "08:00"),
+    "the nights of 20:00–07:30 that start on Monday to Thursday, and the night of 20:00–08:00 from Friday into Saturday",
+  ],
+  [
+    "20:00–06:00 next day",
+    "13:00–21:00",
+    nights([1, 2, 3, 4, 5], "20:00", "06:00"),
+    "the nights of 21:00–06:00 that start on Monday to Friday",
+  ],
+])("changing a week of %s to %s warns of all that closes", async (old, fresh, periods, closes) => {
+  await openSchedule(periods);
+  await tap(`Monday ${old}`);
+  await tap("Tick all 5 days with these hours");
+  const [start, end] = fresh.split("–").map((time) => time.split(":").map(Number));
+  await pickTime("Start", ...start);
+  await pickTime("End", ...end);
+  expect(screen.getByRole("alert")).toHaveTextContent(`Save removes ${closes}.`);
+});
+
+test.each([
+  [22, 0, "the night of 22:00–08:00 from Thursday into Friday"],
+  [0, 30, "00:30–08:00 from Friday"],
+])("ending a night at %d:%d warns of its morning", async (hour, minute, closes) => {
   await openSchedule(nights([4], "18:00", "08:00"));
   await tap("Thursday 18:00–08:00 next day");
-  await pickTime("End", 22, 0);
-  await sees("Friday loses 00:00–08:00.");
+  await pickTime("End", hour, minute);
+  expect(screen.getByRole("alert")).toHaveTextContent(`Save removes ${closes}.`);
+});
+
+test("hours that move to another day are said to go once, in the warning", async () => {
+  await openSchedule(period(1, "09:00", "17:00"));
+  await tap("Monday 09:00–17:00");
+  for (const day of ["Tuesday", "Monday"]) await tap(day, "checkbox");
+  expect(screen.getByRole("alert")).toHaveTextContent("Save removes 09:00–17:00 from Monday.");
+  expect(screen.getAllByText(/Save removes/)).toHaveLength(1);
 });
 
 test("a morning that becomes part of a night is not said to go", async () => {
@@ -24,7 +65,7 @@ test("a morning that becomes part of a night is not said to go", async () => {
   await pickTime("End", 7, 0);
   await pickTime("Start", 22, 0);
   await sees("Save adds 22:00–07:00 next day, starting on Monday.");
-  expect(screen.queryByText(/Save removes|lose/)).toBeNull();
+  expect(screen.queryByText(/Save removes/)).toBeNull();
 });
 
 test("copying a longer night over a shorter one asks nothing", async () => {
@@ -45,14 +86,14 @@ test("copying a shorter day names only the minutes that close", async () => {
 test.each([
   ["the only hours", []],
   ["beside other hours", period(7, "09:00", "12:00")],
-])("five nights that are deleted or lost are named whole, %s", async (_, others) => {
+])("five nights that are deleted or replaced are named whole, %s", async (_, others) => {
   const named = "the nights of 22:00–06:00 that start on Monday to Friday.";
   await openSchedule(nightsOn(1, 2, 3, 4, 5), others);
   await tap("Monday 22:00–06:00 next day");
   await tap("Tick all 5 days with these hours");
   await pickTime("Start", 9, 0);
   await pickTime("End", 17, 0);
-  await sees(`You lose ${named}`);
+  await sees(`Save removes ${named}`);
   await tap("Delete");
   await sees(new RegExp(`^This removes ${named}`));
 });

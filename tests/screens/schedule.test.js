@@ -29,7 +29,7 @@ test("a period is edited with Android's picker, and can end at 24:00", async () 
 
   await tap("Friday", "checkbox");
   await tap("Monday", "checkbox");
-  await sees("Monday loses 09:00–17:00.");
+  await sees("Save removes 09:00–17:00 from Monday.");
   await tap("Save");
   await sees("00:00–24:00");
   expect(stored()).toEqual(["5 0-1440"]);
@@ -117,7 +117,7 @@ test("unticking the first day leaves it alone when no other day gains its hours"
   await tap("Tick all 5 days with these hours");
   await tap("Monday", "checkbox");
   await pickTime("End", 16, 0);
-  expect(screen.queryByText(/Monday loses/)).toBeNull();
+  await sees("Save removes 16:00–17:00 from Tuesday to Friday.");
   await tap("Save");
   expect(stored()).toEqual(["1 540-1020", ...[2, 3, 4, 5].map((day) => `${day} 540-960`)]);
 });
@@ -126,7 +126,9 @@ test("two periods that come to meet as a long night are named, and asked about",
   await openSchedule({ periods: [period(5, "18:00", "24:00"), period(6, "00:00", "24:00")] });
   await tap("Saturday 00:00–24:00");
   await pickTime("End", 14, 0);
-  await sees("This makes one night of 18:00–14:00 next day, starting on Friday.");
+  await sees(
+    "Save removes 14:00–24:00 from Saturday. This makes one night of 18:00–14:00 next day, starting on Friday.",
+  );
   await tap("Save");
   await sees("Save a night of 20 hours?");
   await tap("Save the night");
@@ -162,10 +164,10 @@ test("nights that move a day earlier warn of the one that goes", async () => {
   await tap("Monday 22:00–06:00 next day");
   await tap("Tick all 5 days with these hours");
   await pickTime("End", 8, 0);
-  expect(screen.queryByText(/loses/)).toBeNull();
+  expect(screen.queryByText(/Save removes/)).toBeNull();
   await pickTime("Start", 0, 0);
   await sees(
-    "Monday to Thursday lose 22:00–24:00. You lose the night of 22:00–06:00 from Friday into Saturday.",
+    "Save removes 22:00–24:00 from Monday to Thursday, and the night of 22:00–06:00 from Friday into Saturday.",
   );
 });
 

@@ -59,7 +59,7 @@ export async function tour(owner, look) {
   await at("schedule-night", "Saturday night runs until 06:00");
   await owner.tap("Saturday 22:00–06:00 next day");
   await owner.setTime("Start", "00:00");
-  await at("editor-warning", "You lose the night of 22:00–06:00 from Saturday into Sunday");
+  await at("editor-warning", "Save removes the night of 22:00–06:00 from Saturday into Sunday");
   await owner.tap("Back");
   await owner.tap("Monday 09:00–12:00");
   await owner.tap("Tick all 5 days with these hours");

@@ -13,12 +13,7 @@ import {
   withEnd,
   withStart,
 } from "../../rules/schedule/draft";
-import {
-  describeSave,
-  formatRemoval,
-  warnOfJoins,
-  warnOfLosses,
-} from "../../rules/schedule/sentences";
+import { describeSave, formatRemoval, warnOfSave } from "../../rules/schedule/sentences";
 import { warnOfNoHours } from "../../rules/status/sentences";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
 import useDialog, { dangerous } from "../app/useDialog";
@@ -77,7 +72,7 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
     draft,
     saveSentences: saving ? describeSave(saving) : [],
     deleteSentence: deleting && `Delete removes ${formatRemoval(deleting)}.`,
-    warning: saving && [warnOfJoins(saving), warnOfLosses(saving)].filter(Boolean).join(" "),
+    warning: saving && warnOfSave(saving),
     alike,
     toggleDay: (day) => tick(toggleDay(draft.weekdays, day)),
     tickAlike: () => tick(WEEKDAYS.filter((day) => [...alike, ...draft.weekdays].includes(day))),

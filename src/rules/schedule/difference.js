@@ -1,15 +1,6 @@
 // What a change does to the week. The editor's and Copy day's words and questions all come from
 // here, and so from the week before and after, whatever the owner meant to do.
-import {
-  holds,
-  isNight,
-  joinShifts,
-  lengthOf,
-  splitShift,
-  startingOn,
-  uncoveredParts,
-  without,
-} from "./shifts";
+import { isNight, joinShifts, lengthOf, splitShift, uncoveredParts, without } from "./shifts";
 
 /** A night this long is more likely a slip between AM and PM than a shift. */
 const LONG_NIGHT_MINUTES = 16 * 60;
@@ -20,8 +11,6 @@ const LONG_NIGHT_MINUTES = 16 * 60;
  *   removed     Shifts that are no longer stored. Others may keep their minutes open.
  *   added       Shifts that are newly stored.
  *   closed      The minutes that are open before and closed after.
- *   lost        Those of `closed` that are whole stored periods.
- *   unreplaced  Those of `closed` that belong to a day on which nothing is added.
  *   joined      Nights that come of hours which now meet at midnight.
  *   longNights  Long nights that are new.
  */
@@ -34,16 +23,12 @@ export function weekDifference(periods, change) {
   const added = joinShifts(without(after, kept.flatMap(splitShift)));
   const newNights = without(shiftsAfter, shiftsBefore).filter(isNight);
   const removed = without(shiftsBefore, kept);
-  const closing = removed.map((shift) => ({
-    parts: splitShift(shift).flatMap((period) => uncoveredParts(period, after)),
-    isReplaced: startingOn(added, shift.weekday).length > 0,
-  }));
+  const closingPartsOf = (shift) =>
+    splitShift(shift).flatMap((period) => uncoveredParts(period, after));
   return {
     removed,
     added,
-    closed: closing.flatMap(({ parts }) => joinShifts(parts)),
-    lost: closing.flatMap(({ parts }) => joinShifts(parts.filter((part) => holds(periods, part)))),
-    unreplaced: closing.flatMap(({ parts, isReplaced }) => (isReplaced ? [] : joinShifts(parts))),
+    closed: removed.flatMap((shift) => joinShifts(closingPartsOf(shift))),
     joined: without(newNights, added),
     longNights: newNights.filter((night) => lengthOf(night) >= LONG_NIGHT_MINUTES),
     leavesNoHours: after.length === 0,

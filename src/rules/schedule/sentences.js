@@ -19,10 +19,12 @@ function byDays(wordsFor, say) {
 
 const hoursOn = (shifts, weekday) => startingOn(shifts, weekday).map(formatShift).join(", ");
 
-/** Calls `say(hours, weekdays)` for the shifts that are not nights. */
-function byHoursWithinADay(shifts, say) {
+function nameHoursWithinADay(shifts) {
   const withinADay = shifts.filter((shift) => !isNight(shift));
-  return byDays((day) => hoursOn(withinADay, day), say);
+  return byDays(
+    (day) => hoursOn(withinADay, day),
+    (hours, days) => `${hours} from ${formatDays(days)}`,
+  );
 }
 
 /** Names each night whole: a single one with both its days, and several by their first days. */
@@ -35,26 +37,18 @@ const nameNights = (shifts) =>
         : `the night of ${hours} from ${dayName(days[0])} into ${dayName(dayAfter(days[0]))}`,
   );
 
-const formatGoing = (shifts) =>
-  [
-    ...byHoursWithinADay(shifts, (hours, days) => `${hours} from ${formatDays(days)}`),
-    ...nameNights(shifts),
-  ].join(", and ");
-
 /** The minutes that close, to follow "removes": "09:00–17:00 from Monday to Friday". */
-export const formatRemoval = ({ closed }) => formatGoing(closed);
+export const formatRemoval = ({ closed }) =>
+  [...nameHoursWithinADay(closed), ...nameNights(closed)].join(", and ");
 
-/** One sentence for each thing that Save would do. */
-export function describeSave({ removed, added, unreplaced }) {
+/** One sentence for each set of hours that Save would add or change. */
+export function describeSave({ removed, added }) {
   function actionOn(day) {
     const [old, fresh] = [hoursOn(removed, day), hoursOn(added, day)];
     const on = startingOn(added, day).some(isNight) ? ", starting on" : " on";
     return fresh && (old ? `changes ${old} to ${fresh}${on}` : `adds ${fresh}${on}`);
   }
-  return [
-    ...byDays(actionOn, (action, days) => `Save ${action} ${formatDays(days)}.`),
-    ...(unreplaced.length > 0 ? [`Save removes ${formatGoing(unreplaced)}.`] : []),
-  ];
+  return byDays(actionOn, (action, days) => `Save ${action} ${formatDays(days)}.`);
 }
 
 const countNights = ({ length }) => `${NUMBERS[length - 1]} ${length > 1 ? "nights" : "night"}`;
@@ -67,12 +61,10 @@ export const warnOfJoins = ({ joined }) =>
       `This makes ${countNights(days)} of ${hours}, starting on ${formatDays(days)}.`,
   ).join(" ") || null;
 
-/** Names each stored period of which no minute stays open, or is null. */
-export function warnOfLosses({ lost }) {
-  const say = (hours, days) =>
-    `${formatDays(days)} ${days.length > 1 ? "lose" : "loses"} ${hours}.`;
-  const nights = nameNights(lost).map((named) => `You lose ${named}.`);
-  return [...byHoursWithinADay(lost, say), ...nights].join(" ") || null;
+/** The editor's warning, or null. It names every minute that closes, and then any joined night. */
+export function warnOfSave(difference) {
+  const removal = difference.closed.length > 0 && `Save removes ${formatRemoval(difference)}.`;
+  return [removal, warnOfJoins(difference)].filter(Boolean).join(" ") || null;
 }
 
 /** The title and message of the question about new long nights. */
