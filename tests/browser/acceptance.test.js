@@ -32,6 +32,8 @@ test("acceptance 6: an overlap blocks the save", async () => {
   await owner.enterHours("11:00", "13:00");
   await owner.sees("Overlaps 09:00–12:00");
   await owner.tap("Back");
+  await owner.tap("Discard");
+  await owner.sees("time zone");
   expect(await owner.control(/^Monday \d/).allTextContents()).toEqual(["09:00–12:00"]);
 });
 

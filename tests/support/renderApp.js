@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, BackHandler } from "react-native";
 import { createStandInPhone } from "../../src/mock/standInPhone";
 import { zoneTable } from "../../src/mock/zoneTable";
 import Root from "../../src/Root";
@@ -16,13 +16,17 @@ import { resetWorld, storeText, world } from "./world";
 configure({ asyncUtilTimeout: 10_000 });
 
 const appStateListeners = new Set();
+const backListeners = new Set();
 
-beforeEach(() =>
-  AppState.addEventListener.mockImplementation((event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  }),
-);
+const addingTo = (listeners) => (event, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+beforeEach(() => {
+  AppState.addEventListener.mockImplementation(addingTo(appStateListeners));
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation(addingTo(backListeners));
+});
 afterEach(() => jest.useRealTimers());
 
 /** A minute at a time at most, since React runs effects only between one `act` and the next. */
@@ -66,6 +70,13 @@ export async function remountApp() {
 export async function tap(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await pass(0);
+}
+
+/** Presses Android's Back. Resolves to false when nothing takes it, and Android would leave the app. */
+export async function pressBack() {
+  const taken = await act(async () => [...backListeners].reverse().some((listener) => listener()));
+  await pass(0);
+  return taken;
 }
 
 export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();

@@ -61,11 +61,14 @@ export async function tour(owner, look) {
   await owner.setTime("Start", "00:00");
   await at("editor-warning", "Save removes the night of 22:00–06:00 from Saturday into Sunday");
   await owner.tap("Back");
+  await at("discard-edit", "Discard your changes?");
+  await owner.tap("Discard");
   await owner.tap("Monday 09:00–12:00");
   await owner.tap("Tick all 5 days with these hours");
   await owner.setTime("Start", "08:00");
-  await at("editor-week", "Save changes");
+  await at("editor-week", "Save changes 09:00–12:00");
   await owner.tap("Back");
+  await owner.tap("Discard");
   await owner.tap("Back");
 
   await owner.setClock("2027-01-04T10:00");

@@ -4,9 +4,9 @@ import { selectSaved } from "../../redux/selectors";
 import useAction from "./useAction";
 
 /**
- * `useAction` for a form that closes once it has saved. Its `saved` is frozen from the moment of
- * submitting. Otherwise the form would briefly report that its change clashes with what was just
- * stored.
+ * `useAction` for a form that closes once it has saved. It `isSubmitted` from the moment of submitting,
+ * unless the save fails. Its `saved` is frozen meanwhile. Otherwise the form would briefly report that
+ * its change clashes with what was just stored.
  */
 export default function useForm(subject) {
   const [whenSubmitted, setWhenSubmitted] = useState(null);
@@ -21,5 +21,6 @@ export default function useForm(subject) {
     });
   };
 
-  return { saved, submit: (thunk, options) => run(holdingStill(thunk), options), busy, error };
+  const submit = (thunk, options) => run(holdingStill(thunk), options);
+  return { saved, submit, isSubmitted: whenSubmitted !== null, busy, error };
 }

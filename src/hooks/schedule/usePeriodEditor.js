@@ -8,6 +8,7 @@ import {
   daysAlike,
   deleteChange,
   draftProblem,
+  draftsDiffer,
   openDraft,
   saveChange,
   withEnd,
@@ -17,6 +18,7 @@ import { describeSave, formatRemoval, warnOfSave } from "../../rules/schedule/se
 import { warnOfNoHours } from "../../rules/status/sentences";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
 import useDialog, { dangerous } from "../app/useDialog";
+import useDiscardQuestion from "../app/useDiscardQuestion";
 import useHoursForm from "./useHoursForm";
 
 /**
@@ -25,11 +27,12 @@ import useHoursForm from "./useHoursForm";
  */
 export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
   const store = useStore();
-  const [draft, setDraft] = useState(() =>
-    openDraft(store.getState().saved.values.periods, tapped),
-  );
-  const { saved, periods, shifts, allowsLongNights, submit, busy, error } = useHoursForm(draft);
+  const [opened] = useState(() => openDraft(store.getState().saved.values.periods, tapped));
+  const [draft, setDraft] = useState(opened);
+  const { saved, periods, shifts, allowsLongNights, submit, isSubmitted, busy, error } =
+    useHoursForm(draft);
   const ask = useDialog();
+  const back = useDiscardQuestion(!isSubmitted && draftsDiffer(draft, opened));
 
   const problem = draftProblem(periods, draft);
   const alike = daysAlike(shifts, tapped);
@@ -80,6 +83,7 @@ export default function usePeriodEditor({ pendingSim, ...tapped }, onDone) {
     setEnd: (endMinute) => setDraft(withEnd(draft, endMinute)),
     save,
     remove,
+    back,
     problem,
     busy,
     error,

@@ -5,7 +5,7 @@ import { DAY_MINUTES, WEEKDAYS } from "../time/clock";
 import { formatMinute } from "../time/labels";
 import { LAST_STEP, MINUTE_STEP, changeProblem } from "./changes";
 import { formatShifts } from "./labels";
-import { holds, isNight, joinShifts, lengthOf, startingOn } from "./shifts";
+import { holds, isNight, joinShifts, lengthOf, sameHours, startingOn } from "./shifts";
 import { suggestHours } from "./suggestion";
 
 /** A draft that edits `shift`, or else one that adds suggested hours on `weekday`. */
@@ -29,6 +29,8 @@ export function withStart(draft, startMinute) {
 }
 
 export const withEnd = (draft, endMinute) => ({ ...draft, endMinute, initialHours: null });
+
+export const draftsDiffer = (a, b) => !sameHours(a, b) || a.weekdays.join() !== b.weekdays.join();
 
 /**
  * The days that one tap can tick. In Edit they are the days that have `shift`. In Add they are the

@@ -10,7 +10,7 @@ export const isNight = ({ startMinute, endMinute }) => endMinute < startMinute;
 export const lengthOf = (shift) =>
   shift.endMinute - shift.startMinute + (isNight(shift) ? DAY_MINUTES : 0);
 
-const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
+export const sameHours = (a, b) => a.startMinute === b.startMinute && a.endMinute === b.endMinute;
 
 /** Whether `list` has a shift or period with the same day and hours as `one`. */
 export const holds = (list, one) =>

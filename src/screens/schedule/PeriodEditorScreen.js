@@ -39,7 +39,13 @@ export default function PeriodEditorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={shift ? "Edit hours" : "Add hours"} busy={busy} reveal={error} footer={footer}>
+    <Screen
+      title={shift ? "Edit hours" : "Add hours"}
+      onBack={editor.back}
+      busy={busy}
+      reveal={error}
+      footer={footer}
+    >
       {pendingSim && (
         <AppText
           color={COLORS.textSoft}
