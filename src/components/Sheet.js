@@ -24,15 +24,17 @@ export default function Sheet({ title, busy, reveal, revealAt, tall, footer, chi
   const scroll = useReveal(reveal, revealAt);
   const guard = useTapGuard();
   const onFooterLayout = useToastFloor();
+  // At its full height a sheet starts above the title of the screen behind, so that it hides all of it.
+  const paddingTop = top + 4;
   return (
-    <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
+    <View style={[styles.backdrop, { paddingTop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
         onPress={navigation.goBack}
       />
-      <View style={[styles.sheet, tall && styles.tall]}>
+      <View testID="sheet" style={[styles.sheet, tall && styles.tall]}>
         <View style={styles.handle} />
         <View style={styles.heading}>
           <AppText ref={titleRef} accessible role="heading" type="title" style={styles.title}>

@@ -25,6 +25,12 @@ describe.each(["normal", "short", "large"])("Copy day on the %s phone", (name) =
     expect(await place()).toEqual(before);
   });
 
+  test("covers the whole of the title behind it", async () => {
+    const title = await owner.phone.locator("h1", { hasText: "Schedule" }).boundingBox();
+    const sheet = await owner.phone.getByTestId("sheet").boundingBox();
+    expect(sheet.y).toBeLessThanOrEqual(title.y);
+  });
+
   test("has the last copy's toast above its button", async () => {
     await owner.tap("Tuesday", "checkbox");
     await owner.settled();
