@@ -11,14 +11,20 @@ import {
   withEnd,
   withStart,
 } from "../../src/rules/schedule/draft";
-import { formatShift, formatShifts } from "../../src/rules/schedule/labels";
+import { formatShifts } from "../../src/rules/schedule/labels";
 import {
   describeSave,
   formatRemoval,
   warnOfJoins,
   warnOfSave,
 } from "../../src/rules/schedule/sentences";
-import { isNight, joinShifts, startingOn, without } from "../../src/rules/schedule/shifts";
+import {
+  isNight,
+  joinShifts,
+  splitShift,
+  startingOn,
+  without,
+} from "../../src/rules/schedule/shifts";
 import { parseRecord, serialiseRecord } from "../../src/rules/storage/records";
 import { WEEKDAYS, toggleDay } from "../../src/rules/time/clock";
 import { dayName } from "../../src/rules/time/labels";
@@ -90,7 +96,11 @@ function draftFor(periods, tapped, { ticksAlike, toggles, start, end }) {
 function saving(periods, shifts, draft) {
   if (draftProblem(periods, draft)) return false;
   const change = saveChange(shifts, draft);
-  return { change, ...readEditor(weekDifference(periods, change)) };
+  const difference = weekDifference(periods, change);
+  const after = applyChange(periods, change, 2, () => "new");
+  const isSame = after.length === periods.length && without(after, periods).length === 0;
+  expect(describeSave(difference).includes("Save changes nothing.")).toBe(isSame);
+  return { change, ...readEditor(difference) };
 }
 
 /** Each gives the change and what the screen said of it, or false when the screen refuses. */
@@ -148,13 +158,11 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
       expect(openSteps(periods).join()).toBe([...new Set(expected)].sort((a, b) => a - b).join());
       expect(new Set(periods.map(({ id }) => id)).size).toBe(periods.length);
 
-      // A night that the owner did not enter is named.
-      for (const night of without(joinShifts(periods), [...shifts, ...edit.change.add]).filter(
-        isNight,
-      )) {
-        expect(warning).toContain(formatShift(night));
-        joins += 1;
-      }
+      // The warning names each new night that the owner did not enter, and no other.
+      const joined = without(joinShifts(periods), [...shifts, ...edit.change.add]).filter(isNight);
+      const named = warning.split(". ").flatMap((sentence) => stepsSaid(sentence, sentence));
+      expect(named.sort((a, b) => a - b).join()).toBe(openSteps(joined.flatMap(splitShift)).join());
+      joins += joined.length;
 
       const ofNight = [...edit.change.remove, ...edit.change.add].some(
         (each) => each.endMinute < each.startMinute,
@@ -168,6 +176,10 @@ test("any edit, copy or delete changes the week's open minutes only as its scree
     fc.subarray(WEEKDAYS).map((days) => nightsOn(...days)),
     // Mornings that an evening could meet.
     fc.subarray(WEEKDAYS).map((days) => days.map((day) => period(day, "00:00", "04:00"))),
+    // A day whose copies meet each other.
+    fc
+      .constantFrom(...WEEKDAYS)
+      .map((day) => [period(day, "00:00", "06:00"), period(day, "22:00", "24:00")]),
   );
   fc.assert(
     fc.property(weeks, fc.array(anyTaps, { minLength: 6, maxLength: 10 }), holds),

@@ -107,3 +107,36 @@ test("a copy that makes two nights says two", async () => {
   await copyMondayTo("Wednesday", "Friday");
   await sees("This makes two nights of 18:00–08:00 next day, starting on Wednesday and Friday.");
 });
+
+test.each([
+  [["Tuesday", "Wednesday", "Thursday", "Friday"], "four nights", "Monday to Thursday"],
+  [["Wednesday", "Thursday"], "one night", "Wednesday"],
+])("copies to %j that meet each other make %s", async (days, counted, starts) => {
+  await openSchedule(period(1, "00:00", "06:00"), period(1, "22:00", "24:00"));
+  await copyMondayTo(...days);
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    `This makes ${counted} of 22:00–06:00 next day, starting on ${starts}.`,
+  );
+});
+
+test("Copy day says of each day what Schedule does", async () => {
+  await openSchedule(nights([4, 6], "16:00", "08:00"), period(7, "10:00", "12:00"));
+  await tap("Copy day to… (Thursday)");
+  for (const [name, hours] of [
+    ["Monday", "No hours"],
+    ["Friday", "Thursday night runs until 08:00"],
+    ["Saturday", "16:00–08:00 next day"],
+    ["Sunday", "Saturday night runs until 08:00 10:00–12:00"],
+  ]) {
+    expect(screen.getByRole("checkbox", { name })).toHaveTextContent(name + hours);
+  }
+});
+
+test("the editor says when Save changes nothing", async () => {
+  await openSchedule(WORKING_WEEK);
+  await tap("Monday 09:00–17:00");
+  for (const day of ["Tuesday", "Monday"]) await tap(day, "checkbox");
+  expect(screen.getByText(/^Save \w/)).toHaveTextContent("Save changes nothing.");
+  await pickTime("End", 18, 0);
+  expect(screen.getByText(/^Save \w/)).toHaveTextContent(/to 09:00–18:00 on Tuesday/);
+});

@@ -143,7 +143,7 @@ test("copying over a night names the morning that goes with it", async () => {
   ];
   await openSchedule({ periods });
   await tap("Copy day to… (Monday)");
-  await tap(/Friday/, "checkbox");
+  await tap("Friday", "checkbox");
   await tap("Copy");
   await sees("This removes the night of 18:00–14:00 from Friday into Saturday.");
 });
@@ -151,7 +151,7 @@ test("copying over a night names the morning that goes with it", async () => {
 test("a copy that meets the next morning as a long night asks, and removes nothing", async () => {
   await openSchedule({ periods: [period(1, "18:00", "24:00"), period(6, "00:00", "10:00")] });
   await tap("Copy day to… (Monday)");
-  await tap(/Friday/, "checkbox");
+  await tap("Friday", "checkbox");
   await sees(/^This makes one night of 18:00–10:00 next day/);
   await tap("Copy");
   await sees("Save a night of 16 hours?");

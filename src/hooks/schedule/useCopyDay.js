@@ -2,7 +2,7 @@ import { useState } from "react";
 import { changeHours } from "../../redux/thunks/hours";
 import { changeProblem, copyDayChange } from "../../rules/schedule/changes";
 import { weekDifference } from "../../rules/schedule/difference";
-import { formatShifts } from "../../rules/schedule/labels";
+import { formatDayHours, formatShifts } from "../../rules/schedule/labels";
 import { formatRemoval, warnOfJoins } from "../../rules/schedule/sentences";
 import { startingOn } from "../../rules/schedule/shifts";
 import { WEEKDAYS, toggleDay } from "../../rules/time/clock";
@@ -36,7 +36,7 @@ export default function useCopyDay(source, onDone) {
     hours: formatShifts(copied),
     days: WEEKDAYS.filter((weekday) => weekday !== source).map((weekday) => ({
       weekday,
-      hours: formatShifts(startingOn(shifts, weekday)),
+      hours: formatDayHours(shifts, weekday),
       chosen: targets.includes(weekday),
     })),
     toggle: (weekday) => setTargets(toggleDay(targets, weekday)),

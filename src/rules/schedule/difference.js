@@ -11,7 +11,7 @@ const LONG_NIGHT_MINUTES = 16 * 60;
  *   removed     Shifts that are no longer stored. Others may keep their minutes open.
  *   added       Shifts that are newly stored.
  *   closed      The minutes that are open before and closed after.
- *   joined      Nights that come of hours which now meet at midnight.
+ *   joined      New nights that the owner did not enter. They come of hours that meet at midnight.
  *   longNights  Long nights that are new.
  */
 export function weekDifference(periods, change) {
@@ -29,7 +29,7 @@ export function weekDifference(periods, change) {
     removed,
     added,
     closed: removed.flatMap((shift) => joinShifts(closingPartsOf(shift))),
-    joined: without(newNights, added),
+    joined: without(newNights, change.add),
     longNights: newNights.filter((night) => lengthOf(night) >= LONG_NIGHT_MINUTES),
     leavesNoHours: after.length === 0,
   };

@@ -22,3 +22,10 @@ export const formatLength = (minutes) =>
 
 export const formatMorning = ({ weekday, endMinute }) =>
   `${dayName(weekday)} night runs until ${formatMinute(endMinute)}`;
+
+/** What Schedule says of a day: a line for a night that runs into it, and one for its own hours. */
+export function formatDayHours(shifts, weekday) {
+  const [night, own] = [nightInto(shifts, weekday), startingOn(shifts, weekday)];
+  if (!night) return formatShifts(own);
+  return formatMorning(night) + (own.length > 0 ? `\n${formatShifts(own)}` : "");
+}

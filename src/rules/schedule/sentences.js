@@ -43,6 +43,7 @@ export const formatRemoval = ({ closed }) =>
 
 /** One sentence for each set of hours that Save would add or change. */
 export function describeSave({ removed, added }) {
+  if (removed.length + added.length === 0) return ["Save changes nothing."];
   function actionOn(day) {
     const [old, fresh] = [hoursOn(removed, day), hoursOn(added, day)];
     const on = startingOn(added, day).some(isNight) ? ", starting on" : " on";
