@@ -5,6 +5,7 @@ import {
   WORK_LINE,
   berlin,
   monday,
+  nights,
   nightsOn,
   override,
   period,
@@ -210,6 +211,24 @@ describe("with 200% text on a short phone", () => {
     const save = await owner.control("Save").boundingBox();
     expect(warning.y).toBeGreaterThan(footer.y);
     expect(warning.y + warning.height).toBeLessThan(save.y);
+  });
+
+  test("a warning too long for the footer scrolls to its end, and leaves Save and the fields in reach", async () => {
+    await owner.startSetUp({ periods: nights([1, 2, 3, 4, 6, 7], "19:30", "08:00") });
+    await owner.open("Schedule");
+    await owner.tap("Monday 19:30–08:00 next day");
+    await owner.tap("Tick all 6 days with these hours");
+    for (const day of ["Monday", "Friday"]) await owner.tap(day, "checkbox");
+    await owner.setTime("Start", "20:00");
+    await owner.setTime("End", "21:00");
+    const warning = owner.shown(/^Save removes .* Sunday\.$/);
+    await warning.evaluate((words) => words.scrollIntoView({ block: "end" }));
+    const words = await warning.boundingBox();
+    const save = await owner.control("Save").boundingBox();
+    expect(words.y + words.height).toBeLessThan(save.y);
+    await owner.control("End", "combobox").click({ trial: true });
+    await owner.settled();
+    expect(await owner.phone.evaluate(findFaults)).toEqual([]);
   });
 
   test("onboarding shows why both permissions are needed", async () => {
