@@ -11,6 +11,8 @@ const project = scratchFolder();
 const generated = (file) => path.join(project, "android", file);
 const MAIN_APPLICATION = generated("app/src/main/java/app/workline/MainApplication.kt");
 
+const prebuild = () => expo(["prebuild", "--platform", "android", "--no-install"], project);
+
 const android = (names) => names.map((name) => `android.permission.${name}`);
 
 const ALLOWED_PERMISSIONS = android([
@@ -65,7 +67,7 @@ beforeAll(async () => {
     fs.cpSync(inProject(name), path.join(project, name), { recursive: true });
   }
   fs.symlinkSync(inProject("node_modules"), path.join(project, "node_modules"));
-  await expo(["prebuild", "--platform", "android", "--no-install"], project);
+  await prebuild();
   app = await readManifest(generated("app/src/main/AndroidManifest.xml"));
   release = await readManifest(generated("app/src/release/AndroidManifest.xml"));
   libraries = await readLibraries();
@@ -188,6 +190,27 @@ test("it needs Android 12, and has its own icon and splash screen", () => {
   expect(fs.readFileSync(generated("app/src/main/res/values/colors.xml"), "utf8")).toMatch(
     /splashscreen_background">#C2410C/,
   );
+});
+
+test("Gradle has the Metaspace that release lint needs", () => {
+  expect(
+    fs.readFileSync(generated("gradle.properties"), "utf8").match(/^org\.gradle\.jvmargs=.*/gm),
+  ).toEqual(["org.gradle.jvmargs=-Xmx2048m -XX:MaxMetaspaceSize=1024m"]);
+});
+
+test("unfolding the phone does not make the activity again, however often prebuild runs", async () => {
+  await prebuild();
+  const { application } = await readManifest(generated("app/src/main/AndroidManifest.xml"));
+  const [activity] = application[0].activity;
+  expect(activity.$["android:configChanges"].split("|").sort()).toEqual([
+    "keyboard",
+    "keyboardHidden",
+    "orientation",
+    "screenLayout",
+    "screenSize",
+    "smallestScreenSize",
+    "uiMode",
+  ]);
 });
 
 test("the window and Android's pickers are light in dark mode too, with our accent", async () => {
