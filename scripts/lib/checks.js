@@ -7,10 +7,11 @@ const ALSO_NATIVE = [3, 4, 5, 7, 8, 9, 10];
 
 /** Runs a tool from node_modules, and returns it as one result. */
 export function runTool(name, args) {
-  const { status } = spawnSync(inProject("node_modules/.bin", name), args, {
+  const { status, error } = spawnSync(inProject("node_modules/.bin", name), args, {
     cwd: ROOT,
     stdio: "inherit",
   });
+  if (error) console.error(`${name} could not start: ${error.message}`);
   return { title: name, passed: status === 0 };
 }
 
