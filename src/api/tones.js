@@ -1,5 +1,6 @@
+import { OwnerMessage } from "../rules/app/ownerMessage";
 import { LINES } from "../rules/storage/records";
-import { orElse } from "./faults";
+import { noteFault, orElse } from "./faults";
 import { watchForeground } from "./foreground";
 import { limited } from "./limit";
 import CallScreening from "./screening";
@@ -17,8 +18,14 @@ export async function readChannels() {
   return Object.fromEntries(await Promise.all(LINES.map(async (line) => [line, await read(line)])));
 }
 
-/** Resolves to `{ uri, title }`, or null when the owner picks none. */
-export const pickTone = (currentUri) => CallScreening.pickRingtone(currentUri);
+/** Resolves to `{ uri, title }`, or null when the owner picks none. Some phones have no picker. */
+export const pickTone = (currentUri) =>
+  CallScreening.pickRingtone(currentUri).catch((fault) => {
+    noteFault("opening the tone picker", fault);
+    throw new OwnerMessage(
+      "The tone picker could not be opened. Look in the phone's sound settings, where many phones have a tone for each SIM.",
+    );
+  });
 
 const stopTrial = () => orElse("stopping a tone", limited(CallScreening.stopToneTrial()));
 

@@ -1,13 +1,25 @@
-import { useCallback, useState } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DialogContext } from "../hooks/app/useDialog";
 import Dialog from "./Dialog";
 
 let asked = 0;
 
-/** Shows one question at a time. Another that comes meanwhile waits behind it. */
+/**
+ * Shows one question at a time. Another that comes meanwhile waits behind it. The provider goes when
+ * Android makes the activity again, but the work that asks goes on. So each question that is open then,
+ * or is asked later, counts as dismissed.
+ */
 export default function DialogProvider({ children }) {
   const [[open], setQuestions] = useState([]);
+  const providerGone = useRef(null);
+
+  // A layout effect, so that it has run before the effect of any screen can ask.
+  useLayoutEffect(() => {
+    let dismissAll;
+    providerGone.current = new Promise((resolve) => (dismissAll = resolve));
+    return () => dismissAll(null);
+  }, []);
 
   const ask = useCallback(
     (question) =>
@@ -18,6 +30,7 @@ export default function DialogProvider({ children }) {
           resolve(value);
         };
         setQuestions((all) => [...all, { ...question, id, onAnswer }]);
+        providerGone.current.then(resolve);
       }),
     [],
   );

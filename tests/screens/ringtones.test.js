@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { requestPermissionsAsync } from "expo-notifications/build/NotificationPermissions";
 import { SIMS, TONES } from "../../src/mock/fixtures";
 import { decisionNumbered, failedCall, monday } from "../support/examples";
-import { moveApp, openFromHome, pass, sees, tap } from "../support/renderApp";
+import { moveApp, openFromHome, pass, remountApp, sees, tap } from "../support/renderApp";
 import { failOn, storedValue, world } from "../support/world";
 
 const [MARIMBA, BELL] = TONES;
@@ -84,6 +84,39 @@ describe("choosing a tone", () => {
     expect(phone.state.playing).toBeNull();
   });
 
+  describe("ends its trial when Android makes the activity again", () => {
+    const ENDED = { playing: null, trialChannel: null, copy: { workTone: BELL.uri } };
+
+    test("while the picker is open", async () => {
+      const phone = await open();
+      let closePicker;
+      await pick(phone, new Promise((resolve) => (closePicker = resolve)));
+      await remountApp();
+      act(() => closePicker("Marimba"));
+      await pass(0);
+      expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+      expect(phone.state).toMatchObject(ENDED);
+    });
+
+    test("while the question is open", async () => {
+      const phone = await open();
+      await pick(phone, "Marimba");
+      await sees("Can you hear the tone?");
+      await remountApp();
+      expect(phone.state).toMatchObject(ENDED);
+    });
+  });
+
+  test("on a phone with no picker points to the sound settings, and tells the report", async () => {
+    await open({ before: () => failOn("pickRingtone") });
+    await tap(/^Work/);
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /picker could not be opened.*sound settings/,
+    );
+    await moveApp("active");
+    expect(storedValue("faults")).toMatchObject([{ place: "opening the tone picker" }]);
+  });
+
   test("stops a tone whose start lands after the app gave up on it", async () => {
     const phone = await open({ before: () => (world.takes.startToneTrial = 5000) });
     await pick(phone, "Marimba");
@@ -148,6 +181,16 @@ describe("a preview", () => {
     expect(world.sounds).toEqual([{ uri: BELL.uri }]);
     await end();
     expect(world.sounds).toEqual([]);
+  });
+
+  test("no longer says that the volume is off once the owner returns to the app", async () => {
+    const phone = await open({ state: { mediaMuted: true } });
+    await tap("Preview: Work");
+    expect(row("work")).toHaveTextContent(/media volume/);
+    await moveApp("background");
+    phone.change({ mediaMuted: false });
+    await moveApp("active");
+    expect(row("work")).not.toHaveTextContent(/media volume/);
   });
 
   test("plays after Android has destroyed and remade the activity", async () => {

@@ -22,12 +22,13 @@ export default function useTonePreview() {
   const [playing, setPlaying] = useState(null);
   const [failed, setFailed] = useState(null);
 
+  // The tone stops when the owner leaves the app. By their return, they may have mended what failed.
+  useEffect(() => watchForeground((front) => (front ? setFailed(null) : setPlaying(null))), []);
+
   useEffect(() => {
     if (!playing) return undefined;
     let current = true;
     const timer = setTimeout(() => setPlaying(null), PREVIEW_MS);
-    // The tone stops when the owner leaves the app.
-    const unwatch = watchForeground((front) => front || setPlaying(null));
     const started = playTone(playing.uri);
     whySilent(started).then((why) => {
       if (!why || !current) return;
@@ -37,7 +38,6 @@ export default function useTonePreview() {
     return () => {
       current = false;
       clearTimeout(timer);
-      unwatch();
       orElse(
         "previewing a tone",
         started.then((stop) => stop()),
