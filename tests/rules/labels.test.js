@@ -52,3 +52,12 @@ test("a SIM is named by whatever the phone reports", () => {
     "Slot 2",
   ]);
 });
+
+test.each([
+  ["Télécom Мобайл 5G", "Télécom Мобайл 5G"],
+  ["רשת 5G", "\u2068רשת 5G\u2069"],
+  ["\u{1e900}\u{1e901} 5G", "\u2068\u{1e900}\u{1e901} 5G\u2069"],
+  ["Work\u2069\u202e", "\u2068Work\u202e\u2069"],
+])("the name %j cannot change the order of the words around it", (displayName, shown) => {
+  expect(simName({ ...WORK_LINE, displayName })).toBe(shown);
+});

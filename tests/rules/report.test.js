@@ -70,7 +70,7 @@ test("it holds the newest fifty decisions", () => {
 test.each([
   ["1&1", "1&1"],
   ["Tel +1 (202) 555-0199", "Tel +• (•••) •••-••••"],
-  ["هاتف ٠١٢٣", "هاتف ••••"],
+  ["هاتف ٠١٢٣", "\u2068هاتف ••••\u2069"],
   ["Two\n\nHEALTH ", "Two HEALTH"],
   ["", "unknown carrier"],
 ])("the carrier %j is reported as %j", (carrierName, shown) => {

@@ -5,6 +5,7 @@ import { HEARD_QUESTION, unheardQuestion } from "../../constants/ringtones";
 import { selectOutlook, selectPhone, selectSaved } from "../../redux/selectors";
 import { openSettings } from "../../redux/thunks/access";
 import { chooseTone, clearTone, syncTones } from "../../redux/thunks/ringtones";
+import { isolated } from "../../rules/app/outsideText";
 import { toneProblem } from "../../rules/ringtones/problems";
 import { toneOf } from "../../rules/ringtones/tones";
 import { LINES } from "../../rules/storage/records";
@@ -44,7 +45,7 @@ export default function useRingtones() {
     const { failed } = preview;
     return {
       line,
-      title: toneUri ? toneTitle || "Chosen tone" : unset,
+      title: toneUri ? isolated(toneTitle) || "Chosen tone" : unset,
       isDefault: toneUri === null,
       problem: toneProblem(line, values, phone, outlook),
       previewProblem: failed?.line === line && failed.uri === toneUri ? failed.why : null,

@@ -1,4 +1,5 @@
 import { isActivityIncomplete } from "../activity/activity";
+import { isolated } from "../app/outsideText";
 import { checkName } from "../health/checks";
 import { toneProblem } from "../ringtones/problems";
 import { toneOf } from "../ringtones/tones";
@@ -13,7 +14,7 @@ const REPORTED_DECISIONS = 50;
 // A carrier name with more than two digits may hold a phone number, so its digits are hidden. Names
 // such as "O2" and "1&1" stay.
 function safeCarrier(name) {
-  const line = name.replace(/\s+/g, " ").trim() || "unknown carrier";
+  const line = isolated(name.replace(/\s+/g, " ").trim()) || "unknown carrier";
   const digits = /\p{Nd}/gu;
   return (line.match(digits) ?? []).length > 2 ? line.replace(digits, "•") : line;
 }
