@@ -9,7 +9,7 @@ import { publishOrWithdraw, republish, withdraw } from "./publish";
 import { savedRead } from "./slice/savedSlice";
 import { exclusive } from "./turns";
 
-const IF_FULL = "If the phone's storage is full, free some";
+export const IF_FULL = "If the phone's storage is full, free some";
 
 function whyUnwritable({ unreadable, copy }, keys) {
   if (copy.status === "resetting") return "The reset did not finish";

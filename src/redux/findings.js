@@ -3,9 +3,9 @@
 import { notedFaults, orElse } from "../api/faults";
 import { deleteReportFile } from "../api/share";
 import { writeRecord } from "../api/storage";
-import { mergeJournal, withinLimit } from "../rules/activity/activity";
+import { withinLimit } from "../rules/activity/activity";
 import { mergeFaults } from "../rules/diagnostics/faults";
-import { tallyCalls } from "../rules/health/recentCalls";
+import { countCalls } from "../rules/health/countCalls";
 import { isOverrideExpired, withoutExpired } from "../rules/override/overrides";
 import { findWorkSim, isSharedHash } from "../rules/sims/identity";
 import { hasBeenSeen } from "../rules/sims/labels";
@@ -13,15 +13,15 @@ import { commit } from "./commit";
 import { selectHealth } from "./selectors";
 import { findingsWritten } from "./slice/savedSlice";
 
-export function withFindings(values, journal, { zone, recovery, sims }) {
-  const { activity, appState, faults } = values;
+/** The saved `values` with the findings in them, and the keys of those that are too `unsure` to store. */
+export function withFindings(saved, journal, { zone, recovery, sims }) {
+  const { appState, faults } = saved.values;
   // The tally takes in every new call, also those that Activity has no room for.
-  const calls = mergeJournal(activity, journal ?? "");
-  return {
-    ...values,
+  const { calls, tally, isSure } = countCalls(saved, journal, sims);
+  const values = {
+    ...saved.values,
     activity: withinLimit(calls),
-    // A tally that was started without the journal would later take its old calls for new ones.
-    recentCalls: journal === undefined ? values.recentCalls : tallyCalls(values, calls, sims),
+    recentCalls: tally,
     faults: mergeFaults(notedFaults(), faults),
     appState: {
       ...appState,
@@ -29,14 +29,16 @@ export function withFindings(values, journal, { zone, recovery, sims }) {
       lastBootRecoveryAt: recovery?.at ?? appState.lastBootRecoveryAt,
     },
   };
+  // Activity waits for the tally, so that the next load takes the same calls from the journal again.
+  return { values, unsure: isSure ? [] : ["recentCalls", "activity"] };
 }
 
 // The value as text, without `checkedAt`. Running the same checks again then causes no write.
 const contentOf = (value) =>
   JSON.stringify(value, (name, each) => (name === "checkedAt" ? undefined : each));
 
-/** Writes each finding that differs from the saved data `before` it. None is part of the copy. */
-export async function writeFindings(dispatch, state, before) {
+/** Writes each sure finding that differs from the saved data `before` it. None is part of the copy. */
+export async function writeFindings(dispatch, state, before, unsure) {
   const { activity, recentCalls, appState, faults } = state.saved.values;
   const writes = Object.entries({
     activity,
@@ -45,7 +47,7 @@ export async function writeFindings(dispatch, state, before) {
     faults,
     health: selectHealth(state),
   })
-    .filter(([key]) => !before.unreadable.includes(key))
+    .filter(([key]) => !before.unreadable.includes(key) && !unsure.includes(key))
     .filter(
       ([key, value]) =>
         value !== before.values[key] && contentOf(value) !== contentOf(before.values[key]),

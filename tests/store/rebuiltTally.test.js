@@ -1,8 +1,7 @@
 import { chooseWorkSim } from "../../src/redux/thunks/workLine";
-import { storageKey } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { monday, simsIn } from "../support/examples";
-import { eraseStorage, failOn, loseTalliedTones, world } from "../support/world";
+import { eraseStorage, failOn, loseTalliedTones, loseTally } from "../support/world";
 
 const app = appOnJvm();
 
@@ -12,8 +11,6 @@ async function failedCall() {
   await app.ringWith({ sims: simsIn("idle", "idle") });
   await app.resume();
 }
-
-const loseTally = () => world.storage.items.delete(storageKey("recentCalls"));
 
 async function eraseWithJournalUnread() {
   eraseStorage();

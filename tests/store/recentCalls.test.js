@@ -103,9 +103,11 @@ describe("a failure outlives", () => {
     await expectRow("fail");
   });
 
-  test("Clear activity on a full store, which says that it did not finish", async () => {
+  test("Clear activity on a full store, which says that it did not finish and what to do", async () => {
     world.fails = (name) => name.startsWith("setItem");
-    await expect(app.run(clearActivity())).rejects.toThrow("did not finish");
+    await expect(app.run(clearActivity())).rejects.toThrow(
+      /did not finish.*storage is full, free some/,
+    );
     await app.start();
     await expectRow("fail");
   });

@@ -8,6 +8,8 @@ export const world = {};
 const WRITES =
   /^(setItem|removeItem|publishCopy|removeCopy|markReset|clearJournal|clearRecovery|setRingtone)/;
 
+export const isWrite = (name) => WRITES.test(name);
+
 /** A new process: nothing is queued, and it remembers no fault. */
 export function restartProcess() {
   Object.assign(world, { killedAfter: Infinity, exposThread: Promise.resolve() });
@@ -36,7 +38,7 @@ const wait = (millis) => new Promise((done) => millis < Infinity && setTimeout(d
 
 /** Runs one step outside the app, named as in "setItem periods" or "publishCopy". */
 export async function step(name, run) {
-  if (WRITES.test(name)) {
+  if (isWrite(name)) {
     // A killed app never gets any further.
     if (world.writes.length >= world.killedAfter) await new Promise(() => world.onKilled());
     world.writes.push(name);
@@ -64,6 +66,9 @@ export const failOn = (...names) => (world.fails = (name) => names.includes(name
 export const storedText = (key) => world.storage.items.get(storageKey(key));
 export const storedValue = (key) => JSON.parse(storedText(key)).data;
 export const storeText = (key, text) => world.storage.items.set(storageKey(key), text);
+
+/** Leaves storage with no tally, as release 1.1 did. */
+export const loseTally = () => world.storage.items.delete(storageKey("recentCalls"));
 
 /** Leaves the stored tally as release 1.2 kept it. */
 export function loseTalliedTones() {

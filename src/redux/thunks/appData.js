@@ -2,12 +2,11 @@ import { noteFault } from "../../api/faults";
 import { clearJournal, markReset, readJournal, writeCopy } from "../../api/serviceFiles";
 import { deleteReportFile } from "../../api/share";
 import { removeRecord, writeRecord } from "../../api/storage";
-import { mergeJournal } from "../../rules/activity/activity";
-import { OwnerMessage } from "../../rules/app/ownerMessage";
-import { tallyCalls } from "../../rules/health/recentCalls";
+import { OwnerMessage, refuseIf } from "../../rules/app/ownerMessage";
+import { countCalls } from "../../rules/health/countCalls";
 import { copyWithout } from "../../rules/storage/copy";
 import { KEYS, touchesCopy } from "../../rules/storage/records";
-import { requireWritable, save } from "../commit";
+import { IF_FULL, requireWritable, save } from "../commit";
 import { eraseEverything } from "../erase";
 import { loadSaved } from "../load";
 import { selectIsOnboarded } from "../selectors";
@@ -36,7 +35,7 @@ const erasing = (what, steps, isDone) => async (dispatch, getState) => {
     await dispatch(refresh());
   }
   if (!finished && !isDone?.(getState()))
-    throw new OwnerMessage(`${what} did not finish. Try again.`);
+    throw new OwnerMessage(`${what} did not finish. ${IF_FULL} and try again.`);
 };
 
 /**
@@ -51,13 +50,15 @@ export const clearActivity = () =>
       readJournal(),
     ]);
     requireWritable(saved, keys);
+    const { tally, isSure } = countCalls(saved, journal.text, getState().phone.sims);
+    refuseIf(
+      !isSure &&
+        "The latest calls could not be counted, so nothing was changed. Try again, or see Health.",
+    );
     await deleteReportFile();
     for (const key of keys) await removeRecord(key);
     // The tally must outlive the calls. It is written only now, when a full store may have room.
-    const calls = mergeJournal(saved.values.activity, journal.text ?? "");
-    const tally = tallyCalls(saved.values, calls, getState().phone.sims);
-    const isUnsaved =
-      tally !== saved.values.recentCalls && !saved.unreadable.includes("recentCalls");
+    const isUnsaved = tally !== saved.values.recentCalls;
     if (isUnsaved && !(await writeRecord("recentCalls", tally))) return false;
     // The journal goes last, because until here it may be the only record of some calls.
     await clearJournal();

@@ -29,15 +29,15 @@ const reload = (journal) =>
     const saved = await loadSaved(KEYS);
     const copy = await republish(saved);
     const isStale = journal.isStale();
-    const values = isStale
-      ? saved.values
-      : withFindings(saved.values, journal.text, getState().phone);
+    const { values, unsure } = isStale
+      ? saved
+      : withFindings(saved, journal.text, getState().phone);
     const journalUnreadable = journal.text === undefined;
     dispatch(savedRead({ ...saved, copy, values, journalUnreadable, now: now() }));
 
     if (isStale || !selectIsReady(getState())) return;
     // The screens are already up to date, so a fault from here on is only noted for the report.
-    await orElse("storing findings", writeFindings(dispatch, getState(), saved));
+    await orElse("storing findings", writeFindings(dispatch, getState(), saved, unsure));
     await deleteStrayReportFile(saved);
     await tidyUp(dispatch, getState());
   });

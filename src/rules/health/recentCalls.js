@@ -58,6 +58,9 @@ function newerThan(calls, matches) {
   return index < 0 ? calls : calls.slice(0, index);
 }
 
+export const uncountedCalls = (calls, { lastCallId }) =>
+  newerThan(calls, ({ id }) => id === lastCallId);
+
 /**
  * Of old `calls`, those that can be counted for this work SIM. A failure from before it was chosen may
  * be another SIM's, unless it names this one. The calls before such a failure are left out too, or the
@@ -80,9 +83,7 @@ function callsKnownFor(workLine, calls) {
  */
 export function tallyCalls(values, calls, sims = []) {
   const { recentCalls, ringtones, workLine } = values;
-  const fresh = recentCalls
-    ? newerThan(calls, ({ id }) => id === recentCalls.lastCallId)
-    : callsKnownFor(workLine, calls);
+  const fresh = recentCalls ? uncountedCalls(calls, recentCalls) : callsKnownFor(workLine, calls);
   // A tally from before 1.3 has counted no tones.
   const unheard = recentCalls?.unheardTones;
   if (unheard && fresh.length === 0) return recentCalls;
