@@ -6,7 +6,7 @@ import { FIXES } from "../../src/constants/health";
 import { SIMS } from "../../src/mock/fixtures";
 import { CHECK_KEYS } from "../../src/rules/health/checks";
 import { DAY } from "../../src/rules/time/clock";
-import { decisionNumbered, monday } from "../support/examples";
+import { decisionNumbered, failedCall, monday } from "../support/examples";
 import { openFromHome as open, pass, sees, tap } from "../support/renderApp";
 import { failOn, storeText, storedValue, world } from "../support/world";
 
@@ -111,6 +111,31 @@ test("an old report says when it was made, and can be made afresh", async () => 
   await tap("Renew");
   await sees("Made at 18:00");
   await sees(/DIAGNOSTIC REPORT/);
+});
+
+describe("Health's Make a report, with an older report stored,", () => {
+  const report = { id: "old", createdAt: monday("10:00"), body: "Old report", sharedAt: null };
+
+  beforeEach(() => open("Health", { values: { report, activity: [failedCall(1)] } }));
+
+  test("hides it until the new one is made", async () => {
+    world.takes["setItem report"] = 1000;
+    await tap(/^Make a report/);
+    expect(screen.queryByText("Old report")).toBeNull();
+    await pass(1000);
+    await sees(/DIAGNOSTIC REPORT/);
+  });
+
+  test("shows it with the error when the new one fails, and lets it be shared", async () => {
+    failOn("setItem report");
+    await tap(/^Make a report/);
+    await sees(/^Could not save/);
+    expect(screen.getByTestId("report")).toHaveTextContent("Old report");
+    failOn();
+    await tap("Share");
+    await pass(1000);
+    expect(screen.getByTestId("report")).toHaveTextContent("Old report");
+  });
 });
 
 test.each([

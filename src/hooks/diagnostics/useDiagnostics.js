@@ -6,15 +6,18 @@ import { formatPast } from "../../rules/time/labels";
 import useAction from "../app/useAction";
 
 /**
- * With `create`, a new report is made as the screen opens. The earlier report is hidden meanwhile.
+ * With `create`, a new report is made as the screen opens. The earlier report is hidden meanwhile, and
+ * shows again if that fails.
  */
 export default function useDiagnostics({ create } = {}) {
   const record = useSelector(selectValue("report"));
-  const [outdatedId] = useState(create ? record?.id : null);
+  const [outdatedId, setOutdatedId] = useState(create ? record?.id : null);
   const report = record?.id === outdatedId ? null : record;
   const { zone, now } = useSelector(selectPhone);
   const { run, busy, error } = useAction();
-  const [createOnOpening] = useState(() => () => create && run(createReport()));
+  const [createOnOpening] = useState(
+    () => () => create && run(createReport()).then(() => setOutdatedId(null)),
+  );
   useEffect(() => void createOnOpening(), [createOnOpening]);
 
   return {
