@@ -86,6 +86,27 @@ test.each([
     "Skips Monday 09:00–17:00 (Mon 25 Jan).\nReplaces “Closed until Mon 25 Jan”.",
   ],
   [
+    "a holiday that grows by a day, six days ahead",
+    "19T10:00",
+    closeUntil("2027-01-26"),
+    { overrides: [HOLIDAY] },
+    "Skips Monday 09:00–17:00.\nReplaces “Closed until Mon 25 Jan”.",
+  ],
+  [
+    "a holiday that grows by a day, exactly a week ahead",
+    "18T10:00",
+    closeUntil("2027-01-26"),
+    { overrides: [HOLIDAY] },
+    "Skips Monday 09:00–17:00 (Mon 25 Jan).\nReplaces “Closed until Mon 25 Jan”.",
+  ],
+  [
+    "a Close that grows over a night of which only the morning would have rung",
+    "04T10:00",
+    closeUntil("2027-01-05", 360),
+    { periods: nights([1], "22:00", "06:00"), overrides: [until("closed", "05T02:00")] },
+    "Skips Monday 22:00–06:00.\nReplaces “Closed until tomorrow 02:00”.",
+  ],
+  [
     "an earlier date over a paused holiday",
     "04T10:10",
     closeUntil("2027-01-18"),

@@ -4,6 +4,7 @@ import { emptyCopy } from "../../src/rules/storage/copyFormat";
 import {
   ONBOARDED,
   PRIVATE_TONE,
+  WORK_LINE,
   WORK_TONE,
   decisionNumbered,
   dialledAt,
@@ -195,4 +196,18 @@ describe("recent calls", () => {
     // No call is counted twice.
     expect(tallyCalls(valuesWith({ recentCalls }), calls)).toBe(recentCalls);
   });
+
+  test.each([
+    [2, "fail"],
+    [1, "warn"],
+    [null, "warn"],
+  ])(
+    "in a rebuilt tally, a failure on SIM %s before SIM 2 was chosen gives: %s",
+    (subscriptionId, state) => {
+      const workLine = { ...WORK_LINE, chosenAt: monday("19:00") };
+      const calls = [failedCall(1, { fault: "notAsked", subscriptionId })];
+      const recentCalls = tallyCalls(valuesWith({ workLine }), calls);
+      expect(checkOf("recentCalls", savedWith({ recentCalls })).state).toBe(state);
+    },
+  );
 });

@@ -130,6 +130,14 @@ test.each([{ roleHeld: false }, { sims: undefined }])(
 );
 
 test.each([
+  ["open", "Ends Sun 10 Jan at 24:00"],
+  ["closed", "Ends Mon 11 Jan at 00:00"],
+])("with screening off, %s until a later midnight reads: %s", (mode, text) => {
+  const choice = { mode, endKind: "chosen", untilDate: "2027-01-11", untilMinute: 0 };
+  expect(sheetAt("18:00", choice, {}, { roleHeld: false }).ticked.text).toBe(text);
+});
+
+test.each([
   [{ contactsPermission: false }, /^Saved contacts still ring/],
   [
     { emergencyDialling: dialledAt(monday("16:00")) },
