@@ -1,4 +1,4 @@
-// Keeps the copy in step with storage. Each function takes `saved` as `loadSaved` gives them, and
+// Keeps the copy in step with storage. Each function takes the result of `loadSaved`, and
 // resolves to the copy that the service then holds.
 import { succeeds } from "../api/faults";
 import { readCopy, removeCopy, writeCopy } from "../api/serviceFiles";

@@ -20,12 +20,18 @@ test("the stored keys are those of the released format", () => {
   expect(KEYS.map(storageKey)).toEqual(Object.keys(released));
 });
 
-describe.each(["1", "1.1", "1.2", "1.3", "1.3.1"])("in the sample of release %s", (release) => {
-  test.each(Object.entries(sample(`storage-${release}.json`)))("%s reads whole", (key, record) => {
-    const whole = key === "workLine:override" ? [record.data].flat() : record.data;
-    expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);
-  });
-});
+describe.each(["1", "1.1", "1.2", "1.3", "1.3.1", "1.3.2"])(
+  "in the sample of release %s",
+  (release) => {
+    test.each(Object.entries(sample(`storage-${release}.json`)))(
+      "%s reads whole",
+      (key, record) => {
+        const whole = key === "workLine:override" ? [record.data].flat() : record.data;
+        expect(parseRecord(keyOf(key), JSON.stringify(record))).toEqual(whole);
+      },
+    );
+  },
+);
 
 test.each(KEYS)("%s reads back as written, and as empty when absent", (key) => {
   const data = parseRecord(key, JSON.stringify(released[storageKey(key)]));

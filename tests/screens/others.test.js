@@ -49,7 +49,7 @@ test("Diagnostics writes the file only on Share, and Delete removes it", async (
   await open("Health");
   await tap(/^Diagnostics/);
   await tap("Create report");
-  await sees(/App version: 1\.3\.1\s+Device: Acme One\s+System: Android 14/);
+  await sees(/App version: 1\.3\.2\s+Device: Acme One\s+System: Android 14/);
   expect(world.files.size).toBe(0);
   expect(Share.open).not.toHaveBeenCalled();
 

@@ -29,6 +29,7 @@ test.each([
   ["storage-1.2.json", "reject overrideClosed"],
   ["storage-1.3.json", "reject overrideClosed"],
   ["storage-1.3.1.json", "reject overrideClosed"],
+  ["storage-1.3.2.json", "reject overrideClosed"],
 ])("%s opens whole", async (name, outcome) => {
   const released = plantStorage(name);
   await app.start();
@@ -40,13 +41,15 @@ test.each([
 });
 
 describe("an update on a full disk keeps the copy that screens calls", () => {
-  // The copy that was written beside each sample of storage. That of 1.1 is the same as the first.
+  // The copy that was written beside each sample of storage. 1.1 and 1.3.2 wrote the same as the
+  // release before them.
   const COPIES = {
     "storage-1.json": "copy-1.properties",
     "storage-1.1.json": "copy-1.properties",
     "storage-1.2.json": "copy-1.2.properties",
     "storage-1.3.json": "copy-1.3.properties",
     "storage-1.3.1.json": "copy-1.3.1.properties",
+    "storage-1.3.2.json": "copy-1.3.1.properties",
   };
   const samples = fs.readdirSync(sample(".")).filter((name) => name.startsWith("storage"));
 
