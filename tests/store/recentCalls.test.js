@@ -1,4 +1,3 @@
-import { SIMS } from "../../src/mock/fixtures";
 import { clearActivity } from "../../src/redux/thunks/appData";
 import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { appOnJvm } from "../support/appOnJvm";
@@ -61,11 +60,7 @@ test("it is not tested until a call to this work SIM has been identified", async
 });
 
 test("a call to a work eSIM that came back under a new id counts as identified", async () => {
-  const withCard = { ...SIMS[1], iccId: "8900000000000000029" };
-  await app.change({ sims: [SIMS[0], withCard] });
-  await app.resume();
-  await app.run(chooseWorkSim(app.state().phone.sims[1]));
-  await app.change({ sims: [SIMS[0], { ...withCard, subscriptionId: 7 }] });
+  await app.renumberWorkSim(7);
   await app.ring(7);
   await expectRow("pass");
 });

@@ -1,7 +1,5 @@
 import fs from "node:fs";
-import { SIMS } from "../../src/mock/fixtures";
 import { clearActivity, discardUnreadable } from "../../src/redux/thunks/appData";
-import { chooseWorkSim } from "../../src/redux/thunks/workLine";
 import { KEYS } from "../../src/rules/storage/records";
 import { appOnJvm } from "../support/appOnJvm";
 import { PRIVATE_CALL, WORK_CALL, monday, simsIn } from "../support/examples";
@@ -56,11 +54,7 @@ const SCENES = [
     "a call to a work eSIM that came back under a new id",
     ["pass", "none"],
     async () => {
-      const withCard = { ...SIMS[1], iccId: "8900000000000000029" };
-      await app.change({ sims: [SIMS[0], withCard] });
-      await app.resume();
-      await app.run(chooseWorkSim(app.state().phone.sims[1]));
-      await app.change({ sims: [SIMS[0], { ...withCard, subscriptionId: 7 }] });
+      await app.renumberWorkSim(7);
       await app.ring(7);
     },
   ],

@@ -66,6 +66,15 @@ export function appOnJvm() {
       world.writes = [];
     },
 
+    /** Picks the eSIM with a known ICCID, which is then downloaded again and gets a new id. */
+    async renumberWorkSim(subscriptionId) {
+      const withCard = { ...SIMS[1], iccId: "8900000000000000029" };
+      await app.change({ sims: [SIMS[0], withCard] });
+      await app.resume();
+      await app.run(chooseWorkSim(app.state().phone.sims[1]));
+      await app.change({ sims: [SIMS[0], { ...withCard, subscriptionId }] });
+    },
+
     /** What the service answers. Without the role, or a contact's permission, Android asks nobody. */
     async ring(subscriptionId = 2, handle, { isContact } = {}) {
       if (facts.roleLost || (isContact && facts.contactsDenied)) return "allow";
